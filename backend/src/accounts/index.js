@@ -1,0 +1,8 @@
+import { billingWebhook } from './billingWebhook.js';
+import { getSubscription } from './plans.js';
+import { completeSignUp } from './signUp.js';
+
+export default {
+    callables: { completeSignUp, getSubscription },
+    endpoints: { billingWebhook },
+};

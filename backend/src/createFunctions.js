@@ -1,0 +1,41 @@
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { OWN_FUNCTIONS } from '@tackline/domain';
+import { registry } from './areas.js';
+import { runCallable } from './core/callable.js';
+
+const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten };
+
+const mapValues = (object, change) =>
+    Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
+
+/** Wraps the areas' handlers as Cloud Functions. Discovery has no settings, so services wait. */
+export const createFunctions = (buildServices, options = {}) => {
+    let built;
+    const services = () => (built ??= buildServices());
+    const base = { memory: '1GiB', timeoutSeconds: 120, ...options };
+
+    const serve = (name, auth, input) =>
+        runCallable(services(), name, auth, input).catch(refusal => {
+            throw new HttpsError(refusal.code, refusal.message, refusal.details);
+        });
+
+    return {
+        api: onCall(base, ({ auth, data }) => serve(data?.name, auth, data?.input)),
+        ...Object.fromEntries(
+            OWN_FUNCTIONS.map(name => [name, onCall(base, ({ auth, data }) => serve(name, auth, data))]),
+        ),
+        ...mapValues(registry.endpoints, run =>
+            onRequest(base, (request, response) => run(services(), request, response)),
+        ),
+        ...mapValues(registry.triggers, ({ on, run, ...trigger }) =>
+            TRIGGER_KINDS[on]({ ...base, ...trigger }, event => run(services(), event)),
+        ),
+        ...mapValues(registry.schedules, ({ minutes, run }) =>
+            onSchedule({ ...base, timeoutSeconds: 540, schedule: `every ${minutes} minutes` }, () =>
+                run(services()),
+            ),
+        ),
+    };
+};

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { DAY_MS, isJobActive, MINUTE_MS, recordOf } from '@tackline/domain';
+import { contextFor } from '../core/context.js';
+import { asRefusal, Refusal } from '../core/Refusal.js';
+
+/** A slice must end within the lease, or the sweep hands the job to another runner. */
+export const LEASE_MS = 90_000;
+const RUN_BUDGET_MS = 7 * MINUTE_MS;
+const MAX_ATTEMPTS = 4;
+const KEEP_MS = 30 * DAY_MS;
+const SWEEP_SIZE = 10;
+
+/**
+ * Creates a job and gives its id; with `writer`, as part of that batch or transaction.
+ *
+ * The handler for `type` is called as `(context, job)` once per slice. It gives
+ * `{ cursor, progress }` to be called again with that cursor, or `{ done: true, result }`. A slice
+ * may run twice, so it must be safe to repeat. A Refusal fails the job with its message; after any
+ * other error the sweep tries the slice again.
+ */
+export const startJob = async (context, type, input = {}, writer) => {
+    const ref = context.collection('jobs').doc();
+    const job = context.newRecord('jobs', {
+        type,
+        input,
+        state: 'queued',
+        cursor: null,
+        progress: null,
+        attempts: 0,
+        leaseUntil: context.now() + LEASE_MS,
+        expiresAt: Timestamp.fromMillis(context.now() + KEEP_MS),
+    });
+    await (writer ? writer.create(ref, job) : ref.create(job));
+    return ref.id;
+};
+
+const ended = (state, fields) => ({ state, ...fields, leaseUntil: FieldValue.delete() });
+
+/** Applies `decide(job)` to an active job in a transaction. Gives the changed job, or null. */
+const changeJob = (services, ref, decide) =>
+    services.db.runTransaction(async transaction => {
+        const job = recordOf(await transaction.get(ref));
+        const change = isJobActive(job) && decide(job);
+        if (!change) {
+            return null;
+        }
+        transaction.update(ref, { ...change, updatedAt: services.now(), syncedAt: FieldValue.serverTimestamp() });
+        return { ...job, ...change };
+    });
+
+const claim = (job, leaseId, now) => {
+    if (job.state === 'running' && job.leaseUntil > now) {
+        return null;
+    }
+    return job.attempts >= MAX_ATTEMPTS
+        ? ended('failed', { error: 'This kept failing on our side. Try again.' })
+        : { state: 'running', leaseId, leaseUntil: now + LEASE_MS, attempts: job.attempts + 1 };
+};
+
+const runSlice = async (context, job, deadline) => {
+    try {
+        const { done, result = null, cursor = null, progress = job.progress } =
+            await context.registry.jobs[job.type](context, job);
+        if (done) {
+            return ended('done', { result, progress });
+        }
+        const leaseUntil = context.now() < deadline ? context.now() + LEASE_MS : 0;
+        return { cursor, progress, attempts: 1, leaseUntil };
+    } catch (error) {
+        const { message } = asRefusal(error, context.logger);
+        return error instanceof Refusal ? ended('failed', { error: message }) : { leaseUntil: 0 };
+    }
+};
+
+/** Runs a job's slices while it holds the lease. A second runner does nothing. */
+export const runJob = async (services, teamId, jobId) => {
+    const ref = services.db.doc(`teams/${teamId}/jobs/${jobId}`);
+    const leaseId = randomUUID();
+    const deadline = services.now() + RUN_BUDGET_MS;
+    let job = await changeJob(services, ref, stored => claim(stored, leaseId, services.now()));
+    const context = job && (await contextFor(services, teamId, job.ownerId));
+    while (job?.state === 'running' && job.leaseUntil > 0) {
+        const change = await runSlice(context, job, deadline);
+        job = await changeJob(services, ref, stored => stored.leaseId === leaseId && change);
+    }
+};
+
+/** Revives jobs whose runner died, ran out of time or never started. */
+export const sweepJobs = async services => {
+    const { docs } = await services.db
+        .collectionGroup('jobs')
+        .where('leaseUntil', '<=', services.now())
+        .limit(SWEEP_SIZE)
+        .get();
+    await Promise.all(docs.map(job => runJob(services, job.get('teamId'), job.id)));
+};

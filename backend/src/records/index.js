@@ -1,0 +1,3 @@
+import { deleteRecord } from './deleteRecord.js';
+
+export default { callables: { deleteRecord } };

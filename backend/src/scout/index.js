@@ -1,0 +1,8 @@
+import { matchCompanies, matchOnIcpChange } from './matching.js';
+import { setScoutStatus } from './status.js';
+
+export default {
+    callables: { setScoutStatus },
+    triggers: { matchOnIcpChange },
+    jobs: { match: matchCompanies },
+};

@@ -1,0 +1,3 @@
+export * from './plans.js';
+export * from './queries.js';
+export * from './schemas.js';

@@ -1,0 +1,3 @@
+import { defineQuery } from '../common/query.js';
+
+export const membersQuery = defineQuery({ collection: 'members', orderBy: [['name', 'asc']] });

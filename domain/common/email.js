@@ -1,0 +1,21 @@
+const LOCAL_PART = /^[\p{L}\p{N}!#$%&'*+/=?^_`{|}~-]+(\.[\p{L}\p{N}!#$%&'*+/=?^_`{|}~-]+)*$/u;
+const HOST_LABEL = /^(?!-)[\p{L}\p{N}\p{M}-]{1,63}$/u;
+
+/** One bare address, as RFC 5321 sizes it: no display name, list, quoting or IP literal. */
+export const isEmail = text => {
+    if (typeof text !== 'string' || text.length > 254) {
+        return false;
+    }
+    const [local, host = '', ...extra] = text.split('@');
+    const labels = host.split('.');
+    return (
+        extra.length === 0 &&
+        local.length <= 64 &&
+        LOCAL_PART.test(local) &&
+        labels.length > 1 &&
+        labels.every(label => HOST_LABEL.test(label) && !label.endsWith('-')) &&
+        /^\D./.test(labels[labels.length - 1])
+    );
+};
+
+export const emailKey = address => address.trim().toLowerCase();

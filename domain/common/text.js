@@ -1,0 +1,32 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ß: 'ss', ı: 'i', ς: 'σ' };
+const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+
+/** Lower case without accents, for comparing what people type. */
+export const foldText = text =>
+    String(text ?? '')
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, '')
+        .normalize('NFC')
+        .replace(UNSPLIT_LETTER, letter => PLAIN_LETTERS[letter]);
+
+export const wordsOf = text => foldText(text).match(WORD) ?? [];
+
+/** One spelling for texts that differ only in case, accents, spacing or punctuation. */
+export const textKey = text => wordsOf(text).join(' ');
+
+export const clipText = (text, length) =>
+    text.length > length
+        ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '').trimEnd()}…`
+        : text;
+
+export const formatCount = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "1 deal", "1,200 deals". */
+export const countOf = (count, one, many = `${one}s`) =>
+    `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** Joins the parts that are present with a middle dot. */
+export const joinFacts = (...parts) => parts.filter(Boolean).join(' · ');

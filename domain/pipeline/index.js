@@ -1,0 +1,3 @@
+export * from './queries.js';
+export * from './schemas.js';
+export * from './stages.js';
