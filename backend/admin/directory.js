@@ -15,16 +15,24 @@ const loadDirectory = async (services, [file], print) => {
     for (const record of records) {
         const first = companies.get(companyIdFor(record));
         if (first) {
-            skipped.push(`${record.name}: same ${record.domain ? 'domain' : 'name'} as ${first.name}`);
+            skipped.push(
+                `${record.name}: same ${record.domain ? 'domain' : 'name'} as ${first.name}`,
+            );
         } else {
             companies.set(companyIdFor(record), record);
         }
     }
-    await writeDirectory(services, [...companies.values()], count => print(`${count} of ${companies.size}`));
+    await writeDirectory(services, [...companies.values()], count =>
+        print(`${count} of ${companies.size}`),
+    );
     print(`Loaded ${countOf(companies.size, 'company', 'companies')}, skipped ${skipped.length}.`);
     skipped.forEach(reason => print(`  ${reason}`));
 };
 
 export default {
-    'load-directory': { usage: 'FILE', about: 'Loads a CSV file of companies into the directory.', run: loadDirectory },
+    'load-directory': {
+        usage: 'FILE',
+        about: 'Loads a CSV file of companies into the directory.',
+        run: loadDirectory,
+    },
 };

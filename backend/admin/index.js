@@ -5,7 +5,8 @@ import directoryCommands from './directory.js';
 // A command is { usage, about, run(services, args, print) }.
 const COMMANDS = { ...directoryCommands };
 
-const usageOf = name => `npm run admin -- ${name} ${COMMANDS[name].usage}\n    ${COMMANDS[name].about}`;
+const usageOf = name =>
+    `npm run admin -- ${name} ${COMMANDS[name].usage}\n    ${COMMANDS[name].about}`;
 
 /** Runs an operator's command against the project that the environment names. Gives an exit code. */
 export const runAdmin = async ([name, ...args], services = createServices(process.env)) => {

@@ -24,7 +24,10 @@ export const createFunctions = (buildServices, options = {}) => {
     return {
         api: onCall(base, ({ auth, data }) => serve(data?.name, auth, data?.input)),
         ...Object.fromEntries(
-            OWN_FUNCTIONS.map(name => [name, onCall(base, ({ auth, data }) => serve(name, auth, data))]),
+            OWN_FUNCTIONS.map(name => [
+                name,
+                onCall(base, ({ auth, data }) => serve(name, auth, data)),
+            ]),
         ),
         ...mapValues(registry.endpoints, run =>
             onRequest(base, (request, response) => run(services(), request, response)),

@@ -23,7 +23,9 @@ export const createServices = (environment, handedIn = {}) => {
     for (const [name, build] of Object.entries(BUILDERS)) {
         if (!(name in services)) {
             let built;
-            Object.defineProperty(services, name, { get: () => (built ??= build(settings, services)) });
+            Object.defineProperty(services, name, {
+                get: () => (built ??= build(settings, services)),
+            });
         }
     }
     return services;

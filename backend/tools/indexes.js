@@ -17,9 +17,15 @@ const UNINDEXED = {
 };
 
 const subsetsOf = items =>
-    items.reduce((subsets, item) => [...subsets, ...subsets.map(subset => [...subset, item])], [[]]);
+    items.reduce(
+        (subsets, item) => [...subsets, ...subsets.map(subset => [...subset, item])],
+        [[]],
+    );
 
-const ordered = ([fieldPath, direction]) => ({ fieldPath, order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING' });
+const ordered = ([fieldPath, direction]) => ({
+    fieldPath,
+    order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+});
 
 /** An index lists the equality fields, then the order, then other ranges and summed fields. */
 const indexFields = (filters, orderBy, sums) => {
@@ -28,10 +34,15 @@ const indexFields = (filters, orderBy, sums) => {
     const rest = [...orderBy, ...filters.filter(isRange).sort(), ...sums.map(field => [field])];
     const fields = [
         ...equalities.map(([fieldPath, operator]) =>
-            operator.startsWith('array') ? { fieldPath, arrayConfig: 'CONTAINS' } : ordered([fieldPath]),
+            operator.startsWith('array')
+                ? { fieldPath, arrayConfig: 'CONTAINS' }
+                : ordered([fieldPath]),
         ),
         ...rest.map(ordered),
-    ].filter((field, index, all) => all.findIndex(other => other.fieldPath === field.fieldPath) === index);
+    ].filter(
+        (field, index, all) =>
+            all.findIndex(other => other.fieldPath === field.fieldPath) === index,
+    );
     // Firestore's automatic indexes serve one field, and any number of equalities.
     return fields.length > 1 && rest.length > 0 ? [fields] : [];
 };
@@ -40,17 +51,37 @@ const indexFields = (filters, orderBy, sums) => {
 export const indexesFor = ({ collection, where, optional, orderBy, sums }) =>
     subsetsOf(Object.values(optional))
         .map(chosen => [...Object.values(where), ...chosen])
-        .flatMap(filters => [...indexFields(filters, orderBy, []), ...(sums.length ? indexFields(filters, orderBy, sums) : [])])
-        .map(fields => ({ collectionGroup: collection.split('/').pop(), queryScope: 'COLLECTION', fields }));
+        .flatMap(filters => [
+            ...indexFields(filters, orderBy, []),
+            ...(sums.length ? indexFields(filters, orderBy, sums) : []),
+        ])
+        .map(fields => ({
+            collectionGroup: collection.split('/').pop(),
+            queryScope: 'COLLECTION',
+            fields,
+        }));
 
 /** What firestore.indexes.json must hold for the query catalogue. */
 export const buildIndexFile = () => {
-    const all = Object.values(domain).flatMap(entry => (entry?.definition ? indexesFor(entry.definition) : []));
+    const all = Object.values(domain).flatMap(entry =>
+        entry?.definition ? indexesFor(entry.definition) : [],
+    );
     return {
-        indexes: [...new Set(all.map(index => JSON.stringify(index)))].sort().map(index => JSON.parse(index)),
+        indexes: [...new Set(all.map(index => JSON.stringify(index)))]
+            .sort()
+            .map(index => JSON.parse(index)),
         fieldOverrides: [
-            { collectionGroup: 'jobs', fieldPath: 'leaseUntil', indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }] },
-            ...EXPIRING.map(collectionGroup => ({ collectionGroup, fieldPath: 'expiresAt', ttl: true, indexes: [] })),
+            {
+                collectionGroup: 'jobs',
+                fieldPath: 'leaseUntil',
+                indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }],
+            },
+            ...EXPIRING.map(collectionGroup => ({
+                collectionGroup,
+                fieldPath: 'expiresAt',
+                ttl: true,
+                indexes: [],
+            })),
             ...Object.entries(UNINDEXED).flatMap(([collectionGroup, fields]) =>
                 fields.map(fieldPath => ({ collectionGroup, fieldPath, indexes: [] })),
             ),

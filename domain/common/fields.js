@@ -45,7 +45,10 @@ export const tagsField = v.pipe(
 export const amountField = v.pipe(
     v.string(),
     v.transform(readAmount),
-    v.check(read => !read.problem, issue => issue.input.problem),
+    v.check(
+        read => !read.problem,
+        issue => issue.input.problem,
+    ),
     v.transform(read => read.cents),
 );
 

@@ -4,7 +4,16 @@ export const MAX_AMOUNT_CENTS = 1_000_000_000 * 100;
 export const DEFAULT_CURRENCY = 'USD';
 export const CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'SEK', 'INR', 'JPY', 'BRL'];
 
-const SYMBOLS = { USD: '$', EUR: '€', GBP: '£', CAD: 'CA$', AUD: 'A$', INR: '₹', JPY: '¥', BRL: 'R$' };
+const SYMBOLS = {
+    USD: '$',
+    EUR: '€',
+    GBP: '£',
+    CAD: 'CA$',
+    AUD: 'A$',
+    INR: '₹',
+    JPY: '¥',
+    BRL: 'R$',
+};
 const SCALES = { k: 1e3, m: 1e6, b: 1e9, bn: 1e9 };
 const OTHER_CODES = 'NZD NOK DKK PLN CZK HUF CNY HKD SGD KRW MXN ZAR AED ILS TRY'.split(' ');
 const MARK = `(?:[a-z]{0,2}[$€£¥₹₩₽₺₪]|${[...CURRENCIES, ...OTHER_CODES].join('|')}|kr\\.?|zł|rs\\.?)`;
@@ -17,7 +26,10 @@ const centsOf = (whole, fraction = '0', scale) =>
 
 /** Reads an amount as people write it. Gives `{ cents }`, or `{ problem }` with the cause. */
 export const readAmount = text => {
-    const typed = String(text ?? '').normalize('NFKC').replace(/’/g, "'").trim();
+    const typed = String(text ?? '')
+        .normalize('NFKC')
+        .replace(/’/g, "'")
+        .trim();
     if (!typed) {
         return { problem: 'Enter an amount' };
     }
@@ -55,6 +67,13 @@ export const formatMoney = (cents, currency) => symbolOf(currency) + formatAmoun
 /** "$1.2M". Hermes on iOS has no compact notation in Intl.NumberFormat. */
 export const formatMoneyShort = (cents, currency) => {
     const units = cents / 100;
-    const [size, letter] = [[1e9, 'B'], [1e6, 'M'], [1e3, 'k']].find(([step]) => units >= step * 0.99995) ?? [];
-    return symbolOf(currency) + (size ? Number((units / size).toFixed(1)) + letter : Math.round(units));
+    const [size, letter] =
+        [
+            [1e9, 'B'],
+            [1e6, 'M'],
+            [1e3, 'k'],
+        ].find(([step]) => units >= step * 0.99995) ?? [];
+    return (
+        symbolOf(currency) + (size ? Number((units / size).toFixed(1)) + letter : Math.round(units))
+    );
 };

@@ -1,5 +1,16 @@
 // Letters that Unicode does not split into a base letter and an accent.
-const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ß: 'ss', ı: 'i', ς: 'σ' };
+const PLAIN_LETTERS = {
+    ł: 'l',
+    ø: 'o',
+    đ: 'd',
+    ð: 'd',
+    þ: 'th',
+    æ: 'ae',
+    œ: 'oe',
+    ß: 'ss',
+    ı: 'i',
+    ς: 'σ',
+};
 const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
@@ -19,7 +30,10 @@ export const textKey = text => wordsOf(text).join(' ');
 
 export const clipText = (text, length) =>
     text.length > length
-        ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '').trimEnd()}…`
+        ? `${text
+              .slice(0, length - 1)
+              .replace(/[\ud800-\udbff]$/, '')
+              .trimEnd()}…`
         : text;
 
 export const formatCount = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',');

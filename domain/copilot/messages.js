@@ -7,6 +7,9 @@ export const mailFromReply = text => {
     const plain = text.replace(/\*\*|^#+ /gm, '');
     const heading = plain.match(/^Subject: *(.*)$/im);
     return heading
-        ? { subject: heading[1].trim(), body: plain.slice(heading.index + heading[0].length).trim() }
+        ? {
+              subject: heading[1].trim(),
+              body: plain.slice(heading.index + heading[0].length).trim(),
+          }
         : { subject: '', body: plain.trim() };
 };

@@ -1,6 +1,9 @@
 import { defineQuery } from '../common/query.js';
 
-const BY_SCORE = [['matchScore', 'desc'], ['nameKey', 'asc']];
+const BY_SCORE = [
+    ['matchScore', 'desc'],
+    ['nameKey', 'asc'],
+];
 const BY_NAME = [['nameKey', 'asc']];
 const OLDEST_FIRST = [['createdAt', 'asc']];
 
@@ -34,5 +37,9 @@ export const directoryByIndustryQuery = defineQuery({
 
 export const directoryBySizeAndRegionQuery = defineQuery({
     collection: 'directory',
-    where: { keys: ['regionKeys', 'array-contains-any'], min: ['employees', '>='], max: ['employees', '<='] },
+    where: {
+        keys: ['regionKeys', 'array-contains-any'],
+        min: ['employees', '>='],
+        max: ['employees', '<='],
+    },
 });

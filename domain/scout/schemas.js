@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { headcountField, MAX_NAME_LENGTH, nameField, optionalEmailField, tagsField, textField } from '../common/fields.js';
+import {
+    headcountField,
+    MAX_NAME_LENGTH,
+    nameField,
+    optionalEmailField,
+    tagsField,
+    textField,
+} from '../common/fields.js';
 
 export const SENIORITY_LABELS = {
     executive: 'C-level',

@@ -19,14 +19,20 @@ export const scoreCompany = (company, icp) => {
     const regions = regionKeysOf(company.region);
     const words = ` ${textKey(company.name)} | ${textKey(company.description)} `;
     const parts = {
-        industry: outcome(industry, icp.industries?.some(name => textKey(name) === industry)),
+        industry: outcome(
+            industry,
+            icp.industries?.some(name => textKey(name) === industry),
+        ),
         employees: outcome(
             isNumber(company.employees),
             (isNumber(icp.employeeMin) || isNumber(icp.employeeMax)) &&
                 company.employees >= (icp.employeeMin ?? 0) &&
                 company.employees <= (icp.employeeMax ?? Infinity),
         ),
-        region: outcome(regions.length, icp.regions?.some(name => regions.includes(regionKey(name)))),
+        region: outcome(
+            regions.length,
+            icp.regions?.some(name => regions.includes(regionKey(name))),
+        ),
         keyword: outcome(
             true,
             icp.keywords?.map(textKey).some(keyword => keyword && words.includes(` ${keyword} `)),

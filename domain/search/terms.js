@@ -14,12 +14,17 @@ const SEARCHED_FIELDS = {
     signals: ['title', 'companyName'],
 };
 
-const tokensOf = text => wordsOf(text).flatMap(word => word.split(CJK_RUN)).filter(Boolean);
+const tokensOf = text =>
+    wordsOf(text)
+        .flatMap(word => word.split(CJK_RUN))
+        .filter(Boolean);
 
 const pairsOf = letters => letters.slice(1).map((letter, index) => letters[index] + letter);
 
 const prefixesOf = letters =>
-    letters.slice(0, MAX_PREFIX_LENGTH).map((letter, index) => letters.slice(0, index + 1).join(''));
+    letters
+        .slice(0, MAX_PREFIX_LENGTH)
+        .map((letter, index) => letters.slice(0, index + 1).join(''));
 
 /** Every term that finds this text: word prefixes, and single and paired CJK characters. */
 export const indexTerms = text => [
@@ -51,7 +56,11 @@ export const matchesQuery = (text, query) => {
 
 /** The stored form of a text's terms, which Firestore can query with one equality per term. */
 export const termMap = text =>
-    Object.fromEntries(indexTerms(text).slice(0, MAX_TERMS).map(term => [term, true]));
+    Object.fromEntries(
+        indexTerms(text)
+            .slice(0, MAX_TERMS)
+            .map(term => [term, true]),
+    );
 
 export const searchText = (collection, record) =>
     SEARCHED_FIELDS[collection].map(field => record[field] ?? '').join(' ');

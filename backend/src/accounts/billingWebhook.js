@@ -13,8 +13,15 @@ const eventSchema = v.object({
     type: v.literal('plan.changed'),
     timestamp: instantField,
     data: v.pipe(
-        v.object({ teamId: idField(), status: v.picklist(PLAN_STATUSES), trialEndsAt: v.nullish(instantField) }),
-        v.check(plan => plan.status !== 'trial' || Boolean(plan.trialEndsAt), 'A trial needs trialEndsAt'),
+        v.object({
+            teamId: idField(),
+            status: v.picklist(PLAN_STATUSES),
+            trialEndsAt: v.nullish(instantField),
+        }),
+        v.check(
+            plan => plan.status !== 'trial' || Boolean(plan.trialEndsAt),
+            'A trial needs trialEndsAt',
+        ),
     ),
 });
 

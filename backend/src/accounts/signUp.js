@@ -34,7 +34,15 @@ export const completeSignUp = {
             transaction.create(ref('members', uid), newRecord('members', member));
             transaction.create(
                 ref('users', uid),
-                newRecord('users', { ...member, companyName, timeZone, theme: 'system', signature: '', onboardedAt: null, ...NO_PLAN }),
+                newRecord('users', {
+                    ...member,
+                    companyName,
+                    timeZone,
+                    theme: 'system',
+                    signature: '',
+                    onboardedAt: null,
+                    ...NO_PLAN,
+                }),
             );
             return { teamId };
         }),

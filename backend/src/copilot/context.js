@@ -1,4 +1,12 @@
-import { COLLECTION_OF_TYPE, companyContactsQuery, companyDealsQuery, companySignalsQuery, dayOf, formatMoney, STAGE_LABELS } from '@tackline/domain';
+import {
+    COLLECTION_OF_TYPE,
+    companyContactsQuery,
+    companyDealsQuery,
+    companySignalsQuery,
+    dayOf,
+    formatMoney,
+    STAGE_LABELS,
+} from '@tackline/domain';
 
 const LIST_LIMIT = 10;
 

@@ -22,17 +22,26 @@ export const copilotReply = {
             gatherContext(context, conversation),
         ]);
         const history = recent
-            .filter(message => message.createdAt <= question.createdAt && message.state !== 'failed')
+            .filter(
+                message => message.createdAt <= question.createdAt && message.state !== 'failed',
+            )
             .reverse()
             .map(message => ({ role: message.role, content: message.text }));
 
         let writes = Promise.resolve();
         let writtenAt = 0;
         const write = fields => {
-            const reply = { conversationId, role: 'assistant', createdAt: question.createdAt + 1, ...fields };
+            const reply = {
+                conversationId,
+                role: 'assistant',
+                createdAt: question.createdAt + 1,
+                ...fields,
+            };
             writtenAt = context.now();
             writes = writes.then(() =>
-                context.ref(spec.collection, `${messageId}-reply`).set(context.newRecord('messages', reply)),
+                context
+                    .ref(spec.collection, `${messageId}-reply`)
+                    .set(context.newRecord('messages', reply)),
             );
             return writes;
         };
@@ -40,7 +49,11 @@ export const copilotReply = {
         try {
             const answer = await context.model.complete(
                 [systemMessage({ task: 'chat', instructions: INSTRUCTIONS, data }), ...history],
-                { onText: text => context.now() - writtenAt >= WRITE_EVERY_MS && write({ text, state: 'streaming' }) },
+                {
+                    onText: text =>
+                        context.now() - writtenAt >= WRITE_EVERY_MS &&
+                        write({ text, state: 'streaming' }),
+                },
             );
             await write({ ...answer, state: 'done' });
         } catch (error) {

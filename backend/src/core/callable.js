@@ -27,13 +27,20 @@ const admit = async (services, access, auth) => {
     if (needs('teamOwner') && user.role !== 'owner') {
         throw new Refusal('permission-denied', 'Only the team’s owner can do this.');
     }
-    return createContext(services, { uid: auth.uid, token: auth.token, user, teamId: user?.teamId });
+    return createContext(services, {
+        uid: auth.uid,
+        token: auth.token,
+        user,
+        teamId: user?.teamId,
+    });
 };
 
 export const parseInput = (schema, input) => {
     const { success, output, issues } = v.safeParse(schema, input, { abortEarly: true });
     if (!success) {
-        throw new Refusal('invalid-argument', issues[0].message, { field: v.getDotPath(issues[0]) });
+        throw new Refusal('invalid-argument', issues[0].message, {
+            field: v.getDotPath(issues[0]),
+        });
     }
     return output;
 };
@@ -47,7 +54,11 @@ export const runCallable = async (services, name, auth, input) => {
         if (!Object.hasOwn(services.registry.callables, name)) {
             throw notFound();
         }
-        const { access = 'member', input: schema = v.object({}), run } = services.registry.callables[name];
+        const {
+            access = 'member',
+            input: schema = v.object({}),
+            run,
+        } = services.registry.callables[name];
         const context = await admit(services, access, auth);
         return (await run(context, parseInput(schema, input ?? {}))) ?? null;
     } catch (error) {

@@ -16,19 +16,26 @@ export const createContext = (services, identity) => {
 
     /** The Firestore query for a spec from the catalogue. */
     const query = spec => {
-        const filtered = spec.where.reduce((built, filter) => built.where(...filter), collection(spec.collection));
+        const filtered = spec.where.reduce(
+            (built, filter) => built.where(...filter),
+            collection(spec.collection),
+        );
         return spec.orderBy.reduce((built, order) => built.orderBy(...order), filtered);
     };
 
     const list = async (spec, limit, transaction) =>
-        (await read(limit ? query(spec).limit(limit) : query(spec), transaction)).docs.map(recordOf);
+        (await read(limit ? query(spec).limit(limit) : query(spec), transaction)).docs.map(
+            recordOf,
+        );
 
     const find = async (name, id, transaction) => recordOf(await read(ref(name, id), transaction));
 
     /** The records with these ids, in order, with null for each that is missing. */
     const findAll = async (name, ids, transaction) =>
         ids.length
-            ? (await (transaction ?? services.db).getAll(...ids.map(id => ref(name, id)))).map(recordOf)
+            ? (await (transaction ?? services.db).getAll(...ids.map(id => ref(name, id)))).map(
+                  recordOf,
+              )
             : [];
 
     const get = async (name, id, transaction) => {
@@ -72,18 +79,37 @@ export const createContext = (services, identity) => {
     /** The update for a change that a person asked for. It beats edits that were queued earlier. */
     const editPatch = (name, record, fields) => {
         const now = services.now();
-        return { ...serverPatch(name, record, fields), updatedAt: now, fieldTimes: stampFields(record, fields, now) };
+        return {
+            ...serverPatch(name, record, fields),
+            updatedAt: now,
+            fieldTimes: stampFields(record, fields, now),
+        };
     };
 
     /** Adds an Activity, described by `activityAbout`, to a batch or transaction. */
     const logActivity = (writer, about, id = collection('activities').doc().id) =>
         writer.set(
             ref('activities', id),
-            newRecord('activities', { actorId: uid, actorName: user?.name ?? 'Tackline', ...about }),
+            newRecord('activities', {
+                actorId: uid,
+                actorName: user?.name ?? 'Tackline',
+                ...about,
+            }),
         );
 
     return Object.assign(Object.create(services), identity, {
-        collection, ref, query, list, find, findAll, get, getOwned, newRecord, serverPatch, editPatch, logActivity,
+        collection,
+        ref,
+        query,
+        list,
+        find,
+        findAll,
+        get,
+        getOwned,
+        newRecord,
+        serverPatch,
+        editPatch,
+        logActivity,
     });
 };
 

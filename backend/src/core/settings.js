@@ -19,7 +19,10 @@ export const createSettings = environment => {
     const httpUrl = name => {
         const url = URL.parse(required(name));
         if (url?.protocol !== 'https:' && !isLoopback(url?.hostname)) {
-            throw new Refusal('failed-precondition', `The server’s setting ${name} must be an https address.`);
+            throw new Refusal(
+                'failed-precondition',
+                `The server’s setting ${name} must be an https address.`,
+            );
         }
         return url.href.replace(/\/$/, '');
     };

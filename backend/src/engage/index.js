@@ -6,7 +6,11 @@ import { sendDraft } from './sendDraft.js';
 export default {
     callables: { sendDraft },
     services: {
-        mailer: settings => createMailer({ url: settings.required('SMTP_URL'), from: settings.required('MAIL_FROM') }),
+        mailer: settings =>
+            createMailer({
+                url: settings.required('SMTP_URL'),
+                from: settings.required('MAIL_FROM'),
+            }),
     },
     beforeDelete: {
         drafts: (context, draft) => {

@@ -25,15 +25,26 @@ export const sendDraft = {
         }
         const ref = context.ref('drafts', draftId);
         try {
-            await context.mailer.send({ senderName: context.user.name, to: mail.to, subject: mail.subject, text: mail.body });
+            await context.mailer.send({
+                senderName: context.user.name,
+                to: mail.to,
+                subject: mail.subject,
+                text: mail.body,
+            });
         } catch (cause) {
             const error = `The mail wasn’t sent: ${cause.response ?? cause.details?.message ?? 'the mail server can’t be reached.'}`;
             await ref.update(context.serverPatch('drafts', draft, { state: 'failed', error }));
             throw new Refusal('aborted', error);
         }
         const batch = context.db.batch();
-        batch.update(ref, context.serverPatch('drafts', draft, { state: 'sent', sentAt: context.now() }));
-        context.logActivity(batch, activityAbout('sent', 'draft', { ...draft, name: mail.subject }, `to ${mail.to}`));
+        batch.update(
+            ref,
+            context.serverPatch('drafts', draft, { state: 'sent', sentAt: context.now() }),
+        );
+        context.logActivity(
+            batch,
+            activityAbout('sent', 'draft', { ...draft, name: mail.subject }, `to ${mail.to}`),
+        );
         await batch.commit();
     },
 };

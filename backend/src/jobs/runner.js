@@ -45,7 +45,11 @@ const changeJob = (services, ref, decide) =>
         if (!change) {
             return null;
         }
-        transaction.update(ref, { ...change, updatedAt: services.now(), syncedAt: FieldValue.serverTimestamp() });
+        transaction.update(ref, {
+            ...change,
+            updatedAt: services.now(),
+            syncedAt: FieldValue.serverTimestamp(),
+        });
         return { ...job, ...change };
     });
 
@@ -60,8 +64,12 @@ const claim = (job, leaseId, now) => {
 
 const runSlice = async (context, job, deadline) => {
     try {
-        const { done, result = null, cursor = null, progress = job.progress } =
-            await context.registry.jobs[job.type](context, job);
+        const {
+            done,
+            result = null,
+            cursor = null,
+            progress = job.progress,
+        } = await context.registry.jobs[job.type](context, job);
         if (done) {
             return ended('done', { result, progress });
         }

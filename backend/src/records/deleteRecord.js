@@ -6,7 +6,12 @@ import { writeTombstone } from './tombstones.js';
 
 /** What can be deleted → the [collection, field] of the records that go with it. */
 const CHILDREN = {
-    companies: [['opportunities', 'companyId'], ['contacts', 'companyId'], ['notes', 'companyId'], ['signals', 'companyId']],
+    companies: [
+        ['opportunities', 'companyId'],
+        ['contacts', 'companyId'],
+        ['notes', 'companyId'],
+        ['signals', 'companyId'],
+    ],
     contacts: [['notes', 'targetId']],
     opportunities: [['notes', 'targetId']],
     icps: [],
@@ -32,7 +37,8 @@ const childrenOf = async (context, parent, id) => {
 
 const refuseIfShared = async (context, children) => {
     const theirs = children.find(
-        ({ collection, record }) => NOUNS[collection] && record.ownerId && record.ownerId !== context.uid,
+        ({ collection, record }) =>
+            NOUNS[collection] && record.ownerId && record.ownerId !== context.uid,
     );
     if (theirs) {
         const member = await context.find('members', theirs.record.ownerId);

@@ -2,7 +2,10 @@ import { bestMatch, companyCopies, matchKeys } from '@tackline/domain';
 import { stableId } from '../core/ids.js';
 
 /** The server's fields that follow from a company's facts and the team's ICPs. */
-export const scoreFields = (company, icps) => ({ ...matchKeys(company), ...bestMatch(company, icps) });
+export const scoreFields = (company, icps) => ({
+    ...matchKeys(company),
+    ...bestMatch(company, icps),
+});
 
 /** The data of a team's new company. `fields` holds its facts, and any of the defaults below. */
 export const newCompany = (context, fields, icps) => {
@@ -48,7 +51,12 @@ export const copyFromDirectory = (context, writer, entry, icps) => {
     for (const signal of signals) {
         writer.set(
             context.ref('signals', stableId(id, signal.url)),
-            context.newRecord('signals', { ...signal, ownerId: null, companyId: id, companyName: company.name }),
+            context.newRecord('signals', {
+                ...signal,
+                ownerId: null,
+                companyId: id,
+                companyName: company.name,
+            }),
         );
     }
 };

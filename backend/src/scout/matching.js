@@ -1,6 +1,13 @@
 import {
-    bestMatch, CARRIES_COMPANY, directoryByIndustryQuery, directoryBySizeAndRegionQuery, icpsQuery,
-    MATCH_THRESHOLD, recordOf, regionKey, textKey,
+    bestMatch,
+    CARRIES_COMPANY,
+    directoryByIndustryQuery,
+    directoryBySizeAndRegionQuery,
+    icpsQuery,
+    MATCH_THRESHOLD,
+    recordOf,
+    regionKey,
+    textKey,
 } from '@tackline/domain';
 import { chunk } from '../core/chunk.js';
 import { createContext } from '../core/context.js';
@@ -12,7 +19,9 @@ const COMPANIES_PER_SLICE = 500;
 
 // A score of 50 needs the industry, or else both size and region.
 const candidateSpecs = icp => [
-    ...(icp.industries.length ? [directoryByIndustryQuery({ keys: icp.industries.map(textKey) })] : []),
+    ...(icp.industries.length
+        ? [directoryByIndustryQuery({ keys: icp.industries.map(textKey) })]
+        : []),
     ...(icp.regions.some(regionKey) && (icp.employeeMin ?? icp.employeeMax) !== null
         ? [
               directoryBySizeAndRegionQuery({
@@ -37,20 +46,32 @@ const rescore = (context, id) =>
     withIcps(context, async (transaction, icps) => {
         const company = await context.find('companies', id, transaction);
         const carriers = await Promise.all(
-            CARRIES_COMPANY.map(name => transaction.get(context.collection(name).where('companyId', '==', id))),
+            CARRIES_COMPANY.map(name =>
+                transaction.get(context.collection(name).where('companyId', '==', id)),
+            ),
         );
         if (company) {
             const match = bestMatch(company, icps);
-            transaction.update(context.ref('companies', id), context.serverPatch('companies', company, match));
+            transaction.update(
+                context.ref('companies', id),
+                context.serverPatch('companies', company, match),
+            );
             for (const carrier of carriers.flatMap(({ docs }) => docs)) {
-                transaction.update(carrier.ref, context.serverPatch(carrier.ref.parent.id, recordOf(carrier), match));
+                transaction.update(
+                    carrier.ref,
+                    context.serverPatch(carrier.ref.parent.id, recordOf(carrier), match),
+                );
             }
         }
     });
 
 const addMatches = (context, entries) =>
     withIcps(context, async (transaction, icps) => {
-        const held = await context.findAll('companies', entries.map(({ id }) => id), transaction);
+        const held = await context.findAll(
+            'companies',
+            entries.map(({ id }) => id),
+            transaction,
+        );
         entries
             .filter((entry, index) => !held[index])
             .forEach(entry => copyFromDirectory(context, transaction, entry, icps));

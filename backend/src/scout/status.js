@@ -19,7 +19,10 @@ export const setScoutStatus = {
                 return;
             }
             const ownerId = status === 'saved' ? context.uid : company.ownerId;
-            transaction.update(context.ref('companies', id), context.editPatch('companies', company, { status, ownerId }));
+            transaction.update(
+                context.ref('companies', id),
+                context.editPatch('companies', company, { status, ownerId }),
+            );
             if (status === 'saved') {
                 context.logActivity(transaction, activityAbout('saved', 'company', company));
             }

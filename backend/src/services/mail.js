@@ -13,7 +13,9 @@ export const createMailer = ({ url, from }) => ({
             port: Number(port) || undefined,
             secure: protocol === 'smtps:',
             requireTLS: !isLoopback(hostname),
-            auth: username ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : undefined,
+            auth: username
+                ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
+                : undefined,
             connectionTimeout: TIMEOUT_MS,
             greetingTimeout: TIMEOUT_MS,
             socketTimeout: TIMEOUT_MS,

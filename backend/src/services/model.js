@@ -21,7 +21,9 @@ export const createModel = settings => {
          */
         async complete(messages, { onText, signal } = {}) {
             const timeout = AbortSignal.timeout(COPILOT_TIMEOUT_MS);
-            const stream = await (await connect()).chat.completions.create(
+            const stream = await (
+                await connect()
+            ).chat.completions.create(
                 { model: settings.required('AI_MODEL'), messages, stream: true },
                 { signal: signal ? AbortSignal.any([signal, timeout]) : timeout },
             );

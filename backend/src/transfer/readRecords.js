@@ -25,9 +25,14 @@ const readHeadcount = text => {
 /** Reads a CSV file as records of a kind. Each row that gives no record is among the problems. */
 export const readRecords = (bytes, kind) => {
     const text = iconv.decode(bytes, chardet.detect(bytes));
-    const [header, ...rows] = parse(text, { info: true, relax_column_count: true, skip_empty_lines: true });
+    const [header, ...rows] = parse(text, {
+        info: true,
+        relax_column_count: true,
+        skip_empty_lines: true,
+    });
     const headings = header?.record.map(textKey) ?? [];
-    const columnOf = field => headings.indexOf(HEADINGS[kind][field].find(name => headings.includes(name)));
+    const columnOf = field =>
+        headings.indexOf(HEADINGS[kind][field].find(name => headings.includes(name)));
     if (columnOf('name') < 0) {
         throw new Refusal('invalid-argument', 'No column holds a name. Head one "Name".');
     }
@@ -35,7 +40,8 @@ export const readRecords = (bytes, kind) => {
     const records = [];
     const problems = [];
     for (const { record: cells, info } of rows) {
-        const cell = (field, length = MAX_NAME_LENGTH) => clipText(cells[columnOf(field)]?.trim() ?? '', length);
+        const cell = (field, length = MAX_NAME_LENGTH) =>
+            clipText(cells[columnOf(field)]?.trim() ?? '', length);
         if (cell('name')) {
             records.push({
                 name: cell('name'),

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <meta name="color-scheme" content="light dark" />
+        <link rel="icon" href="data:," />
+        <title>Tackline</title>
+        <link rel="stylesheet" href="/preview.css" />
+    </head>
+    <body>
+        <main id="root"></main>
+        <script type="module" src="/main.jsx"></script>
+    </body>
+</html>

@@ -1,0 +1,5 @@
+import { createFunctions } from '../../backend/src/createFunctions.js';
+import { createDevServices } from './services.js';
+
+export const { api, getSubscription, copilotReply, billingWebhook, runJob, matchOnIcpChange } =
+    createFunctions(() => createDevServices(process.env));

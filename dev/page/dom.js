@@ -1,0 +1,53 @@
+/** An element. Children that are strings stay text. */
+export const element = (tag, ...children) => {
+    const made = document.createElement(tag);
+    made.append(...children);
+    return made;
+};
+
+/** A button that is off while its action runs, and says so when that fails. */
+export const button = (label, action) => {
+    const made = element('button', label);
+    made.addEventListener('click', async () => {
+        made.disabled = true;
+        made.textContent = await Promise.resolve(action()).then(
+            () => label,
+            () => `${label} (failed)`,
+        );
+        made.disabled = false;
+    });
+    return made;
+};
+
+export const request = async (url, body) => {
+    const response = await fetch(
+        url,
+        body && {
+            method: 'POST',
+            headers: { 'content-type': 'application/json' },
+            body: JSON.stringify(body),
+        },
+    );
+    if (!response.ok) {
+        throw new Error(await response.text());
+    }
+    return response.json();
+};
+
+/** Keeps a section filled with one article per item at `url`. */
+export const liveSection = (id, url, draw) => {
+    const list = document.getElementById(id).appendChild(element('div'));
+    let shown;
+    const refresh = async () => {
+        const items = await request(url).finally(() => setTimeout(refresh, 1500));
+        if (JSON.stringify(items) !== shown) {
+            shown = JSON.stringify(items);
+            list.replaceChildren(
+                ...(items.length
+                    ? items.map(item => element('article', ...draw(item)))
+                    : ['None yet.']),
+            );
+        }
+    };
+    refresh();
+};

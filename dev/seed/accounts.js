@@ -1,0 +1,24 @@
+import { readFileSync } from 'node:fs';
+import { createOwner, createSeller } from './records.js';
+
+export const LOGINS = JSON.parse(readFileSync(new URL('../logins.json', import.meta.url), 'utf8'));
+
+export const seedAccounts = async ({ services, timeZone }) => {
+    const found = (who, name, companyName, options) =>
+        createOwner(services, { ...LOGINS[who], name, companyName, timeZone, ...options });
+    await Promise.all([
+        found('outsider', 'Olivia Marsh', 'Farshore Supply'),
+        found('newcomer', 'Noor Rahman', 'Firstlight', { plan: 'trial', onboarded: false }),
+        found('lapsed', 'Leo Brandt', 'Lowtide', { plan: 'expired' }),
+    ]);
+    const owner = await found('owner', 'Maya Lindqvist', 'Harborlight');
+    await owner.ref('teams', owner.teamId).update({
+        website: 'harborlight.example',
+        industry: 'Software',
+        description:
+            'Harborlight shows operations teams every shipment on one screen and warns them before it is late.',
+        brandVoice: 'Plain and specific. Short sentences, one number per claim, no superlatives.',
+        postalAddress: 'Harborlight Inc., 12 Quay Street, Portland, ME 04101',
+    });
+    return { owner, seller: await createSeller(owner, { ...LOGINS.seller, name: 'Jonas Okafor' }) };
+};

@@ -1,0 +1,161 @@
+import { DAY_MS, wordsOf } from '@tackline/domain';
+
+const STARTS =
+    'Alder Amber Birch Blue Bright Cedar Clear Copper Elm Ever Fair Fern Granite Green High Iron Juniper Kestrel Lark Maple North Oak Pine Quill Red Silver Stone Swift True West'.split(
+        ' ',
+    );
+const ENDS =
+    'bank bridge brook crest field ford gate haven line mark mont peak point port ridge stead vale view way wood'.split(
+        ' ',
+    );
+const FIRST_NAMES =
+    'Aisha Anders Camille Chen Daniel Diego Elena Emeka Fatima Freya Grace Hannah Hiro Ines Ivan Jamal Julia Kavya Lars Lucía Marcus Mei Nadia Oscar Priya Rafael Sofia Tomás Yusuf Zoë'.split(
+        ' ',
+    );
+const LAST_NAMES =
+    "Abara Andersen Bauer Bianchi Castillo Dubois Eriksen Fischer Gupta Haddad Ito Jansen Kim Kowalski Larsen Mensah Moreau Müller Nakamura Novak O'Neil Okafor Patel Quinn Reyes Rossi Silva Tanaka Walsh Zhang".split(
+        ' ',
+    );
+const REGIONS = [
+    'United States',
+    'United States',
+    'United States',
+    'Canada',
+    'United Kingdom',
+    'Germany',
+    'Germany',
+    'Netherlands',
+    'France',
+    'Sweden',
+    'Poland',
+    'Australia',
+    'Singapore',
+    'Brazil',
+];
+
+// Industry → the last words of its companies' names, and what they do.
+const TRADES = {
+    Logistics: [
+        ['Freight', 'Logistics', 'Cargo'],
+        [
+            'runs a regional trucking fleet',
+            'operates cold chain warehouses',
+            'forwards ocean and air freight',
+        ],
+    ],
+    Manufacturing: [
+        ['Industries', 'Works', 'Components'],
+        [
+            'machines precision parts for export',
+            'builds packaging lines',
+            'supplies carmakers from three plants',
+        ],
+    ],
+    Retail: [
+        ['Outfitters', 'Market', 'Home'],
+        [
+            'sells outdoor gear in stores and by ecommerce',
+            'runs a grocery chain with its own fleet',
+            'ships furniture from one warehouse',
+        ],
+    ],
+    Software: [
+        ['Labs', 'Systems', 'Cloud'],
+        [
+            'builds billing tools for clinics',
+            'sells an AI assistant to support teams',
+            'hosts ecommerce storefronts',
+        ],
+    ],
+    Healthcare: [
+        ['Health', 'Medical', 'Diagnostics'],
+        ['runs outpatient clinics', 'distributes vaccines by cold chain', 'makes imaging devices'],
+    ],
+    'Financial Services': [
+        ['Capital', 'Mutual', 'Payments'],
+        ['lends to small businesses', 'insures cargo and fleet operators', 'clears card payments'],
+    ],
+    Energy: [
+        ['Energy', 'Power', 'Solar'],
+        ['installs rooftop solar', 'services offshore wind farms', 'stores power for the grid'],
+    ],
+    'Food & Beverage': [
+        ['Foods', 'Brewing', 'Farms'],
+        [
+            'packs fresh produce for export',
+            'brews and bottles for grocers',
+            'delivers chilled meals by cold chain',
+        ],
+    ],
+};
+
+const TITLES = [
+    'Chief Operating Officer',
+    'VP Operations',
+    'VP Supply Chain',
+    'Director of Logistics',
+    'Head of Procurement',
+    'Chief Financial Officer',
+    'IT Director',
+    'Operations Manager',
+    'Supply Chain Analyst',
+];
+
+const HEADLINES = {
+    news: [
+        'opens a second distribution centre',
+        'names a new chief executive',
+        'wins a national contract',
+    ],
+    hiring: ['is hiring a Head of Supply Chain', 'adds 40 roles in operations'],
+    funding: ['raises a $24M Series B', 'secures growth funding for Europe'],
+    tech: ['moves its ERP to the cloud', 'rolls out warehouse automation'],
+};
+
+export const inventPerson = (random, domain, title = random.pick(TITLES)) => {
+    const name = `${random.pick(FIRST_NAMES)} ${random.pick(LAST_NAMES)}`;
+    // 555-01xx numbers are reserved for fiction.
+    return {
+        name,
+        title,
+        email: `${wordsOf(name).join('.')}@${domain}`,
+        phone: `+1 202 555 01${random.between(10, 99)}`,
+    };
+};
+
+const inventCompany = (random, stem) => {
+    const industry = random.pick(Object.keys(TRADES));
+    const [endings, trades] = TRADES[industry];
+    const name = `${stem} ${random.pick(endings)}`;
+    const domain = `${wordsOf(stem).join('')}.example`;
+    return {
+        name,
+        domain,
+        industry,
+        employees: random.pick([12, 40, 90, 150, 300, 600, 1500, 4000]) + random.between(0, 60),
+        region: random.pick(REGIONS),
+        description: `${name} ${random.pick(trades)}. Founded in ${random.between(1968, 2021)}.`,
+        people: random
+            .shuffle(TITLES)
+            .slice(0, random.between(2, 3))
+            .map(title => inventPerson(random, domain, title)),
+        signals: random
+            .shuffle(Object.keys(HEADLINES))
+            .slice(0, random.between(0, 2))
+            .map(kind => ({
+                kind,
+                title: `${name} ${random.pick(HEADLINES[kind])}`,
+                url: `https://${domain}/press/${kind}`,
+                publishedAt: Date.now() - random.between(1, 150) * DAY_MS,
+            })),
+    };
+};
+
+/** Fictional companies with their people and signals. */
+export const inventDirectory = (random, count) => {
+    const stems = random.shuffle(STARTS.flatMap(start => ENDS.map(end => start + end)));
+    return Array.from({ length: count }, (unused, index) => {
+        const round = Math.floor(index / stems.length);
+        return inventCompany(random, stems[index % stems.length] + (round ? ` ${round + 1}` : ''));
+    });
+};

@@ -1,0 +1,68 @@
+import { ActivityIndicator } from 'react-native';
+import { NEEDS_CONNECTION } from '@tackline/domain';
+import { useOnline } from '../src/hooks/useOnline';
+import { tint, TOUCH_SIZE, usePalette, useStyles } from '../src/theme';
+import AppText from './AppText';
+import Glyph from './Glyph';
+import Tappable from './Tappable';
+
+const INKS = { main: 'onFill', soft: 'purple', quiet: 'blue', dashed: 'blue', danger: 'error' };
+
+/** A labelled button. With `needsConnection` it is off, and says why, while the phone is offline. */
+const ActionButton = ({
+    title,
+    icon,
+    look = 'main',
+    compact,
+    busy,
+    disabled,
+    needsConnection,
+    style,
+    ...props
+}) => {
+    const styles = useStyles(stylesFor);
+    const palette = usePalette();
+    const cutOff = !useOnline() && needsConnection;
+    const shownIcon = cutOff ? 'cloud-offline' : icon;
+    return (
+        <Tappable
+            disabled={Boolean(disabled || busy || cutOff)}
+            aria-busy={busy}
+            style={[styles.button, styles[look], compact && styles.compact, style]}
+            {...props}
+        >
+            {busy && <ActivityIndicator color={palette[INKS[look]]} aria-hidden />}
+            {!busy && shownIcon && <Glyph name={shownIcon} tone={INKS[look]} />}
+            <AppText
+                kind={compact ? 'body' : 'row'}
+                bold
+                center
+                tone={INKS[look]}
+                style={styles.title}
+            >
+                {cutOff ? NEEDS_CONNECTION : title}
+            </AppText>
+        </Tappable>
+    );
+};
+
+const stylesFor = palette => ({
+    button: {
+        minHeight: 54,
+        borderRadius: 14,
+        paddingHorizontal: 20,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+    },
+    compact: { minHeight: TOUCH_SIZE, borderRadius: 12, paddingHorizontal: 14 },
+    title: { flexShrink: 1 },
+    main: { backgroundColor: palette.purple },
+    soft: { backgroundColor: tint(palette.purple) },
+    quiet: { minHeight: TOUCH_SIZE },
+    dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.outline },
+    danger: { backgroundColor: tint(palette.error) },
+});
+
+export default ActionButton;

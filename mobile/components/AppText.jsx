@@ -1,0 +1,62 @@
+import { StyleSheet, Text } from 'react-native';
+import { useStyles } from '../src/theme';
+
+const TONES = [
+    'text',
+    'secondary',
+    'muted',
+    'purple',
+    'blue',
+    'onFill',
+    'success',
+    'warning',
+    'error',
+    'indigo',
+];
+const QUIET_KINDS = { small: 'secondary', label: 'muted' };
+
+/** All text. `kind` is one of the type styles below and `tone` a colour of the palette. */
+const AppText = ({
+    kind = 'body',
+    tone = QUIET_KINDS[kind] ?? 'text',
+    bold,
+    center,
+    grow,
+    lines,
+    style,
+    ...props
+}) => {
+    const tones = useStyles(tonesFor);
+    return (
+        <Text
+            numberOfLines={lines}
+            style={[
+                styles[kind],
+                tones[tone],
+                bold && styles.bold,
+                center && styles.center,
+                grow && styles.grow,
+                style,
+            ]}
+            {...props}
+        />
+    );
+};
+
+const tonesFor = palette => Object.fromEntries(TONES.map(tone => [tone, { color: palette[tone] }]));
+
+const styles = StyleSheet.create({
+    title: { fontSize: 26, fontWeight: '800' },
+    figure: { fontSize: 22, fontWeight: '800' },
+    heading: { fontSize: 20, fontWeight: '700' },
+    section: { fontSize: 18, fontWeight: '700' },
+    row: { fontSize: 16, fontWeight: '700' },
+    body: { fontSize: 15, lineHeight: 21 },
+    small: { fontSize: 13, lineHeight: 18 },
+    label: { fontSize: 11, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
+    bold: { fontWeight: '700' },
+    center: { textAlign: 'center' },
+    grow: { flex: 1 },
+});
+
+export default AppText;

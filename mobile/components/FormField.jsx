@@ -1,0 +1,18 @@
+import { useController } from 'react-hook-form';
+import TextField from './TextField';
+
+/** Ties a field to a form. `as` is any field that takes `value`, `onChange` and `error`. */
+const FormField = ({ form, name, as: Field = TextField, ...props }) => {
+    const { field, fieldState } = useController({ control: form.control, name });
+    return (
+        <Field
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message ?? fieldState.error?.root?.message}
+            {...(Field === TextField && { ref: field.ref, onBlur: field.onBlur })}
+            {...props}
+        />
+    );
+};
+
+export default FormField;

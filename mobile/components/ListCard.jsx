@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText';
+import Card from './Card';
+import Glyph from './Glyph';
+import IconTile from './IconTile';
+import InitialsBadge from './InitialsBadge';
+import Row from './Row';
+import Tappable from './Tappable';
+
+/**
+ * A row of a list: initials or an `icon`, a title, a subtitle and `pills`. `trailing` stands inside
+ * the pressable part; `accessory` is a control of its own beside it.
+ */
+const ListCard = ({
+    title,
+    subtitle,
+    icon,
+    tone,
+    initialsOf = title,
+    pills,
+    trailing,
+    accessory,
+    stripe,
+    ...props
+}) => {
+    const Body = props.onPress ? Tappable : View;
+    return (
+        <Card stripe={stripe} style={styles.card}>
+            <Body style={[styles.body, accessory && styles.beforeAccessory]} {...props}>
+                {icon ? <IconTile icon={icon} tone={tone} /> : <InitialsBadge name={initialsOf} />}
+                <View style={styles.texts}>
+                    <AppText kind="row" lines={2}>
+                        {title}
+                    </AppText>
+                    {Boolean(subtitle) && (
+                        <AppText kind="small" lines={2}>
+                            {subtitle}
+                        </AppText>
+                    )}
+                    {Boolean(pills) && (
+                        <Row wrap gap={6} style={styles.pills}>
+                            {pills}
+                        </Row>
+                    )}
+                </View>
+                {trailing}
+                {props.onPress && !accessory && (
+                    <Glyph name="chevron-forward" size={18} tone="muted" />
+                )}
+            </Body>
+            {accessory && <View style={styles.accessory}>{accessory}</View>}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
+    beforeAccessory: { paddingRight: 4 },
+    texts: { flex: 1, gap: 2 },
+    pills: { marginTop: 4 },
+    accessory: { paddingRight: 8 },
+});
+
+export default ListCard;

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { useStyles } from '../src/theme';
+import AppText from './AppText';
+import Glyph from './Glyph';
+import IconTile from './IconTile';
+import Tappable from './Tappable';
+
+/** A row of a menu or of Settings, for a flush Card. With `selected` it is one of several choices. */
+const OptionRow = ({ label, hint, value, icon, tone = 'blue', selected, opens, ...props }) => {
+    const styles = useStyles(stylesFor);
+    return (
+        <Tappable
+            role={selected === undefined ? 'button' : 'radio'}
+            aria-checked={selected}
+            label={value ? `${label}: ${value}` : label}
+            accessibilityHint={hint}
+            style={styles.row}
+            {...props}
+        >
+            {icon && <IconTile icon={icon} tone={tone} size={34} />}
+            <View style={styles.texts}>
+                <AppText
+                    tone={tone === 'error' && selected === undefined ? 'error' : 'text'}
+                    style={styles.label}
+                >
+                    {label}
+                </AppText>
+                {Boolean(hint) && <AppText kind="small">{hint}</AppText>}
+            </View>
+            {Boolean(value) && (
+                <AppText tone="muted" lines={1} style={styles.value}>
+                    {value}
+                </AppText>
+            )}
+            {selected && <Glyph name="checkmark" size={22} tone="blue" />}
+            {opens && <Glyph name="chevron-forward" size={18} tone="muted" />}
+        </Tappable>
+    );
+};
+
+const stylesFor = palette => ({
+    // The card clips the first row's divider.
+    row: {
+        minHeight: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingHorizontal: 14,
+        paddingVertical: 9,
+        marginTop: -1,
+        borderTopWidth: 1,
+        borderColor: palette.border,
+    },
+    texts: { flex: 1 },
+    label: { fontWeight: '600' },
+    value: { maxWidth: '45%' },
+});
+
+export default OptionRow;

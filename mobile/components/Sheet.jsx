@@ -1,0 +1,110 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../src/hooks/useBackButton';
+import { useLayout } from '../src/hooks/useLayout';
+import { GUTTER, useStyles } from '../src/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+
+const WIDEST = 560;
+const TALL = ['94%'];
+const QUICK = { duration: 180 };
+
+const Backdrop = props => (
+    <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessibilityLabel="Dismiss"
+    />
+);
+
+const Background = ({ style }) => <View style={[style, useStyles(stylesFor).background]} />;
+
+const Handle = () => <View style={useStyles(stylesFor).handle} />;
+
+/**
+ * A bottom sheet that is open for as long as it is rendered. One that holds an input must be
+ * `tall`, which keeps the input clear of the keyboard.
+ */
+const Sheet = ({ title, tall, onClose, children }) => {
+    const styles = useStyles(stylesFor);
+    const sheet = useRef(null);
+    const insets = useSafeAreaInsets();
+    const { width, height } = useLayout();
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        sheet.current.present();
+    }, []);
+    useBackButton(onClose);
+
+    return (
+        <BottomSheetModal
+            ref={sheet}
+            stackBehavior="push"
+            snapPoints={tall ? TALL : undefined}
+            enableDynamicSizing={!tall}
+            maxDynamicContentSize={height * 0.88}
+            topInset={insets.top}
+            animationConfigs={QUICK}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+            // The library also reports a sheet that closed because it was no longer rendered.
+            onDismiss={() => sheet.current && onClose()}
+        >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    style={[
+                        styles.content,
+                        { paddingBottom: tall ? height * 0.45 : insets.bottom + GUTTER },
+                    ]}
+                >
+                    <Row style={styles.header}>
+                        <AppText kind="section" role="heading" aria-level={2} lines={2} grow>
+                            {title}
+                        </AppText>
+                        <IconButton icon="close" tone="secondary" label="Close" onPress={onClose} />
+                    </Row>
+                    {children}
+                </View>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+};
+
+const stylesFor = palette => ({
+    background: {
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+        borderColor: palette.border,
+        backgroundColor: palette.page,
+        pointerEvents: 'none',
+    },
+    handle: {
+        alignSelf: 'center',
+        width: 40,
+        height: 4,
+        marginTop: 10,
+        marginBottom: 2,
+        borderRadius: 2,
+        backgroundColor: palette.outline,
+    },
+    content: { paddingHorizontal: GUTTER, gap: 12 },
+    header: { marginRight: -10, marginBottom: -4 },
+});
+
+export default Sheet;

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import Card from './Card';
+
+const StatTile = ({ figure, caption, tone = 'blue', ...props }) => (
+    <Card style={styles.tile} {...props}>
+        <AppText kind="figure" tone={tone} center>
+            {figure}
+        </AppText>
+        <AppText kind="small" center>
+            {caption}
+        </AppText>
+    </Card>
+);
+
+const styles = StyleSheet.create({
+    tile: {
+        flex: 1,
+        alignSelf: 'stretch',
+        justifyContent: 'center',
+        gap: 2,
+        borderRadius: 12,
+        paddingHorizontal: 6,
+        paddingVertical: 12,
+    },
+});
+
+export default StatTile;

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clipText, matchesQuery, MAX_NAME_LENGTH, textKey } from '@tackline/domain';
+import Chip from './Chip';
+import IconButton from './IconButton';
+import TextField from './TextField';
+
+const SHOWN_SUGGESTIONS = 6;
+
+const holds = (tags, tag) => tags.some(other => textKey(other) === textKey(tag));
+
+const withTag = (tags, text) =>
+    textKey(text) && !holds(tags, text) ? [...tags, clipText(text.trim(), MAX_NAME_LENGTH)] : tags;
+
+/** A list of short texts. What is still in the input counts too, so saving never drops it. */
+const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
+    const [{ typed, counted }, setInput] = useState({ typed: '', counted: false });
+    const settled = counted ? value.slice(0, -1) : value;
+
+    const update = (tags, text) => {
+        const next = withTag(tags, text);
+        setInput({ typed: text, counted: next !== tags });
+        onChange(next);
+    };
+    const settle = () => update(value, '');
+
+    const offered = suggestions
+        .filter(tag => !holds(settled, tag) && (!typed.trim() || matchesQuery(tag, typed)))
+        .slice(0, SHOWN_SUGGESTIONS);
+
+    return (
+        <View>
+            <TextField
+                value={typed}
+                onChange={text => update(settled, text)}
+                onSubmitEditing={settle}
+                submitBehavior="submit"
+                enterKeyHint="done"
+                trailing={
+                    counted && (
+                        <IconButton
+                            icon="add-circle"
+                            tone="blue"
+                            label={`Add to ${field.label}`}
+                            onPress={settle}
+                        />
+                    )
+                }
+                {...field}
+            />
+            <View style={styles.chips}>
+                {settled.map(tag => (
+                    <Chip
+                        key={tag}
+                        text={tag}
+                        selected
+                        trailingIcon="close"
+                        onPress={() =>
+                            update(
+                                settled.filter(other => other !== tag),
+                                typed,
+                            )
+                        }
+                    />
+                ))}
+                {offered.map(tag => (
+                    <Chip
+                        key={tag}
+                        text={tag}
+                        selected={false}
+                        icon="add"
+                        onPress={() => update(withTag(settled, tag), '')}
+                    />
+                ))}
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});
+
+export default TagsField;

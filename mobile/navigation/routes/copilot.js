@@ -1,0 +1,3 @@
+import ChatScreen from '../../screens/copilot/ChatScreen';
+
+export const copilotRoutes = { Chat: ChatScreen };

@@ -1,0 +1,3 @@
+import DraftScreen from '../../screens/engage/DraftScreen';
+
+export const engageRoutes = { Draft: DraftScreen };

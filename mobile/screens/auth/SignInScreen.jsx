@@ -1,0 +1,46 @@
+import { signInSchema } from '@tackline/domain';
+import { ActionButton, FormField, SubmitButton } from '../../components';
+import { signInWithPassword } from '../../src/api/account';
+import { useServices } from '../../src/context/ServicesContext';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import WelcomePage from './WelcomePage';
+
+const SignInScreen = ({ navigation }) => {
+    const services = useServices();
+    const form = useSchemaForm(signInSchema, { email: '', password: '' });
+    const signIn = values => signInWithPassword(services, values);
+
+    return (
+        <WelcomePage title="Sign in to Tackline" hint="Use the same account as on the web.">
+            <FormField
+                form={form}
+                name="email"
+                label="Email"
+                icon="mail"
+                kind="email"
+                autoComplete="email"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('password')}
+            />
+            <FormField
+                form={form}
+                name="password"
+                label="Password"
+                icon="lock-closed"
+                kind="password"
+                autoComplete="current-password"
+                enterKeyHint="go"
+                onSubmitEditing={form.submitWith(signIn)}
+            />
+            <SubmitButton form={form} title="Sign in" onSubmit={signIn} />
+            <ActionButton
+                look="quiet"
+                compact
+                title="Create an account"
+                onPress={() => navigation.navigate('SignUp')}
+            />
+        </WelcomePage>
+    );
+};
+
+export default SignInScreen;

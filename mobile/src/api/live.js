@@ -1,0 +1,106 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { compareBySpec, matchesSpec } from '@tackline/domain';
+import { useStore } from '../context/SessionContext';
+import { useOnline } from '../hooks/useOnline';
+import { listKey, recordKey } from '../offline/cache';
+import { withWrites } from '../offline/overlay';
+
+// The two hooks behind every read. They show the stored copy at once, keep it current with a
+// listener, and lay the seller's waiting writes over it.
+
+export const PAGE_SIZE = 30;
+
+const useWrites = (store, path) =>
+    useSyncExternalStore(store.overlay.subscribe, () => store.overlay.writesAt(path));
+
+const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
+
+const waitingStatus = (entry, online) => {
+    if (!online) {
+        return 'offline';
+    }
+    return entry?.failed ? 'error' : 'loading';
+};
+
+/**
+ * The records for a spec from the catalogue; none while the spec is null.
+ * `status` is 'loading', 'offline' or 'error' while there is nothing to show, then 'ready'.
+ */
+export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
+    const store = useStore();
+    const online = useOnline();
+    const signature = JSON.stringify(givenSpec ?? null);
+    const spec = useMemo(() => JSON.parse(signature), [signature]);
+    const path = spec && store.pathOf(spec.collection);
+
+    // Each page doubles the listener's limit, so reads stay in proportion to the rows seen.
+    const [grown, setGrown] = useState(null);
+    const size = grown?.signature === signature ? grown.size : pageSize;
+
+    useEffect(
+        () => (spec ? store.watchers.watchList(path, spec, size) : undefined),
+        [store, path, spec, size],
+    );
+
+    const entry = useEntry(listKey(path, spec));
+    const writes = useWrites(store, path);
+    const stored = entry?.rows;
+    const rows = useMemo(
+        () =>
+            spec
+                ? withWrites(stored ?? store.cache.recordsAt(path), writes, store.cache)
+                      .filter(record => matchesSpec(record, spec))
+                      .sort(compareBySpec(spec))
+                      .slice(0, stored || !online ? Infinity : size)
+                : [],
+        [store, path, spec, stored, writes, size, online],
+    );
+
+    const hasMore = Boolean(entry?.hasMore);
+    const canGrow = hasMore && stored.length >= size;
+    return {
+        rows,
+        status: stored || rows.length || !spec ? 'ready' : waitingStatus(entry, online),
+        hasMore,
+        loadMore: useCallback(
+            () => canGrow && setGrown({ signature, size: size * 2 }),
+            [canGrow, signature, size],
+        ),
+        refresh: store.refresh,
+    };
+};
+
+/** One record. `status` is as for a list, or 'missing' when the server has no such record. */
+export const useRecord = (collection, id) => {
+    const store = useStore();
+    const online = useOnline();
+    const path = id ? store.pathOf(collection) : null;
+
+    useEffect(() => (id ? store.watchers.watchRecord(path, id) : undefined), [store, path, id]);
+
+    const entry = useEntry(recordKey(path, id));
+    const writes = useWrites(store, path);
+    const stored = store.cache.peek(path, id);
+    const record = useMemo(
+        () =>
+            withWrites(stored ? [stored] : [], writes, store.cache).find(each => each.id === id) ??
+            null,
+        [store, stored, writes, id],
+    );
+
+    const absentStatus = !id || entry?.record === null ? 'missing' : waitingStatus(entry, online);
+    return { record, status: record ? 'ready' : absentStatus, refresh: store.refresh };
+};
+
+/** Binds a module's write functions, each `(store, ...args)`, to the signed-in person's store. */
+export const useBound = actions => {
+    const store = useStore();
+    return useMemo(
+        () =>
+            Object.fromEntries(
+                Object.entries(actions).map(([name, action]) => [name, action.bind(null, store)]),
+            ),
+        [store, actions],
+    );
+};

@@ -1,0 +1,71 @@
+import { hashKey } from '@tanstack/react-query';
+import { compareBySpec } from '@tackline/domain';
+
+export const CACHE_FORMAT = 1;
+
+const MAX_ENTRIES = 300;
+const MAX_ROWS = 120;
+const SAVE_DELAY_MS = 250;
+
+const storedForm = ({ queryKey, state }) => {
+    const [kind, , spec] = queryKey;
+    const { failed, ...data } = state.data;
+    if (kind === 'list' && data.rows?.length > MAX_ROWS) {
+        Object.assign(data, {
+            rows: [...data.rows].sort(compareBySpec(spec)).slice(0, MAX_ROWS),
+            hasMore: true,
+        });
+    }
+    return { format: CACHE_FORMAT, queryKey, data, savedAt: state.dataUpdatedAt };
+};
+
+/** The person's own user and team records outlast all others: the app cannot open without them. */
+const rankOf = ({ queryKey: [, path], savedAt }) =>
+    path === 'users' || path === 'teams' ? Number.MAX_SAFE_INTEGER : savedAt;
+
+const restore = async (cache, shelf) => {
+    const entries = (await shelf.readAll()).sort((a, b) => rankOf(b) - rankOf(a));
+    const kept = entries.filter(entry => entry.format === CACHE_FORMAT).slice(0, MAX_ENTRIES);
+    for (const { queryKey, data, savedAt } of kept) {
+        cache.queryClient.setQueryData(queryKey, data, { updatedAt: savedAt });
+        (data.rows ?? [data.record]).forEach(
+            record => record && cache.remember(queryKey[1], record),
+        );
+    }
+    await shelf.remove(
+        entries.filter(entry => !kept.includes(entry)).map(entry => hashKey(entry.queryKey)),
+    );
+};
+
+/**
+ * Fills the cache from storage, then stores each entry as it changes, one key per query. Lists and
+ * records are stored, and any object under a key that starts with 'stored'.
+ */
+export const keepCacheStored = async (cache, shelf) => {
+    await restore(cache, shelf).catch(shelf.clear);
+
+    let changed = {};
+    let timer = null;
+    const save = () => {
+        const entries = Object.entries(changed).map(([hash, query]) => [hash, storedForm(query)]);
+        changed = {};
+        timer = null;
+        // The cache can be fetched again, so it gives way when storage is full.
+        shelf.write(Object.fromEntries(entries)).catch(shelf.clear);
+    };
+
+    const unsubscribe = cache.queryClient.getQueryCache().subscribe(({ action, query }) => {
+        if (
+            action?.type === 'success' &&
+            ['list', 'record', 'stored'].includes(query.queryKey[0])
+        ) {
+            changed[query.queryHash] = query;
+            timer ??= setTimeout(save, SAVE_DELAY_MS);
+        }
+    });
+
+    return () => {
+        unsubscribe();
+        clearTimeout(timer);
+    };
+};

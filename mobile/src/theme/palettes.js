@@ -1,0 +1,48 @@
+export const lightPalette = {
+    dark: false,
+    page: '#f8f8f8',
+    card: '#ffffff',
+    border: '#e0e0e0',
+    input: '#ffffff',
+    outline: '#909090',
+    text: '#1a1a1a',
+    secondary: '#555555',
+    muted: '#696969',
+    purple: '#6200ee',
+    blue: '#0065d2',
+    onFill: '#ffffff',
+    success: '#2c7830',
+    warning: '#925e06',
+    error: '#c62828',
+    indigo: '#4e51ef',
+    ownBubble: '#cfe9ff',
+    otherBubble: '#e0e0e0',
+    scrim: '#00000080',
+    shadow: '0 6px 20px #00000030',
+};
+
+export const darkPalette = {
+    dark: true,
+    page: '#0f0f0f',
+    card: '#1c1c1e',
+    border: '#2c2c2e',
+    input: '#2c2c2e',
+    outline: '#757579',
+    text: '#f2f2f7',
+    secondary: '#aeaeb2',
+    muted: '#939396',
+    purple: '#bb86fc',
+    blue: '#4db6ff',
+    onFill: '#000000',
+    success: '#30d158',
+    warning: '#f59e0b',
+    error: '#ff594f',
+    indigo: '#8588f4',
+    ownBubble: '#3a1f6e',
+    otherBubble: '#2c2c2e',
+    scrim: '#000000a6',
+    shadow: '0 6px 20px #000000a0',
+};
+
+export const INITIALS_FILLS = ['#6265f1', '#eb0d33', '#a56a07', '#0c875e', '#1e6ff5', '#8655f6'];
+export const INITIALS_INK = '#ffffff';

@@ -1,0 +1,11 @@
+/** A set of listeners. */
+export const createSignal = () => {
+    const listeners = new Set();
+    return {
+        emit: event => [...listeners].forEach(listener => listener(event)),
+        subscribe: listener => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+};

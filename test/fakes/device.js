@@ -1,0 +1,34 @@
+import { createSignal } from '../../mobile/src/utils/signal.js';
+
+/** AsyncStorage in memory. While `isFull()` says so, writes fail. */
+export const createFakeStorage = (isFull = () => false) => {
+    const items = new Map();
+    const setMany = async entries => {
+        if (isFull(items)) {
+            throw new Error('database or disk is full');
+        }
+        Object.entries(entries).forEach(([key, value]) => items.set(key, value));
+    };
+    return {
+        items,
+        setMany,
+        setItem: (key, value) => setMany({ [key]: value }),
+        getItem: async key => items.get(key) ?? null,
+        getMany: async keys => Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+        getAllKeys: async () => [...items.keys()],
+        removeItem: async key => items.delete(key),
+        removeMany: async keys => keys.forEach(key => items.delete(key)),
+    };
+};
+
+export const createFakeConnectivity = (online = true) => {
+    const { emit, subscribe } = createSignal();
+    return {
+        subscribe,
+        isOnline: () => online,
+        set: next => {
+            online = next;
+            emit();
+        },
+    };
+};
