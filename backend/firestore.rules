@@ -285,6 +285,65 @@ service cloud.firestore {
                 allow update: if ownerChanges(teamId, fields()) && isValid(request.resource.data);
             }
 
+            match /notes/{id} {
+                function isValid(note) {
+                    return isText(note.text, 10000) && note.text.trim().size() > 0
+                        && note.targetType in ['company', 'contact', 'opportunity']
+                        && isId(note.targetId) && isId(note.companyId);
+                }
+
+                allow read: if isMember(teamId);
+                allow create: if creates(teamId, ['targetType', 'targetId', 'companyId', 'text'])
+                    && isValid(request.resource.data);
+                allow update: if ownerChanges(teamId, ['text']) && isValid(request.resource.data);
+            }
+
+            match /cadences/{id} {
+                function isStep(step, after) {
+                    return step.keys().hasOnly(['id', 'dayOffset', 'subject', 'body'])
+                        && step.dayOffset is int && step.dayOffset > after
+                        && isText(step.subject, 300) && isText(step.body, 10000);
+                }
+
+                function follows(steps, index) {
+                    return index >= steps.size() || isStep(steps[index], steps[index - 1].dayOffset);
+                }
+
+                // Rules have no loops.
+                function isValid(cadence) {
+                    let steps = cadence.steps;
+                    return isName(cadence.name) && isList(steps, 10) && isStep(steps[0], -1)
+                        && follows(steps, 1) && follows(steps, 2) && follows(steps, 3)
+                        && follows(steps, 4) && follows(steps, 5) && follows(steps, 6)
+                        && follows(steps, 7) && follows(steps, 8) && follows(steps, 9);
+                }
+
+                allow read: if isMember(teamId);
+                allow create: if creates(teamId, ['name', 'steps']) && isValid(request.resource.data);
+                allow update: if ownerChanges(teamId, ['name', 'steps'])
+                    && isValid(request.resource.data);
+            }
+
+            // The server creates a source document, once it has checked the uploaded file.
+            match /documents/{id} {
+                function fields() {
+                    return ['title', 'text', 'description', 'terms', 'nameKey'];
+                }
+
+                function isValid(document) {
+                    return isName(document.title) && isText(document.text, 100000)
+                        && isText(document.description, 5000) && isList(document.sourceIds, 20)
+                        && isSearchable(document);
+                }
+
+                allow read: if isMember(teamId);
+                allow create: if creates(teamId, fields().concat(['kind', 'sourceIds']))
+                    && request.resource.data.kind
+                        in ['podcast', 'white_paper', 'blog', 'outreach', 'account_plan', 'poc']
+                    && isValid(request.resource.data);
+                allow update: if ownerChanges(teamId, fields()) && isValid(request.resource.data);
+            }
+
             match /drafts/{id} {
                 function fields() {
                     return ['to', 'subject', 'body', 'contactId', 'opportunityId', 'companyId'];
@@ -324,6 +383,18 @@ service cloud.firestore {
 
             match /signals/{id} {
                 allow read: if isMember(teamId);
+            }
+
+            match /enrollments/{id} {
+                allow read: if isMember(teamId);
+            }
+
+            match /suppressions/{id} {
+                allow read: if isMember(teamId);
+            }
+
+            match /replies/{id} {
+                allow read: if readsAsOwner();
             }
 
             match /tombstones/{id} {

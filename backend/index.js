@@ -1,13 +1,16 @@
+import { registry } from './src/areas.js';
 import { createFunctions } from './src/createFunctions.js';
 import { createServices } from './src/createServices.js';
-import { SECRET_NAMES } from './src/core/settings.js';
 
 export const {
     api,
     getSubscription,
+    requestCode,
+    verifyCode,
+    unsubscribe,
     copilotReply,
     billingWebhook,
     runJob,
     matchOnIcpChange,
     sweepJobs,
-} = createFunctions(() => createServices(process.env), { secrets: SECRET_NAMES });
+} = createFunctions(() => createServices(process.env), { secrets: registry.secrets });

@@ -16,3 +16,5 @@ export * from './jobs/index.js';
 export * from './pipeline/index.js';
 export * from './scout/index.js';
 export * from './search/index.js';
+export * from './studio/index.js';
+export * from './transfer/index.js';

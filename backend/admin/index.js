@@ -1,9 +1,10 @@
 import { createServices } from '../src/createServices.js';
 import { Refusal } from '../src/core/Refusal.js';
+import accountCommands from './accounts.js';
 import directoryCommands from './directory.js';
 
 // A command is { usage, about, run(services, args, print) }.
-const COMMANDS = { ...directoryCommands };
+const COMMANDS = { ...directoryCommands, ...accountCommands };
 
 const usageOf = name =>
     `npm run admin -- ${name} ${COMMANDS[name].usage}\n    ${COMMANDS[name].about}`;

@@ -1,20 +1,7 @@
 import * as domain from '@tackline/domain';
+import { registry } from '../src/areas.js';
 
 const RANGES = ['<', '<=', '>', '>='];
-
-/** Collections whose documents Firestore removes at their `expiresAt`. */
-const EXPIRING = ['jobs', 'tombstones'];
-
-/** Large fields that no query names. Each index entry costs storage and write time. */
-const UNINDEXED = {
-    companies: ['description', 'fieldTimes'],
-    contacts: ['fieldTimes'],
-    directory: ['description', 'people', 'signals'],
-    drafts: ['body', 'fieldTimes'],
-    jobs: ['cursor', 'input', 'result'],
-    messages: ['text'],
-    opportunities: ['fieldTimes'],
-};
 
 const subsetsOf = items =>
     items.reduce(
@@ -76,13 +63,13 @@ export const buildIndexFile = () => {
                 fieldPath: 'leaseUntil',
                 indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }],
             },
-            ...EXPIRING.map(collectionGroup => ({
+            ...registry.expiring.map(collectionGroup => ({
                 collectionGroup,
                 fieldPath: 'expiresAt',
                 ttl: true,
                 indexes: [],
             })),
-            ...Object.entries(UNINDEXED).flatMap(([collectionGroup, fields]) =>
+            ...Object.entries(registry.unindexed).flatMap(([collectionGroup, fields]) =>
                 fields.map(fieldPath => ({ collectionGroup, fieldPath, indexes: [] })),
             ),
         ],

@@ -1,5 +1,14 @@
 import { createFunctions } from '../../backend/src/createFunctions.js';
 import { createDevServices } from './services.js';
 
-export const { api, getSubscription, copilotReply, billingWebhook, runJob, matchOnIcpChange } =
-    createFunctions(() => createDevServices(process.env));
+export const {
+    api,
+    getSubscription,
+    requestCode,
+    verifyCode,
+    unsubscribe,
+    copilotReply,
+    billingWebhook,
+    runJob,
+    matchOnIcpChange,
+} = createFunctions(() => createDevServices(process.env));

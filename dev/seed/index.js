@@ -6,9 +6,10 @@ import { seedEngage } from './engage.js';
 import { seedPipeline } from './pipeline.js';
 import { createRandom } from './random.js';
 import { seedScout } from './scout.js';
+import { seedStudio } from './studio.js';
 
 /** Each step takes what the earlier ones gave, and may add to it. */
-const STEPS = [seedAccounts, seedScout, seedPipeline, seedEngage, seedCopilot];
+const STEPS = [seedAccounts, seedScout, seedPipeline, seedEngage, seedStudio, seedCopilot];
 
 const marker = services => services.db.doc('devState/seed');
 

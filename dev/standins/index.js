@@ -1,4 +1,6 @@
 import billing from './billing.js';
+import feeds from './feeds.js';
+import files from './files.js';
 import mail from './mail/index.js';
 import model from './model/index.js';
 
@@ -7,4 +9,4 @@ import model from './model/index.js';
  * `settings` gives the backend's settings that lead to it. Its router is served at /dev/<name>, and
  * `start` may give a function that stops it.
  */
-export const STAND_INS = [billing, mail, model];
+export const STAND_INS = [billing, feeds, files, mail, model];

@@ -9,7 +9,28 @@ import OptionsSheet from './OptionsSheet';
 import Page from './Page';
 import Tappable from './Tappable';
 
-const MENU = [{ label: 'Settings', icon: 'settings', hint: 'Profile, team, mailbox and theme' }];
+const MENU = [
+    {
+        label: 'Target',
+        icon: 'locate',
+        tone: 'purple',
+        hint: 'ICPs, solutions, personas and named accounts',
+    },
+    {
+        label: 'Studio',
+        icon: 'color-wand',
+        tone: 'warning',
+        hint: 'Your documents, and content made from them',
+    },
+    {
+        label: 'Import and export',
+        route: 'Transfer',
+        icon: 'swap-vertical',
+        tone: 'success',
+        hint: 'Move in from another CRM, or take your data out',
+    },
+    { label: 'Settings', icon: 'settings', hint: 'Profile, team, mailbox and theme' },
+];
 
 /** A tab's page, with the menu on the left. `action` is the tab's own header button. */
 const TabPage = ({ action, children, ...page }) => {
@@ -25,7 +46,10 @@ const TabPage = ({ action, children, ...page }) => {
                     <InitialsBadge name={user.name} size={30} />
                 </Tappable>
             }
-            actions={[action]}
+            actions={[
+                action,
+                { icon: 'search', label: 'Search', onPress: () => navigation.navigate('Search') },
+            ]}
             {...page}
         >
             {children}

@@ -5,4 +5,6 @@ import { completeSignUp } from './signUp.js';
 export default {
     callables: { completeSignUp, getSubscription },
     endpoints: { billingWebhook },
+    secrets: ['BILLING_WEBHOOK_SECRET'],
+    expiring: ['rateCounters'],
 };

@@ -1,8 +1,5 @@
 import { Refusal } from './Refusal.js';
 
-/** Settings that hold a credential. A deployment keeps these in Secret Manager. */
-export const SECRET_NAMES = ['AI_API_KEY', 'BILLING_WEBHOOK_SECRET', 'SMTP_URL'];
-
 export const isLoopback = host => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
 
 export const createSettings = environment => {

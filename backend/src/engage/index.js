@@ -19,4 +19,6 @@ export default {
             }
         },
     },
+    secrets: ['SMTP_URL'],
+    unindexed: { drafts: ['body', 'fieldTimes'] },
 };

@@ -10,4 +10,6 @@ export default {
         },
     },
     schedules: { sweepJobs: { minutes: 1, run: sweepJobs } },
+    expiring: ['jobs'],
+    unindexed: { jobs: ['cursor', 'input', 'result'] },
 };

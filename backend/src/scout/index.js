@@ -5,4 +5,9 @@ export default {
     callables: { setScoutStatus },
     triggers: { matchOnIcpChange },
     jobs: { match: matchCompanies },
+    unindexed: {
+        companies: ['description', 'fieldTimes'],
+        contacts: ['fieldTimes'],
+        directory: ['description', 'people', 'signals'],
+    },
 };

@@ -12,6 +12,8 @@ export default {
     settings: ({ ports }) => ({
         SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
         MAIL_FROM: 'outreach@tackline.example',
+        ACCOUNT_SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
+        ACCOUNT_MAIL_FROM: 'accounts@tackline.example',
     }),
     start: async ({ router, ports, dataFolder }) => {
         const file = `${dataFolder}/sent-mail.json`;

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import express from 'express';
 import { copilotTasks } from './copilot.js';
+import { engageTasks } from './engage.js';
+import { studioTasks } from './studio.js';
 
 // Speaks the chat-completions protocol, and composes each answer from the records in the prompt.
 
@@ -8,7 +10,7 @@ const MODEL_NAME = 'Demo model';
 const WORD_DELAY_MS = 15;
 
 /** The task that `systemMessage` named → `(data, question) => text`. */
-const TASKS = { ...copilotTasks };
+const TASKS = { ...copilotTasks, ...engageTasks, ...studioTasks };
 
 export const composeAnswer = messages => {
     const system = messages[0].content;

@@ -10,6 +10,9 @@ import { copilotRoutes } from './copilot';
 import { engageRoutes } from './engage';
 import { pipelineRoutes } from './pipeline';
 import { scoutRoutes } from './scout';
+import { searchRoutes } from './search';
+import { studioRoutes } from './studio';
+import { transferRoutes } from './transfer';
 
 /** Route name → screen, for each phase of the session. The first one opens. */
 export const routesByPhase = {
@@ -24,5 +27,8 @@ export const routesByPhase = {
         ...engageRoutes,
         ...pipelineRoutes,
         ...scoutRoutes,
+        ...searchRoutes,
+        ...studioRoutes,
+        ...transferRoutes,
     },
 };
