@@ -19,6 +19,10 @@ export const useMemberNames = () => {
 const actions = {
     editTeam: (store, team, values) => store.edit('teams', team, values),
     editProfile: (store, user, values) => store.edit('users', user, values),
+    reassignRecord: (store, collection, record, ownerId) =>
+        store.preview(collection, record, { ownerId }, () =>
+            store.call('reassignRecord', { collection, id: record.id, ownerId }),
+        ),
     finishOnboarding: async (store, team, { profile, icp, solutions, personas }) => {
         await store.edit('teams', team, profile);
         await Promise.all([
