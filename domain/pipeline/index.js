@@ -1,3 +1,4 @@
+export * from './health.js';
 export * from './queries.js';
 export * from './schemas.js';
 export * from './stages.js';

@@ -12,3 +12,16 @@ export const companyDealsQuery = defineQuery({
     where: { companyId: ['companyId', '=='] },
     orderBy: [['updatedAt', 'desc']],
 });
+
+export const notesQuery = defineQuery({
+    collection: 'notes',
+    where: { targetId: ['targetId', '=='] },
+    orderBy: [['createdAt', 'desc']],
+});
+
+/** The notes on a company, and on its contacts and deals. */
+export const companyNotesQuery = defineQuery({
+    collection: 'notes',
+    where: { companyId: ['companyId', '=='] },
+    orderBy: [['createdAt', 'desc']],
+});

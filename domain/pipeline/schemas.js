@@ -1,6 +1,11 @@
 import * as v from 'valibot';
-import { amountField, dayField, idField, nameField } from '../common/fields.js';
+import { amountField, dayField, idField, nameField, requiredTextField } from '../common/fields.js';
 import { STAGES } from './stages.js';
+
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_NEXT_STEP_LENGTH = 500;
+export const MAX_LOST_REASON_LENGTH = 500;
+export const MAX_DEAL_CONTACTS = 100;
 
 export const dealSchema = v.object({
     name: nameField(),
@@ -8,5 +13,13 @@ export const dealSchema = v.object({
     amount: amountField,
     currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Choose a currency')),
     stage: v.picklist(STAGES, 'Choose a stage'),
-    closeDate: dayField,
+    // An imported deal may have no date, and can be edited without being given one.
+    closeDate: v.nullable(dayField),
 });
+
+export const nextStepSchema = v.object({
+    nextStep: requiredTextField(MAX_NEXT_STEP_LENGTH, 'Say what happens next'),
+    nextStepDate: dayField,
+});
+
+export const noteSchema = v.object({ text: requiredTextField(MAX_NOTE_LENGTH, 'Write a note') });

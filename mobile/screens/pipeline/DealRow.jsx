@@ -16,7 +16,9 @@ const DealRow = ({ deal, onMove }) => {
             pills={
                 <>
                     <Pill text={formatMoney(deal.amount, deal.currency)} />
-                    {!move && <Pill text={STAGE_LABELS[deal.stage]} {...STAGE_LOOKS[deal.stage]} />}
+                    {!move && deal.stage && (
+                        <Pill text={STAGE_LABELS[deal.stage]} {...STAGE_LOOKS[deal.stage]} />
+                    )}
                 </>
             }
             accessory={

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clipText, dayOf, formatNearDay, joinFacts, timeOf } from '@tackline/domain';
+import { ActionButton, AppText, Card, IconButton, InitialsBadge, Row } from '../../components';
+import { useMemberNames } from '../../src/api/team';
+import { useSession } from '../../src/context/SessionContext';
+
+const PREVIEW_LENGTH = 360;
+
+const NoteCard = ({ note }) => {
+    const navigation = useNavigation();
+    const { uid, user, timeZone, today } = useSession();
+    const nameOf = useMemberNames();
+    const [whole, setWhole] = useState(false);
+    const own = note.ownerId === uid;
+    const author = own ? user.name : nameOf(note.ownerId);
+    const day = formatNearDay(dayOf(note.createdAt, timeZone), today);
+
+    return (
+        <Card>
+            <Row gap={10}>
+                <InitialsBadge name={author} size={32} />
+                <View style={styles.byline}>
+                    <AppText kind="small" tone="text" bold lines={1}>
+                        {own ? 'You' : author}
+                    </AppText>
+                    <AppText kind="small" tone="muted">
+                        {joinFacts(
+                            `${day}, ${timeOf(note.createdAt, timeZone)}`,
+                            note.fieldTimes?.text > note.createdAt && 'edited',
+                        )}
+                    </AppText>
+                </View>
+                {own && (
+                    <IconButton
+                        icon="create"
+                        size={20}
+                        tone="blue"
+                        label="Edit note"
+                        onPress={() => navigation.navigate('NoteForm', { id: note.id })}
+                    />
+                )}
+            </Row>
+            <AppText selectable>{whole ? note.text : clipText(note.text, PREVIEW_LENGTH)}</AppText>
+            {note.text.length > PREVIEW_LENGTH && (
+                <ActionButton
+                    look="quiet"
+                    compact
+                    title={whole ? 'Show less' : 'Read all'}
+                    onPress={() => setWhole(!whole)}
+                />
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({ byline: { flex: 1 } });
+
+export default NoteCard;
