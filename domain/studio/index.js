@@ -1,1 +1,2 @@
-export {};
+export * from './documents.js';
+export * from './files.js';
