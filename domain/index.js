@@ -1,4 +1,5 @@
 export * from './common/calls.js';
+export * from './common/chunk.js';
 export * from './common/dates.js';
 export * from './common/domains.js';
 export * from './common/email.js';
@@ -13,6 +14,7 @@ export * from './accounts/index.js';
 export * from './copilot/index.js';
 export * from './engage/index.js';
 export * from './jobs/index.js';
+export * from './offline/index.js';
 export * from './pipeline/index.js';
 export * from './scout/index.js';
 export * from './search/index.js';

@@ -4,10 +4,15 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import { readConfig } from './src/config';
+import { clipboard } from './src/services/clipboard';
 import { connectivity } from './src/services/connectivity';
 import { startCrashReports } from './src/services/crashes';
 import DatePicker from './src/services/DatePicker';
+import { dictation } from './src/services/dictation';
+import { filePicker } from './src/services/filePicker';
 import { createFirebase } from './src/services/firebase';
+import { sharing } from './src/services/sharing';
+import { speech } from './src/services/speech';
 import { storage } from './src/services/storage';
 
 const config = readConfig();
@@ -19,6 +24,11 @@ const services = {
     storage,
     connectivity,
     DatePicker,
+    filePicker,
+    sharing,
+    clipboard,
+    speech,
+    dictation,
 };
 
 AppRegistry.registerComponent(name, () => () => createElement(App, { services }));

@@ -5,6 +5,10 @@ import { connectFirebase } from '../../mobile/src/api/connectFirebase';
 import { storage } from '../../mobile/src/services/storage';
 import { connectivity } from './connectivity';
 import DatePicker from './DatePicker';
+import { dictation } from './dictation';
+import { filePicker } from './filePicker';
+import { clipboard, sharing } from './sharing';
+import { speech } from './speech';
 
 const config = import.meta.env.APP_CONFIG;
 
@@ -15,6 +19,11 @@ const services = {
     storage,
     connectivity,
     DatePicker,
+    filePicker,
+    sharing,
+    clipboard,
+    speech,
+    dictation,
 };
 
 createRoot(document.getElementById('root')).render(<App services={services} />);

@@ -11,12 +11,12 @@ import { withWrites } from '../offline/overlay';
 
 export const PAGE_SIZE = 30;
 
-const useWrites = (store, path) =>
+export const useWrites = (store, path) =>
     useSyncExternalStore(store.overlay.subscribe, () => store.overlay.writesAt(path));
 
-const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
+export const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
 
-const waitingStatus = (entry, online) => {
+export const waitingStatus = (entry, online) => {
     if (!online) {
         return 'offline';
     }

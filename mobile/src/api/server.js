@@ -1,4 +1,13 @@
-import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
+import {
+    collection,
+    doc,
+    getDocsFromServer,
+    limit,
+    onSnapshot,
+    orderBy,
+    query,
+    where,
+} from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { recordOf, routeCall } from '@tackline/domain';
 import { asAppError, offlineError } from './errors';
@@ -24,6 +33,10 @@ export const buildQuery = (db, path, spec, ...constraints) =>
         ...spec.orderBy.map(order => orderBy(...order)),
         ...constraints,
     );
+
+/** Asks the server once. Fails when it cannot be reached. */
+export const fetchRows = async (db, path, spec, size) =>
+    (await getDocsFromServer(buildQuery(db, path, spec, limit(size)))).docs.map(recordOf);
 
 // Offline, a listener reports an empty snapshot from Firestore's own cache, which must never
 // replace what the phone has stored. Only what the server confirmed is passed on.

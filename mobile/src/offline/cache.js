@@ -6,6 +6,11 @@ import { matchesSpec } from '@tackline/domain';
 notifyManager.setScheduler(queueMicrotask);
 
 export const listKey = (path, spec) => ['list', path, spec];
+export const ownKey = (path, uid) => [
+    'own',
+    path,
+    { where: [['ownerId', '==', uid]], orderBy: [] },
+];
 export const recordKey = (path, id) => ['record', path, id];
 
 /** Marks a record as newer than the copy that it was made from, and older than the server's next. */
@@ -40,7 +45,9 @@ export const createCache = () => {
     };
 
     const replaceInLists = (path, id, record) => {
-        for (const [key, entry] of queryClient.getQueriesData({ queryKey: ['list', path] })) {
+        const predicate = ({ queryKey: [kind, at] }) =>
+            at === path && (kind === 'list' || kind === 'own');
+        for (const [key, entry] of queryClient.getQueriesData({ predicate })) {
             const belongs = record && matchesSpec(record, key[2]);
             if (
                 entry?.rows &&

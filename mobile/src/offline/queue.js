@@ -8,8 +8,9 @@ const LONGEST_RETRY_MS = 30_000;
 /**
  * The stored, ordered queue of a person's writes. It sends one at a time.
  *
- * `send(write)` gives `{ lost }` when the write has arrived, or `{ refused }` with the reason when
- * it never will. When it throws, the write stays first in line and is tried again.
+ * `send(write, amend)` gives `{ lost }` when the write has arrived, or `{ refused }` with the reason when
+ * it never will. When it throws, the write stays first in line and is tried again. `amend` stores
+ * a correction to the write.
  */
 export const createQueue = async ({ shelf, send, makeRoom }) => {
     const changes = createSignal();
@@ -19,6 +20,7 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
     let position = writes[writes.length - 1]?.position ?? 0;
     let retryMs = FIRST_RETRY_MS;
     let sending = false;
+    let stalled = false;
     let stopped = false;
     let timer;
 
@@ -28,11 +30,17 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
     };
     const drop = write => setWrites(writes.filter(other => other !== write));
 
+    const keep = write => {
+        const save = () => shelf.write({ [write.id]: write });
+        return save().catch(() => makeRoom().then(save));
+    };
+
     const sendFirst = async () => {
         const [write] = writes;
         await storing.get(write);
-        const outcome = await send(write);
+        const outcome = await send(write, changed => keep(Object.assign(write, changed)));
         await shelf.remove([write.id]);
+        stalled = false;
         outcomes.emit({ write, ...outcome });
         drop(write);
     };
@@ -49,6 +57,8 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
                 retryMs = FIRST_RETRY_MS;
             }
         } catch (error) {
+            stalled = true;
+            changes.emit();
             outcomes.emit({ stalled: error });
             if (!stopped) {
                 timer = setTimeout(flush, retryMs);
@@ -63,11 +73,7 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
     const add = async given => {
         position += 1;
         const write = { ...given, format: QUEUE_FORMAT, position };
-        const save = () => shelf.write({ [write.id]: write });
-        storing.set(
-            write,
-            save().catch(() => makeRoom().then(save)),
-        );
+        storing.set(write, keep(write));
         setWrites([...writes, write]);
         try {
             await storing.get(write);
@@ -84,6 +90,7 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
         add,
         flush,
         waiting: () => writes,
+        isStalled: () => stalled,
         subscribe: changes.subscribe,
         /** Reports `{ write, lost }`, `{ write, refused }` or `{ stalled }` after each try. */
         onOutcome: outcomes.subscribe,

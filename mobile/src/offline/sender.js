@@ -1,19 +1,20 @@
 import { isPlanLive } from '@tackline/domain';
+import { offlineError } from '../api/errors';
+import { callServer } from '../api/server';
+import { noticeableFields } from './describeWrite';
 import { replayWrite } from './replay';
 
 const NOT_ALLOWED = 'You no longer own this, or the change isn’t allowed.';
 
 /** Gives the queue's `send`, which tells a refusal from a failure that will pass. */
-export const createSender = ({ db, uid, cache, clock, checkPlan }) => {
-    const deliver = async write => {
-        const { record, lost } = await replayWrite(db, uid, write);
-        cache.setRecord(write.path, write.recordId, record);
-        return { lost, record };
-    };
+export const createSender = ({ services, uid, cache, clock, setbacks, checkPlan }) => {
+    const { firebase, connectivity } = services;
 
-    const send = async (write, planChecked = false) => {
+    const deliver = async (write, amend, planChecked) => {
         try {
-            return await deliver(write);
+            const { record, lost } = await replayWrite(firebase.db, uid, write);
+            cache.setRecord(write.path, write.recordId, record);
+            return { lost: noticeableFields(lost) };
         } catch (error) {
             if (error.reason === 'gone') {
                 return { refused: error.message };
@@ -24,12 +25,40 @@ export const createSender = ({ db, uid, cache, clock, checkPlan }) => {
             }
             // The rules give one answer for a lapsed plan, an ended sign-in, a date in the future
             // and a bad write. Asking for the plan rules out the first two and sets the clock.
-            if (denied && isPlanLive(await checkPlan(), clock.now())) {
-                return send({ ...write, updatedAt: Math.min(write.updatedAt, clock.now()) }, true);
+            if (!denied || !isPlanLive(await checkPlan(), clock.now())) {
+                throw error;
             }
-            throw error;
+            if (write.updatedAt > clock.now()) {
+                const corrected = write.updatedAt - write.clockOffset + clock.offset();
+                await amend({
+                    updatedAt: Math.min(corrected, clock.now()),
+                    clockOffset: clock.offset(),
+                });
+            }
+            return deliver(write, amend, true);
         }
     };
 
-    return write => send(write);
+    // A refusal of the follow-up changes nothing about the write, so only a lost one is repeated.
+    const followUp = ({ name, input }) =>
+        callServer(services, name, input).catch(error => {
+            if (error.reason === 'offline') {
+                throw error;
+            }
+        });
+
+    return async (write, amend) => {
+        await firebase.auth.authStateReady();
+        if (!connectivity.isOnline() || firebase.auth.currentUser?.uid !== uid) {
+            throw offlineError();
+        }
+        const outcome = await deliver(write, amend, false);
+        if (outcome.refused || outcome.lost.length) {
+            await setbacks.add({ write, ...outcome });
+        }
+        if (write.followUp && !outcome.refused) {
+            await followUp(write.followUp);
+        }
+        return outcome;
+    };
 };

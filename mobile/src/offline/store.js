@@ -5,8 +5,11 @@ import { callServer } from '../api/server';
 import { createCache } from './cache';
 import { createClock } from './clock';
 import { createOverlay } from './overlay';
+import { openOwnSet } from './ownSet';
+import { createOwnSync } from './ownSync';
 import { createQueue } from './queue';
 import { createSender } from './sender';
+import { openSetbacks } from './setbacks';
 import { createShelf } from './shelf';
 import { keepCacheStored } from './storedCache';
 import { createWatchers } from './watchers';
@@ -43,7 +46,8 @@ export const openStore = async (services, uid) => {
     const { firebase, storage, connectivity } = services;
     const shelf = name => createShelf(storage, uid, name);
     const cache = createCache();
-    const [clock, stopStoring] = await Promise.all([
+    const [setbacks, clock, stopStoring] = await Promise.all([
+        openSetbacks(shelf('setbacks')),
         createClock(shelf('clock')),
         keepCacheStored(cache, shelf('cache')),
     ]);
@@ -51,40 +55,44 @@ export const openStore = async (services, uid) => {
     const user = () => cache.peek('users', uid);
     const pathOf = collection => collectionPath(collection, { uid, teamId: user()?.teamId });
 
-    const checkPlan = async () => {
+    const askForPlan = async () => {
         const sentAt = Date.now();
         const { serverTime, ...plan } = await callServer(services, 'getSubscription');
+        const adjusted = clock.adjust(serverTime, sentAt);
         cache.queryClient.setQueryData(PLAN_KEY, plan);
-        await clock.adjust(serverTime, sentAt);
+        await adjusted;
         return plan;
     };
+    let asking = null;
+    const checkPlan = () => (asking ??= askForPlan().finally(() => (asking = null)));
 
-    const deliver = createSender({ db: firebase.db, uid, cache, clock, checkPlan });
     const queue = await createQueue({
         shelf: shelf('queue'),
-        makeRoom: shelf('cache').clear,
-        send: async write => {
-            await firebase.auth.authStateReady();
-            if (!connectivity.isOnline() || firebase.auth.currentUser?.uid !== uid) {
-                throw offlineError();
-            }
-            const outcome = await deliver(write);
-            if (write.followUp && !outcome.refused) {
-                await callServer(services, write.followUp.name, write.followUp.input).catch(
-                    error => {
-                        if (error.reason === 'offline') {
-                            throw error;
-                        }
-                    },
-                );
-            }
-            return outcome;
-        },
+        makeRoom: () => Promise.all([shelf('cache').clear(), shelf('own').clear()]),
+        send: createSender({ services, uid, cache, clock, setbacks, checkPlan }),
     });
     const overlay = createOverlay(queue);
     const watchers = createWatchers(firebase.db, cache);
 
+    // The offline set belongs to a team, which a person gets at sign-up and changes by invitation.
+    let own = {};
+    let closed = false;
+    const stopOwnSync = () => own.sync?.then(sync => sync.stop());
+    const ownSync = () => {
+        const teamId = user()?.teamId;
+        if (teamId && teamId !== own.teamId && !closed) {
+            stopOwnSync();
+            const sync = openOwnSet({ uid, teamId, cache, shelf }).then(ownSet =>
+                createOwnSync({ db: firebase.db, uid, cache, clock, checkPlan, ownSet }),
+            );
+            own = { teamId, sync };
+        }
+        return own.sync;
+    };
+    await ownSync();
+
     const refresh = () => {
+        ownSync()?.then(sync => sync.start());
         watchers.restartFailed();
         return queue.flush();
     };
@@ -103,7 +111,10 @@ export const openStore = async (services, uid) => {
     queue.flush();
 
     const close = () => {
-        [stopFollowing, stopStoring, watchers.stop, queue.stop].forEach(stop => stop());
+        closed = true;
+        [stopFollowing, stopStoring, stopOwnSync, watchers.stop, queue.stop].forEach(stop =>
+            stop(),
+        );
         if (!connectivity.isOnline()) {
             enableNetwork(firebase.db);
         }

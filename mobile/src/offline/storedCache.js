@@ -5,7 +5,7 @@ export const CACHE_FORMAT = 1;
 
 const MAX_ENTRIES = 300;
 const MAX_ROWS = 120;
-const SAVE_DELAY_MS = 250;
+export const SAVE_DELAY_MS = 250;
 
 const storedForm = ({ queryKey, state }) => {
     const [kind, , spec] = queryKey;

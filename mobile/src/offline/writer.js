@@ -25,6 +25,7 @@ export const createWriter = ({ uid, user, pathOf, cache, queue, overlay, clock }
             base,
             fields,
             updatedAt,
+            clockOffset: clock.offset(),
         };
     };
 

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRecordActions } from '../src/api/records';
+import { useFeedback } from '../src/context/FeedbackContext';
+import { useSession } from '../src/context/SessionContext';
+import { useTask } from '../src/hooks/useTask';
+import ActionButton from './ActionButton';
+
+/** Asks, deletes a record and goes back. Only the record's owner sees it. */
+const DeleteButton = ({
+    collection,
+    record,
+    noun,
+    message = 'This can’t be undone.',
+    onDeleted,
+}) => {
+    const navigation = useNavigation();
+    const { uid } = useSession();
+    const { confirm, notify } = useFeedback();
+    const { deleteRecord } = useRecordActions();
+    const [remove, busy] = useTask(async () => {
+        await deleteRecord(collection, record.id);
+        (onDeleted ?? navigation.goBack)();
+        notify(`Deleted the ${noun}`);
+    });
+    const ask = async () =>
+        (await confirm({
+            title: `Delete this ${noun}?`,
+            message,
+            action: 'Delete',
+            danger: true,
+        })) && remove();
+
+    return record.ownerId === uid ? (
+        <ActionButton
+            look="danger"
+            icon="trash"
+            title={`Delete ${noun}`}
+            busy={busy}
+            needsConnection
+            onPress={ask}
+        />
+    ) : null;
+};
+
+export default DeleteButton;

@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from '../context/SessionContext';
+
+/** The writes that are `waiting`, whether sending them has `stalled`, and the `setbacks`. */
+export const useSyncState = () => {
+    const { queue, setbacks, refresh } = useStore();
+    return {
+        waiting: useSyncExternalStore(queue.subscribe, queue.waiting),
+        stalled: useSyncExternalStore(queue.subscribe, queue.isStalled),
+        setbacks: useSyncExternalStore(setbacks.subscribe, setbacks.all),
+        dismiss: setbacks.dismiss,
+        retry: refresh,
+    };
+};
