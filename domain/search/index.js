@@ -1,2 +1,4 @@
-export * from './terms.js';
+export * from './links.js';
 export * from './queries.js';
+export * from './ranking.js';
+export * from './terms.js';

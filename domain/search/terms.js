@@ -3,8 +3,12 @@ import { textKey, wordsOf } from '../common/text.js';
 export const MAX_PREFIX_LENGTH = 15;
 export const MAX_TERMS = 1500;
 
-// Scripts that are written without spaces between words: kana, Han and Hangul.
-const CJK_RUN = /([\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]+)/u;
+// Scripts in which a word can start anywhere in a run of letters: Thai, kana, Han and Hangul.
+const UNSPACED_RUN =
+    /([\u0e00-\u0e7f\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]+)/u;
+
+// Marks that people leave out when they type O'Neil, AT&T or Coca-Cola.
+const JOINERS = /['’&-]/g;
 
 const SEARCHED_FIELDS = {
     companies: ['name', 'domain', 'industry'],
@@ -14,39 +18,39 @@ const SEARCHED_FIELDS = {
     signals: ['title', 'companyName'],
 };
 
-const tokensOf = text =>
-    wordsOf(text)
-        .flatMap(word => word.split(CJK_RUN))
-        .filter(Boolean);
-
 const pairsOf = letters => letters.slice(1).map((letter, index) => letters[index] + letter);
 
-const prefixesOf = letters =>
-    letters
+const prefixesOf = word =>
+    Array.from(word)
         .slice(0, MAX_PREFIX_LENGTH)
-        .map((letter, index) => letters.slice(0, index + 1).join(''));
+        .map((letter, index, letters) => letters.slice(0, index + 1).join(''));
 
-/** Every term that finds this text: word prefixes, and single and paired CJK characters. */
-export const indexTerms = text => [
+const splitText = (text, ofWord, ofRun) =>
+    wordsOf(text)
+        .flatMap(word => word.split(UNSPACED_RUN))
+        .filter(Boolean)
+        .flatMap(token => (UNSPACED_RUN.test(token) ? ofRun(Array.from(token)) : ofWord(token)));
+
+/** What a text offers: `ofWord` of each folded word, and single and paired CJK characters. */
+export const offeredTokens = (text, ofWord) =>
+    splitText(text, ofWord, letters => [...letters, ...pairsOf(letters)]);
+
+/** What a query asks for: `ofWord` of each folded word, and CJK characters in pairs. */
+export const askedTokens = (query, ofWord) => [
     ...new Set(
-        tokensOf(text).flatMap(token => {
-            const letters = Array.from(token);
-            return CJK_RUN.test(token) ? [...letters, ...pairsOf(letters)] : prefixesOf(letters);
-        }),
+        splitText(query, ofWord, letters => (letters.length > 1 ? pairsOf(letters) : letters)),
     ),
 ];
+
+/** Every term that finds this text. */
+export const indexTerms = text => {
+    const written = String(text ?? '').split(/\s+/);
+    const spellings = new Set([...written, ...written.map(word => word.replace(JOINERS, ''))]);
+    return [...new Set(offeredTokens([...spellings].join(' '), prefixesOf))];
+};
 
 /** The terms that a text must all have to match this query. */
-export const queryTerms = query => [
-    ...new Set(
-        tokensOf(query).flatMap(token => {
-            const letters = Array.from(token);
-            return CJK_RUN.test(token) && letters.length > 1
-                ? pairsOf(letters)
-                : letters.slice(0, MAX_PREFIX_LENGTH).join('');
-        }),
-    ),
-];
+export const queryTerms = query => askedTokens(query, word => prefixesOf(word).pop());
 
 export const matchesQuery = (text, query) => {
     const held = new Set(indexTerms(text));
