@@ -1,2 +1,5 @@
+export * from './enrollments.js';
+export * from './mergeTags.js';
 export * from './queries.js';
 export * from './schemas.js';
+export * from './suppressions.js';

@@ -19,7 +19,7 @@ const EMPTY_STATES = {
 
 const EngageScreen = ({ navigation }) => {
     const [segment, setSegment] = useState('drafts');
-    const mail = useOwnMail(segment === 'sent');
+    const mail = useOwnMail(segment === 'sent' ? ['sent'] : ['draft']);
 
     return (
         <TabPage title="Engage">

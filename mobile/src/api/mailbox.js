@@ -1,0 +1,37 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from '../context/SessionContext';
+import { useOnline } from '../hooks/useOnline';
+import { useBound } from './live';
+
+const MAILBOX_KEY = ['mailbox'];
+
+/** As `useRecord`, for `{ own, sharedAddress }`. No client can read a mailbox's document. */
+export const useMailbox = () => {
+    const store = useStore();
+    const online = useOnline();
+    const { data, isError, refetch } = useQuery({
+        queryKey: MAILBOX_KEY,
+        queryFn: () => store.call('getMailbox'),
+        enabled: online,
+        staleTime: 0,
+        retry: false,
+    });
+    const waiting = isError ? 'error' : 'loading';
+    const absent = online ? waiting : 'offline';
+    return { record: data ?? null, status: data ? 'ready' : absent, refresh: refetch };
+};
+
+const callAndShow = name => async (store, input) =>
+    store.cache.queryClient.setQueryData(MAILBOX_KEY, await store.call(name, input));
+
+const actions = {
+    testMailbox: (store, values) => store.call('testMailbox', values),
+    connectMailbox: callAndShow('connectMailbox'),
+    disconnectMailbox: callAndShow('disconnectMailbox'),
+    checkReplies: store =>
+        store.call('checkReplies').finally(() => {
+            store.cache.queryClient.invalidateQueries({ queryKey: MAILBOX_KEY });
+        }),
+};
+
+export const useMailboxActions = () => useBound(actions);
