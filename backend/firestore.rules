@@ -15,8 +15,14 @@ service cloud.firestore {
             return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
         }
 
+        // Firebase accepts an ID token for an hour after its sign-in was revoked.
+        function isCurrentSignIn(user) {
+            return !('signInsValidFrom' in user)
+                || request.auth.token.auth_time >= user.signInsValidFrom;
+        }
+
         function hasLivePlanIn(user, teamId) {
-            return user.teamId == teamId && (user.subscriptionStatus == 'active'
+            return user.teamId == teamId && isCurrentSignIn(user) && (user.subscriptionStatus == 'active'
                 || (user.subscriptionStatus == 'trial' && user.trialEndsAt > request.time));
         }
 
@@ -108,9 +114,10 @@ service cloud.firestore {
                     && creates(request.resource.data.teamId, fields.concat(['userId']));
             }
 
-            allow get: if isUser(uid);
-            allow update: if isUser(uid) && isProfile(request.resource.data) && changesOnly(
-                ['name', 'companyName', 'theme', 'timeZone', 'signature', 'onboardedAt']);
+            allow get: if isUser(uid) && (resource == null || isCurrentSignIn(resource.data));
+            allow update: if isUser(uid) && isCurrentSignIn(resource.data)
+                && isProfile(request.resource.data) && changesOnly(
+                    ['name', 'companyName', 'theme', 'timeZone', 'signature', 'onboardedAt']);
 
             match /folders/{id} {
                 allow read: if readsOwn();
@@ -341,7 +348,9 @@ service cloud.firestore {
                     && request.resource.data.kind
                         in ['podcast', 'white_paper', 'blog', 'outreach', 'account_plan', 'poc']
                     && isValid(request.resource.data);
-                allow update: if ownerChanges(teamId, fields()) && isValid(request.resource.data);
+                allow update: if ownerChanges(teamId, fields()) && isValid(request.resource.data)
+                    && (resource.data.kind != 'source'
+                        || request.resource.data.text == resource.data.text);
             }
 
             match /drafts/{id} {
@@ -355,9 +364,17 @@ service cloud.firestore {
                         && isIdOrNull(draft.opportunityId) && isIdOrNull(draft.companyId);
                 }
 
+                // The server checks what these links name when it sends.
+                function isNew(draft) {
+                    return draft.state == 'draft' && isIdOrNull(draft.get('enrollmentId', null))
+                        && isIdOrNull(draft.get('stepId', null))
+                        && isIdOrNull(draft.get('threadId', null));
+                }
+
                 allow read: if isMember(teamId);
-                allow create: if creates(teamId, fields().concat(['state']))
-                    && request.resource.data.state == 'draft' && isValid(request.resource.data);
+                allow create: if creates(teamId,
+                        fields().concat(['state', 'enrollmentId', 'stepId', 'threadId']))
+                    && isNew(request.resource.data) && isValid(request.resource.data);
                 allow update: if ownerChanges(teamId, fields())
                     && resource.data.state in ['draft', 'failed'] && isValid(request.resource.data);
             }

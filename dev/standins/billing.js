@@ -29,7 +29,10 @@ export const signedPlanEvent = ({ teamId, status, at = new Date(), secret = SECR
 
 export default {
     name: 'billing',
-    settings: () => ({ BILLING_WEBHOOK_SECRET: SECRET }),
+    settings: () => ({
+        BILLING_WEBHOOK_SECRET: SECRET,
+        ACCOUNT_CODE_SECRET: 'the local stack hashes codes with this',
+    }),
     start: ({ router, services, functionsUrl }) => {
         router.get('/teams', async (request, response) => {
             const { docs } = await services.db

@@ -1,3 +1,5 @@
+export * from './codes.js';
 export * from './plans.js';
 export * from './queries.js';
 export * from './schemas.js';
+export * from './teams.js';

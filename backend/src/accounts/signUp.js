@@ -1,49 +1,63 @@
 import * as v from 'valibot';
-import { DEFAULT_CURRENCY, newAccountSchema, timeZoneField } from '@tackline/domain';
-import { createContext } from '../core/context.js';
+import { NEW_ACCOUNT_SCHEMAS, timeZoneField } from '@tackline/domain';
+import { Refusal } from '../core/Refusal.js';
+import { confirmationMail, despiteMailFailure } from './accountMail.js';
+import { sendCode } from './codes.js';
+import { countInviteTry, readInvite, verifyInvited } from './invites.js';
+import { foundTeam, seatIn } from './membership.js';
 
-const NO_PLAN = { subscriptionStatus: 'expired', trialEndsAt: null };
+const firstTeam = async (caller, transaction, { companyName, inviteCode }) => {
+    if (!inviteCode) {
+        return foundTeam(caller, transaction, caller.uid, companyName);
+    }
+    const { ref, team } = await readInvite(caller, transaction, inviteCode, caller.token.email);
+    transaction.delete(ref);
+    return team;
+};
 
-/** Creates the user, team and member records. Safe to repeat, and grants no trial. */
+const createRecords = (caller, details) =>
+    caller.db.runTransaction(async transaction => {
+        const { uid, token } = caller;
+        const existing = await caller.find('users', uid, transaction);
+        if (existing) {
+            return { user: existing };
+        }
+        const team = await firstTeam(caller, transaction, details);
+        const person = { name: details.name, email: token.email };
+        const user = caller.newRecord('users', {
+            ...person,
+            ...seatIn(caller, transaction, team, { ...person, id: uid }),
+            emailVerified: Boolean(token.email_verified || details.inviteCode),
+            timeZone: details.timeZone,
+            theme: 'system',
+            signature: '',
+        });
+        transaction.create(caller.ref('users', uid), user);
+        return { user, created: true };
+    });
+
+/** Creates the user and member records, in a new team or by invite. Safe to repeat; grants no trial. */
 export const completeSignUp = {
     access: 'signedIn',
-    input: v.object({ ...newAccountSchema.entries, timeZone: v.fallback(timeZoneField, 'UTC') }),
-    run: (caller, { name, companyName, timeZone }) =>
-        caller.db.runTransaction(async transaction => {
-            const { uid, token } = caller;
-            const existing = await caller.find('users', uid, transaction);
-            if (existing) {
-                return { teamId: existing.teamId };
-            }
-            const teamId = caller.collection('teams').doc().id;
-            const { ref, newRecord } = createContext(caller, { uid, teamId });
-            const member = { name, email: token.email, role: 'owner' };
-            transaction.create(
-                ref('teams', teamId),
-                newRecord('teams', {
-                    name: companyName,
-                    website: '',
-                    industry: '',
-                    description: '',
-                    brandVoice: '',
-                    postalAddress: '',
-                    currency: DEFAULT_CURRENCY,
-                    ...NO_PLAN,
-                }),
-            );
-            transaction.create(ref('members', uid), newRecord('members', member));
-            transaction.create(
-                ref('users', uid),
-                newRecord('users', {
-                    ...member,
-                    companyName,
-                    timeZone,
-                    theme: 'system',
-                    signature: '',
-                    onboardedAt: null,
-                    ...NO_PLAN,
-                }),
-            );
-            return { teamId };
+    input: v.lazy(input =>
+        v.object({
+            ...NEW_ACCOUNT_SCHEMAS[input.inviteCode ? 'joining' : 'founding'].entries,
+            timeZone: v.fallback(timeZoneField, 'UTC'),
         }),
+    ),
+    run: async (caller, details) => {
+        if (!caller.token.email) {
+            throw new Refusal('failed-precondition', 'An account needs an email address.');
+        }
+        if (details.inviteCode) {
+            await countInviteTry(caller);
+        }
+        const { user, created } = await createRecords(caller, details);
+        if (created && details.inviteCode) {
+            await verifyInvited(caller, user.email);
+        } else if (created && !user.emailVerified) {
+            await despiteMailFailure(caller, sendCode(caller, user.email, confirmationMail));
+        }
+        return { teamId: user.teamId };
+    },
 };

@@ -1,23 +1,45 @@
 import * as v from 'valibot';
 import { isPlanLive, recordOf } from '@tackline/domain';
 import { createContext } from './context.js';
+import { findLogin } from './logins.js';
 import { asRefusal, notFound, Refusal } from './Refusal.js';
 
 // Each level includes the ones before it.
 const LEVELS = ['public', 'signedIn', 'account', 'member', 'teamOwner'];
 
-const admit = async (services, access, auth) => {
+/** The second from which sign-ins count, for someone with no user record to say so. */
+const cutOffInAuth = async (services, uid) => {
+    const login = await findLogin(services, { uid });
+    if (!login) {
+        throw new Refusal('unauthenticated', 'This account has been deleted.', {
+            reason: 'erased',
+        });
+    }
+    return Date.parse(login.tokensValidAfterTime) / 1000;
+};
+
+// Firebase accepts an ID token for an hour after its sign-in was revoked.
+const requireCurrentSignIn = async (services, { uid, token }, user) => {
+    if (token.auth_time < (user ? user.signInsValidFrom : await cutOffInAuth(services, uid))) {
+        throw new Refusal('unauthenticated', 'This sign-in has ended. Sign in again.', {
+            reason: 'sign_in_ended',
+        });
+    }
+};
+
+const admit = async (services, access, auth, origin) => {
     const needs = level => LEVELS.indexOf(access) >= LEVELS.indexOf(level);
     if (!LEVELS.includes(access)) {
         throw new Error(`Unknown access level: ${access}`);
     }
     if (!needs('signedIn')) {
-        return createContext(services, {});
+        return createContext(services, { origin });
     }
     if (!auth) {
         throw new Refusal('unauthenticated', 'Sign in to continue.');
     }
     const user = recordOf(await services.db.collection('users').doc(auth.uid).get());
+    await requireCurrentSignIn(services, auth, user);
     if (needs('account') && !user) {
         throw new Refusal('failed-precondition', 'Finish signing up first.');
     }
@@ -47,9 +69,10 @@ export const parseInput = (schema, input) => {
 
 /**
  * The one way into a callable: identity, plan, role, input schema and error mapping. `access` is
- * 'member' (a live plan) unless the callable says otherwise. Throws only Refusals.
+ * 'member' (a live plan) unless the callable says otherwise. `origin` is the caller's network
+ * address. Throws only Refusals.
  */
-export const runCallable = async (services, name, auth, input) => {
+export const runCallable = async (services, name, auth, input, origin) => {
     try {
         if (!Object.hasOwn(services.registry.callables, name)) {
             throw notFound();
@@ -59,7 +82,7 @@ export const runCallable = async (services, name, auth, input) => {
             input: schema = v.object({}),
             run,
         } = services.registry.callables[name];
-        const context = await admit(services, access, auth);
+        const context = await admit(services, access, auth, origin);
         return (await run(context, parseInput(schema, input ?? {}))) ?? null;
     } catch (error) {
         throw asRefusal(error, services.logger);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { newAccountSchema } from '@tackline/domain';
+import { NEW_ACCOUNT_SCHEMAS } from '@tackline/domain';
 import { ActionButton, LoadState, SubmitButton } from '../../components';
 import { finishSignUp, unfinishedSignUp, useOwnProfile, useSignOut } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
@@ -10,7 +10,7 @@ import WelcomePage from './WelcomePage';
 /** Finishes a sign-up with what this phone kept of it, and asks only if that is not enough. */
 const FinishSignUp = () => {
     const services = useServices();
-    const form = useSchemaForm(newAccountSchema, { name: '', companyName: '' });
+    const form = useSchemaForm(NEW_ACCOUNT_SCHEMAS.founding, { name: '', companyName: '' });
     const [asking, setAsking] = useState(false);
 
     const finish = values =>

@@ -1,4 +1,4 @@
-import { signUpSchema } from '@tackline/domain';
+import { signUpSchemaFor } from '@tackline/domain';
 import { ActionButton, FormField, SubmitButton } from '../../components';
 import { startSignUp } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
@@ -8,7 +8,7 @@ import WelcomePage from './WelcomePage';
 
 const SignUpScreen = ({ navigation }) => {
     const services = useServices();
-    const form = useSchemaForm(signUpSchema, {
+    const form = useSchemaForm(signUpSchemaFor('founding'), {
         name: '',
         companyName: '',
         email: '',

@@ -1,0 +1,92 @@
+import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import * as v from 'valibot';
+import { accountAddressSchema, newPasswordField, signInCodeSchema } from '@tackline/domain';
+import { findLogin } from '../core/logins.js';
+import { Refusal } from '../core/Refusal.js';
+import { confirmationMail, signInMail } from './accountMail.js';
+import { checkCode, sendCode } from './codes.js';
+
+const patchUser = async (context, uid, fields) => {
+    const user = await context.find('users', uid);
+    if (user) {
+        await context.ref('users', uid).update(context.serverPatch('users', user, fields));
+    }
+    return user;
+};
+
+/**
+ * Leaves the account to whoever reads its mail: every sign-in so far ends, and the password becomes
+ * the given one, or one that nobody knows. The address counts as verified only once that is done.
+ */
+const reclaim = async (context, { uid }, password = randomBytes(32).toString('base64')) => {
+    await context.auth.updateUser(uid, { password });
+    await context.auth.revokeRefreshTokens(uid);
+    // A token dates its sign-in in whole seconds, so the new one has to wait for the next.
+    const signInsValidFrom = Math.floor(context.now() / 1000) + 1;
+    await patchUser(context, uid, { signInsValidFrom, emailVerified: true });
+    await context.auth.updateUser(uid, { emailVerified: true });
+    await sleep(Math.max(0, signInsValidFrom * 1000 - context.now()));
+};
+
+/** Never looks the address up, so nothing in its answer or its timing tells who has an account. */
+export const requestCode = {
+    access: 'public',
+    input: accountAddressSchema,
+    run: (context, { email }) => sendCode(context, email, signInMail),
+};
+
+/**
+ * Gives `{ token }` for `signInWithCustomToken`, starting an account if the address has none. With
+ * a `password` it resets that. An account that was never verified may have been registered by
+ * someone else, so it gives `{ unverified: true }` until the caller agrees to `endOtherSignIns`.
+ */
+export const verifyCode = {
+    access: 'public',
+    input: v.object({
+        ...accountAddressSchema.entries,
+        ...signInCodeSchema.entries,
+        password: v.nullish(newPasswordField),
+        endOtherSignIns: v.nullish(v.boolean()),
+    }),
+    run: async (context, { email, code, password, endOtherSignIns }) => {
+        const proof = await checkCode(context, email, code);
+        const known = await findLogin(context, { email });
+        if (known?.disabled) {
+            throw new Refusal('permission-denied', 'This account has been switched off.');
+        }
+        const unverified = known && !known.emailVerified;
+        if (unverified && !password && !endOtherSignIns) {
+            await proof.keep();
+            return { unverified: true };
+        }
+        await proof.use();
+        const login = known ?? (await context.auth.createUser({ email, emailVerified: true }));
+        if (unverified || password) {
+            await reclaim(context, login, password ?? undefined);
+        }
+        return { token: await context.auth.createCustomToken(login.uid) };
+    },
+};
+
+export const resendConfirmation = {
+    access: 'account',
+    run: context => sendCode(context, context.user.email, confirmationMail),
+};
+
+export const confirmAddress = {
+    access: 'account',
+    input: signInCodeSchema,
+    run: async (context, { code }) => {
+        const { email } = context.user;
+        if ((await findLogin(context, { uid: context.uid })).email !== email) {
+            throw new Refusal(
+                'failed-precondition',
+                `This account no longer signs in as ${email}.`,
+            );
+        }
+        await (await checkCode(context, email, code)).use();
+        await context.auth.updateUser(context.uid, { emailVerified: true });
+        await patchUser(context, context.uid, { emailVerified: true });
+    },
+};

@@ -1,0 +1,81 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FieldValue } from 'firebase-admin/firestore';
+import { isJobActive } from '@tackline/domain';
+import { contextFor } from '../core/context.js';
+
+const PAGE = 400;
+const PAUSE_MS = 2000;
+
+/** What a leaver owns in the team goes to the heir, but for what is history and what is private. */
+const HISTORY = ['activities', 'members', 'tombstones'];
+const PRIVATE = ['jobs', 'replies'];
+
+const ownedBy = (context, name, uid) => context.collection(name).where('ownerId', '==', uid);
+
+/** Sets `fields` on a page of what the query finds, which must stop it matching. Gives the count. */
+export const patchPage = async (query, fields) => {
+    const { docs } = await query.select().limit(PAGE).get();
+    if (docs.length) {
+        const batch = query.firestore.batch();
+        docs.forEach(({ ref }) =>
+            batch.update(ref, { ...fields, syncedAt: FieldValue.serverTimestamp() }),
+        );
+        await batch.commit();
+    }
+    return docs.length;
+};
+
+/** Deletes a page of what the query finds, with everything beneath it. Gives the count. */
+export const deletePage = async query => {
+    const { docs } = await query
+        .select()
+        .limit(PAGE / 4)
+        .get();
+    await Promise.all(docs.map(({ ref }) => query.firestore.recursiveDelete(ref)));
+    return docs.length;
+};
+
+export const runLeavingHooks = async (leaver, heirId) => {
+    for (const hook of leaver.registry.onMemberLeaving) {
+        await hook(leaver, { uid: leaver.uid, heirId });
+    }
+};
+
+const anyDone = async steps => (await Promise.all(steps)).some(Boolean);
+
+/** One slice of clearing a leaver out of a team, given their context in it. True when finished. */
+export const clearLeaver = async (leaver, heirId) => {
+    const { uid, teamId } = leaver;
+    // An import that is still running goes on making records in their name.
+    const jobs = await ownedBy(leaver, 'jobs', uid).select('state').get();
+    const stillWorking = jobs.docs.some(job => isJobActive(job.data()));
+
+    await runLeavingHooks(leaver, heirId);
+    const inherited = (await leaver.ref('teams', teamId).listCollections())
+        .map(({ id }) => id)
+        .filter(name => ![...HISTORY, ...PRIVATE].includes(name));
+    if (
+        await anyDone(
+            inherited.map(name => patchPage(ownedBy(leaver, name, uid), { ownerId: heirId })),
+        )
+    ) {
+        return false;
+    }
+    if (stillWorking) {
+        await sleep(PAUSE_MS);
+        return false;
+    }
+    return !(await anyDone([
+        ...PRIVATE.map(name => deletePage(ownedBy(leaver, name, uid))),
+        ...['folders', 'conversations'].map(name =>
+            deletePage(leaver.collection(name).where('teamId', '==', teamId)),
+        ),
+    ]));
+};
+
+export const handOverRecords = async (context, { input: { uid, heirId } }) => {
+    // The heir may have left in the meantime.
+    const heir = await context.find('members', heirId);
+    const toId = heir?.id ?? (await context.get('teams', context.teamId)).ownerId;
+    return { done: await clearLeaver(await contextFor(context, context.teamId, uid), toId) };
+};
