@@ -62,6 +62,9 @@ module.exports = {
             },
         },
         { files: ['{backend,dev,test,bench}/**', '*.cjs', '*.config.js'], env: { node: true } },
-        { files: ['dev/{browser,page}/**', 'test/e2e/**', 'bench/**'], env: { browser: true } },
+        {
+            files: ['dev/{browser,page}/**', 'test/{e2e,support}/**', 'bench/**'],
+            env: { browser: true },
+        },
     ],
 };

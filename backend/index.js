@@ -13,4 +13,5 @@ export const {
     runJob,
     matchOnIcpChange,
     sweepJobs,
+    sweepUploads,
 } = createFunctions(() => createServices(process.env), { secrets: registry.secrets });

@@ -7,6 +7,9 @@ import { runCallable } from './core/callable.js';
 
 const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten };
 
+// Google's front end appends the caller's address. Earlier entries are the caller's own claims.
+const addressOf = request => request.get('x-forwarded-for')?.split(',').pop().trim();
+
 const mapValues = (object, change) =>
     Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
 
@@ -16,17 +19,17 @@ export const createFunctions = (buildServices, options = {}) => {
     const services = () => (built ??= buildServices());
     const base = { memory: '1GiB', timeoutSeconds: 120, ...options };
 
-    const serve = (name, auth, input) =>
-        runCallable(services(), name, auth, input).catch(refusal => {
+    const serve = (name, input, { auth, rawRequest }) =>
+        runCallable(services(), name, auth, input, addressOf(rawRequest)).catch(refusal => {
             throw new HttpsError(refusal.code, refusal.message, refusal.details);
         });
 
     return {
-        api: onCall(base, ({ auth, data }) => serve(data?.name, auth, data?.input)),
+        api: onCall(base, request => serve(request.data?.name, request.data?.input, request)),
         ...Object.fromEntries(
             OWN_FUNCTIONS.map(name => [
                 name,
-                onCall(base, ({ auth, data }) => serve(name, auth, data)),
+                onCall(base, request => serve(name, request.data, request)),
             ]),
         ),
         ...mapValues(registry.endpoints, run =>

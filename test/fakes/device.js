@@ -1,5 +1,3 @@
-import { createSignal } from '../../mobile/src/utils/signal.js';
-
 /** AsyncStorage in memory. While `isFull()` says so, writes fail. */
 export const createFakeStorage = (isFull = () => false) => {
     const items = new Map();
@@ -22,13 +20,16 @@ export const createFakeStorage = (isFull = () => false) => {
 };
 
 export const createFakeConnectivity = (online = true) => {
-    const { emit, subscribe } = createSignal();
+    const listeners = new Set();
     return {
-        subscribe,
+        subscribe: listener => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
         isOnline: () => online,
         set: next => {
             online = next;
-            emit();
+            listeners.forEach(listener => listener());
         },
     };
 };

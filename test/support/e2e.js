@@ -5,6 +5,7 @@ import { LOGINS } from '../../dev/seed/accounts.js';
 import { isSeeded, seed } from '../../dev/seed/index.js';
 import { addressesOf } from '../../dev/stack/environment.js';
 import { launchChromium } from './chromium.js';
+import { phoneOf } from './phone.js';
 import { OUTPUT_FOLDER, ports } from './ports.js';
 import { screenOf } from './screen.js';
 import { sharedServices } from './world.js';
@@ -61,7 +62,7 @@ export const e2e = (name, body) =>
             });
             await beforeLoad?.(page);
             await page.goto(path);
-            const screen = screenOf(page);
+            const screen = { ...screenOf(page), ...phoneOf(page) };
             if (as) {
                 await screen.signIn(as);
             }

@@ -49,7 +49,7 @@ export const openStore = async (services, uid) => {
     const [setbacks, clock, stopStoring] = await Promise.all([
         openSetbacks(shelf('setbacks')),
         createClock(shelf('clock')),
-        keepCacheStored(cache, shelf('cache')),
+        keepCacheStored(cache, shelf),
     ]);
 
     const user = () => cache.peek('users', uid);
@@ -130,6 +130,7 @@ export const openStore = async (services, uid) => {
         clock,
         queue,
         overlay,
+        setbacks,
         watchers,
         checkPlan,
         refresh,

@@ -19,12 +19,11 @@ const storedForm = ({ queryKey, state }) => {
     return { format: CACHE_FORMAT, queryKey, data, savedAt: state.dataUpdatedAt };
 };
 
-/** The person's own user and team records outlast all others: the app cannot open without them. */
-const rankOf = ({ queryKey: [, path], savedAt }) =>
-    path === 'users' || path === 'teams' ? Number.MAX_SAFE_INTEGER : savedAt;
+/** The app cannot open without the person's user and team records, so these are never evicted. */
+const isVital = ({ queryKey: [, path] }) => path === 'users' || path === 'teams';
 
 const restore = async (cache, shelf) => {
-    const entries = (await shelf.readAll()).sort((a, b) => rankOf(b) - rankOf(a));
+    const entries = (await shelf.readAll()).sort((a, b) => b.savedAt - a.savedAt);
     const kept = entries.filter(entry => entry.format === CACHE_FORMAT).slice(0, MAX_ENTRIES);
     for (const { queryKey, data, savedAt } of kept) {
         cache.queryClient.setQueryData(queryKey, data, { updatedAt: savedAt });
@@ -41,8 +40,9 @@ const restore = async (cache, shelf) => {
  * Fills the cache from storage, then stores each entry as it changes, one key per query. Lists and
  * records are stored, and any object under a key that starts with 'stored'.
  */
-export const keepCacheStored = async (cache, shelf) => {
-    await restore(cache, shelf).catch(shelf.clear);
+export const keepCacheStored = async (cache, shelfNamed) => {
+    const shelves = [shelfNamed('account'), shelfNamed('cache')];
+    await Promise.all(shelves.map(shelf => restore(cache, shelf).catch(shelf.clear)));
 
     let changed = {};
     let timer = null;
@@ -50,8 +50,13 @@ export const keepCacheStored = async (cache, shelf) => {
         const entries = Object.entries(changed).map(([hash, query]) => [hash, storedForm(query)]);
         changed = {};
         timer = null;
-        // The cache can be fetched again, so it gives way when storage is full.
-        shelf.write(Object.fromEntries(entries)).catch(shelf.clear);
+        shelves.forEach((shelf, index) => {
+            const own = entries.filter(([, entry]) => isVital(entry) === (index === 0));
+            if (own.length) {
+                // The cache can be fetched again, so it gives way when storage is full.
+                shelf.write(Object.fromEntries(own)).catch(shelves[1].clear);
+            }
+        });
     };
 
     const unsubscribe = cache.queryClient.getQueryCache().subscribe(({ action, query }) => {
