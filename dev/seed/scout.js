@@ -1,13 +1,13 @@
 import {
     activityAbout,
-    bestMatch,
     companyContactsQuery,
     HOUR_MS,
     MATCH_THRESHOLD,
+    matcherFor,
 } from '@tackline/domain';
 import { chunk } from '../../backend/src/core/chunk.js';
-import { copyFromDirectory } from '../../backend/src/scout/companies.js';
 import { writeDirectory } from '../../backend/src/scout/directory.js';
+import { COMPANIES_PER_WRITE, reconcileCompanies } from '../../backend/src/scout/reconcile.js';
 import { inventDirectory } from './directory.js';
 import { addIcp, addRecord } from './records.js';
 
@@ -47,18 +47,21 @@ const SOLUTIONS = [
 
 const PERSONAS = [
     {
+        id: 'operations',
         title: 'VP Operations',
         seniority: 'vp',
         department: 'Operations',
         painPoints: ['Late deliveries', 'No single view of carriers'],
     },
     {
+        id: 'logistics',
         title: 'Director of Logistics',
         seniority: 'director',
         department: 'Logistics',
         painPoints: ['Detention fees', 'Status calls'],
     },
     {
+        id: 'finance',
         title: 'Chief Financial Officer',
         seniority: 'executive',
         department: 'Finance',
@@ -85,16 +88,17 @@ export const seedScout = async ({ services, random, owner, seller }) => {
     const directory = inventDirectory(random, 500);
     await writeDirectory(services, directory);
 
-    const scoreOf = entry => bestMatch(entry, ICPS).matchScore;
+    const targets = { icps: ICPS, personas: PERSONAS, match: matcherFor(ICPS), currency: 'USD' };
+    const scoreOf = entry => targets.match(entry).matchScore;
     const matches = directory
         .filter(entry => scoreOf(entry) >= MATCH_THRESHOLD)
         .sort((a, b) => scoreOf(b) - scoreOf(a));
-    for (const group of chunk(matches, 50)) {
-        const batch = services.db.batch();
-        group.forEach(entry =>
-            copyFromDirectory(owner, batch, { ...entry, id: entry.domain }, ICPS),
+    const entries = await owner.findAll('directory', matches.map(entry => entry.domain));
+    for (const group of chunk(entries, COMPANIES_PER_WRITE)) {
+        const changes = group.map(entry => ({ id: entry.id, entry }));
+        await services.db.runTransaction(transaction =>
+            reconcileCompanies(owner, transaction, targets, changes),
         );
-        await batch.commit();
     }
 
     const accounts = await Promise.all(

@@ -6,16 +6,36 @@ const BY_SCORE = [
 ];
 const BY_NAME = [['nameKey', 'asc']];
 const OLDEST_FIRST = [['createdAt', 'asc']];
+const OF_ICP = { icpId: ['matchedIcpId', '=='] };
+const OF_SIZE = { min: ['employees', '>='], max: ['employees', '<='] };
 
 export const icpsQuery = defineQuery({ collection: 'icps', orderBy: OLDEST_FIRST });
 export const solutionsQuery = defineQuery({ collection: 'solutions', orderBy: OLDEST_FIRST });
 export const personasQuery = defineQuery({ collection: 'personas', orderBy: OLDEST_FIRST });
 
-export const scoutCompaniesQuery = defineQuery({
+const scoutQuery = collection =>
+    defineQuery({
+        collection,
+        where: { statuses: ['status', 'in'] },
+        optional: { minScore: ['matchScore', '>='], ...OF_ICP },
+        orderBy: BY_SCORE,
+    });
+
+export const scoutCompaniesQuery = scoutQuery('companies');
+export const scoutContactsQuery = scoutQuery('contacts');
+export const scoutDealsQuery = scoutQuery('opportunities');
+
+export const namedBelowScoreQuery = defineQuery({
     collection: 'companies',
-    where: { statuses: ['status', 'in'] },
-    optional: { minScore: ['matchScore', '>='] },
+    where: { named: ['named', '=='], score: ['matchScore', '<'] },
+    optional: OF_ICP,
     orderBy: BY_SCORE,
+});
+
+export const namedAccountsQuery = defineQuery({
+    collection: 'companies',
+    where: { named: ['named', '=='] },
+    orderBy: BY_NAME,
 });
 
 export const companyContactsQuery = defineQuery({
@@ -30,16 +50,20 @@ export const companySignalsQuery = defineQuery({
     orderBy: [['publishedAt', 'desc']],
 });
 
-export const directoryByIndustryQuery = defineQuery({
-    collection: 'directory',
-    where: { keys: ['industryKey', 'in'] },
+export const dealsWithContactQuery = defineQuery({
+    collection: 'opportunities',
+    where: { contactId: ['contactIds', 'array-contains'] },
+    orderBy: [['updatedAt', 'desc']],
 });
 
-export const directoryBySizeAndRegionQuery = defineQuery({
+export const directoryByFactQuery = defineQuery({
     collection: 'directory',
-    where: {
-        keys: ['regionKeys', 'array-contains-any'],
-        min: ['employees', '>='],
-        max: ['employees', '<='],
-    },
+    where: { keys: ['factKeys', 'array-contains-any'], ...OF_SIZE },
+    orderBy: [['employees', 'asc']],
+});
+
+export const directoryByPairQuery = defineQuery({
+    collection: 'directory',
+    where: { keys: ['pairKeys', 'array-contains-any'] },
+    optional: OF_SIZE,
 });

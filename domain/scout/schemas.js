@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import { normalizeDomain } from '../common/domains.js';
 import {
     headcountField,
     MAX_NAME_LENGTH,
     nameField,
     optionalEmailField,
+    requiredTextField,
     tagsField,
     textField,
 } from '../common/fields.js';
@@ -49,3 +51,27 @@ export const contactSchema = v.object({
     email: optionalEmailField,
     phone: textField(60),
 });
+
+// A page on one of these is about a company, but the domain is not the company's.
+const PROFILE_PAGE =
+    /(^|[./])(linkedin|facebook|instagram|twitter|x|crunchbase|github|youtube|ycombinator)\.com\/\w/i;
+
+export const manualCompanySchema = v.object({
+    name: nameField(),
+    domain: v.pipe(
+        textField(2000),
+        v.check(text => !PROFILE_PAGE.test(text), 'Use the company’s own website, not a profile'),
+        v.transform(normalizeDomain),
+        v.string('Enter a domain, such as acme.com'),
+    ),
+});
+
+export const companyFactsSchema = v.object({
+    name: nameField(),
+    industry: textField(MAX_NAME_LENGTH),
+    employees: headcountField,
+    region: textField(MAX_NAME_LENGTH),
+    description: textField(5000),
+});
+
+export const feedSchema = v.object({ url: requiredTextField(2000, 'Enter the feed’s address') });

@@ -1,27 +1,26 @@
-import { bestMatch, companyCopies, matchKeys } from '@tackline/domain';
-import { stableId } from '../core/ids.js';
+import { bestMatch, companyCopies } from '@tackline/domain';
 
-/** The server's fields that follow from a company's facts and the team's ICPs. */
-export const scoreFields = (company, icps) => ({
-    ...matchKeys(company),
-    ...bestMatch(company, icps),
-});
+export const UNKNOWN_FACTS = {
+    domain: null,
+    industry: '',
+    employees: null,
+    region: '',
+    description: '',
+};
+
+/** What marks a record that matching found and nobody has saved. */
+export const UNCLAIMED = { ownerId: null, status: 'new', source: 'provider' };
 
 /** The data of a team's new company. `fields` holds its facts, and any of the defaults below. */
-export const newCompany = (context, fields, icps) => {
-    const company = {
-        domain: null,
-        industry: '',
-        employees: null,
-        region: '',
-        description: '',
+export const newCompany = (context, fields, icps) =>
+    context.newRecord('companies', {
+        ...UNKNOWN_FACTS,
         source: 'manual',
         named: false,
         status: 'saved',
         ...fields,
-    };
-    return context.newRecord('companies', { ...company, ...scoreFields(company, icps) });
-};
+        ...bestMatch(fields, icps),
+    });
 
 /** The data of a new contact at a company. */
 export const newContact = (context, company, fields) =>
@@ -34,29 +33,3 @@ export const newContact = (context, company, fields) =>
         ...fields,
         ...companyCopies(company),
     });
-
-/** Copies a directory entry into the team with its people and signals, all without an owner. */
-export const copyFromDirectory = (context, writer, entry, icps) => {
-    const { id, people = [], signals = [], ...facts } = entry;
-    const unclaimed = { ownerId: null, status: 'new' };
-    const data = newCompany(context, { ...facts, ...unclaimed, source: 'provider' }, icps);
-    const company = { ...data, id };
-    writer.create(context.ref('companies', id), data);
-    for (const person of people) {
-        writer.set(
-            context.ref('contacts', stableId(id, person.email ?? person.name)),
-            newContact(context, company, { ...person, ...unclaimed }),
-        );
-    }
-    for (const signal of signals) {
-        writer.set(
-            context.ref('signals', stableId(id, signal.url)),
-            context.newRecord('signals', {
-                ...signal,
-                ownerId: null,
-                companyId: id,
-                companyName: company.name,
-            }),
-        );
-    }
-};

@@ -1,13 +1,34 @@
-import { matchCompanies, matchOnIcpChange } from './matching.js';
+import { addCompany, nameAccount, refreshCompany } from './accounts.js';
+import { followFeed, readDueFeeds, refreshFeed, unfollowFeed } from './feeds.js';
+import { estimateMatches, getIcpChoices } from './icpHelp.js';
+import { matchCompanies, matchOnIcpChange, rematch } from './matching.js';
+import { assignOnPersonaChange, assignPersonas } from './personas.js';
 import { setScoutStatus } from './status.js';
+import { expireSuggestions } from './suggestions.js';
 
 export default {
-    callables: { setScoutStatus },
-    triggers: { matchOnIcpChange },
-    jobs: { match: matchCompanies },
+    callables: {
+        addCompany,
+        estimateMatches,
+        followFeed,
+        getIcpChoices,
+        nameAccount,
+        refreshCompany,
+        refreshFeed,
+        rematch,
+        setScoutStatus,
+        unfollowFeed,
+    },
+    triggers: { matchOnIcpChange, assignOnPersonaChange },
+    schedules: {
+        readDueFeeds: { minutes: 15, run: readDueFeeds },
+        expireSuggestions: { minutes: 360, run: expireSuggestions },
+    },
+    jobs: { match: matchCompanies, assignPersonas },
     unindexed: {
-        companies: ['description', 'fieldTimes'],
+        companies: ['description', 'fieldTimes', 'buyingSignal', 'feed'],
         contacts: ['fieldTimes'],
         directory: ['description', 'people', 'signals'],
+        directorySummary: ['industries', 'regions'],
     },
 };

@@ -1,110 +1,252 @@
 import {
-    bestMatch,
-    CARRIES_COMPANY,
-    directoryByIndustryQuery,
-    directoryBySizeAndRegionQuery,
-    icpsQuery,
+    COMPANY_FACTS,
+    HOUR_MS,
+    ICP_CRITERIA,
     MATCH_THRESHOLD,
+    personasQuery,
     recordOf,
-    regionKey,
-    textKey,
 } from '@tackline/domain';
 import { chunk } from '../core/chunk.js';
 import { createContext } from '../core/context.js';
+import { spendAllowance } from '../core/rateLimit.js';
 import { startJob } from '../jobs/runner.js';
-import { copyFromDirectory } from './companies.js';
+import { candidateSpecs, topSpecs } from './candidates.js';
+import { readDirectorySummary } from './directorySummary.js';
+import { jobOnChange } from './jobOnChange.js';
+import { pagesOf } from './pages.js';
+import { COMPANIES_PER_WRITE, readTargets, reconcileCompanies } from './reconcile.js';
 
-const COMPANIES_PER_WRITE = 25;
-const COMPANIES_PER_SLICE = 500;
+const DEFAULT_CAP = 5000;
+const FIRST_SCREEN = 30;
+const FIRST_SCREEN_CANDIDATES = 200;
+const RECORDS_PER_WRITE = 400;
+const SLICE_MS = 1500;
 
-// A score of 50 needs the industry, or else both size and region.
-const candidateSpecs = icp => [
-    ...(icp.industries.length
-        ? [directoryByIndustryQuery({ keys: icp.industries.map(textKey) })]
-        : []),
-    ...(icp.regions.some(regionKey) && (icp.employeeMin ?? icp.employeeMax) !== null
-        ? [
-              directoryBySizeAndRegionQuery({
-                  keys: icp.regions.map(regionKey).filter(Boolean),
-                  min: icp.employeeMin ?? 0,
-                  max: icp.employeeMax ?? Number.MAX_SAFE_INTEGER,
-              }),
-          ]
-        : []),
-];
+const ENTRY_FIELDS = [...COMPANY_FACTS, 'domain', 'people', 'signals', 'stamp'];
+const HELD_FIELDS = [...COMPANY_FACTS, 'matchScore', 'matchedIcpId', 'directoryStamp', 'ownerId'];
 
-const hasMatch = (record, match) =>
-    record.matchScore === match.matchScore && record.matchedIcpId === match.matchedIcpId;
+/** Thrown in a run when a later one has started, which does all that is left. */
+class Superseded extends Error {}
 
-// Each write reads the ICPs in its own transaction, so an older job never undoes a newer one.
-const withIcps = (context, write) =>
-    context.db.runTransaction(async transaction =>
-        write(transaction, await context.list(icpsQuery(), null, transaction)),
-    );
+const stateRef = context => context.ref('matching', 'state');
 
-const rescore = (context, id) =>
-    withIcps(context, async (transaction, icps) => {
-        const company = await context.find('companies', id, transaction);
-        const carriers = await Promise.all(
-            CARRIES_COMPANY.map(name =>
-                transaction.get(context.collection(name).where('companyId', '==', id)),
-            ),
-        );
-        if (company) {
-            const match = bestMatch(company, icps);
-            transaction.update(
-                context.ref('companies', id),
-                context.serverPatch('companies', company, match),
-            );
-            for (const carrier of carriers.flatMap(({ docs }) => docs)) {
-                transaction.update(
-                    carrier.ref,
-                    context.serverPatch(carrier.ref.parent.id, recordOf(carrier), match),
-                );
-            }
+/** Splits changes into groups that are small enough for one transaction. */
+const groupsOf = changes => {
+    const groups = [];
+    let room = 0;
+    for (const change of changes) {
+        const records = 1 + (change.entry?.people.length ?? 0) + (change.entry?.signals.length ?? 0);
+        if (records > room || groups.at(-1).length === COMPANIES_PER_WRITE) {
+            groups.push([]);
+            room = RECORDS_PER_WRITE;
         }
-    });
-
-const addMatches = (context, entries) =>
-    withIcps(context, async (transaction, icps) => {
-        const held = await context.findAll(
-            'companies',
-            entries.map(({ id }) => id),
-            transaction,
-        );
-        entries
-            .filter((entry, index) => !held[index])
-            .forEach(entry => copyFromDirectory(context, transaction, entry, icps));
-    });
-
-/** Copies the directory's matches into the team, best first, and rescores what the team has. */
-export const matchCompanies = async context => {
-    const icps = await context.list(icpsQuery());
-    const found = await Promise.all(icps.flatMap(candidateSpecs).map(spec => context.list(spec)));
-    const held = (await context.collection('companies').get()).docs.map(recordOf);
-
-    const candidates = new Map(found.flat().map(entry => [entry.id, entry]));
-    held.forEach(company => candidates.delete(company.id));
-    const matches = [...candidates.values()]
-        .map(entry => ({ entry, score: bestMatch(entry, icps).matchScore }))
-        .filter(({ score }) => score >= MATCH_THRESHOLD)
-        .sort((a, b) => b.score - a.score)
-        .map(({ entry }) => entry);
-
-    for (const group of chunk(matches.slice(0, COMPANIES_PER_SLICE), COMPANIES_PER_WRITE)) {
-        await addMatches(context, group);
+        groups.at(-1).push(change);
+        room -= records;
     }
-    for (const company of held.filter(each => !hasMatch(each, bestMatch(each, icps)))) {
-        await rescore(context, company.id);
-    }
-    return { done: matches.length <= COMPANIES_PER_SLICE };
+    return groups;
 };
 
-export const matchOnIcpChange = {
-    on: 'written',
-    document: 'teams/{teamId}/icps/{icpId}',
-    run: (services, { params, data }) => {
-        const uid = (data.after.data() ?? data.before.data()).ownerId;
-        return startJob(createContext(services, { teamId: params.teamId, uid }), 'match');
+const write = async ({ context, runId, targets }, changes) => {
+    const personas = await context.list(personasQuery());
+    await context.db.runTransaction(async transaction => {
+        if ((await transaction.get(stateRef(context))).get('runId') !== runId) {
+            throw new Superseded();
+        }
+        await reconcileCompanies(context, transaction, { ...targets, personas }, changes);
+    });
+};
+
+/** The best `count` of the entries that match. Of equals, those that the team has come first. */
+const bestOf = (entries, count, held) =>
+    [...new Map(entries.map(entry => [entry.id, entry])).values()]
+        .sort(
+            (a, b) =>
+                b.score - a.score || held.has(b.id) - held.has(a.id) || (a.id < b.id ? -1 : 1),
+        )
+        .slice(0, count);
+
+const matchesIn = ({ targets }, snapshots) =>
+    snapshots
+        .map(recordOf)
+        .map(entry => ({ ...entry, score: targets.match(entry).matchScore }))
+        .filter(entry => entry.score >= MATCH_THRESHOLD);
+
+const isCurrent = ({ targets }, company, entry) => {
+    const { matchScore, matchedIcpId } = targets.match(company);
+    return (
+        company.matchScore === matchScore &&
+        company.matchedIcpId === matchedIcpId &&
+        (!entry || entry.stamp === company.directoryStamp)
+    );
+};
+
+/** Copies a screenful of top matches, so that Scout is of use before the rest has been read. */
+const fillFirstScreen = async run => {
+    const { context, targets, cap } = run;
+    const answers = await Promise.all(
+        targets.icps.flatMap(topSpecs).map(spec =>
+            context
+                .query(spec)
+                .select(...ENTRY_FIELDS)
+                .limit(FIRST_SCREEN_CANDIDATES)
+                .get(),
+        ),
+    );
+    const found = answers.flatMap(({ docs }) => matchesIn(run, docs));
+    const entries = bestOf(found, Math.min(cap, FIRST_SCREEN), new Set());
+    const held = await context.findAll(
+        'companies',
+        entries.map(({ id }) => id),
+    );
+    const changes = entries
+        .filter((entry, index) => !held[index] || !isCurrent(run, held[index], entry))
+        .map(entry => ({ id: entry.id, entry }));
+    for (const group of groupsOf(changes)) {
+        await write(run, group);
+    }
+};
+
+/** The team's companies whose score shows somewhere: matches, and owned and hidden ones. */
+async function* readHeld(run) {
+    const companies = run.context.collection('companies').select(...HELD_FIELDS);
+    const held = new Map();
+    for (const query of [
+        companies.where('matchScore', '>=', MATCH_THRESHOLD),
+        companies.where('ownerId', '>', ''),
+        companies.where('status', '==', 'hidden'),
+    ]) {
+        for await (const page of pagesOf(query)) {
+            for (const company of page.map(recordOf)) {
+                held.set(company.id, {
+                    stamp: company.directoryStamp,
+                    scored: isCurrent(run, company),
+                    rank: Math.max(company.matchScore, run.targets.match(company).matchScore),
+                });
+            }
+            yield null;
+        }
+    }
+    return held;
+}
+
+async function* readCandidates(run, held) {
+    const { context, targets, cap } = run;
+    const found = new Set();
+    let best = [];
+    for (const spec of targets.icps.flatMap(candidateSpecs)) {
+        for await (const page of pagesOf(context.query(spec).select(...ENTRY_FIELDS))) {
+            const matches = matchesIn(run, page);
+            matches.forEach(entry => found.add(entry.id));
+            best = bestOf([...best, ...matches], cap, held);
+            yield null;
+        }
+    }
+    return { best, found: found.size };
+}
+
+/** What has to be written, with the changes that show highest in Scout first. */
+async function* planChanges({ context }, held, best, directoryIsNewer) {
+    const changes = new Map();
+    const consider = (id, entry) => {
+        const company = held.get(id);
+        if (!company?.scored || (entry && entry.stamp !== company.stamp)) {
+            changes.set(id, { id, entry, rank: Math.max(company?.rank ?? 0, entry?.score ?? 0) });
+        }
+    };
+    best.forEach(entry => consider(entry.id, entry));
+    const considered = new Set(best.map(({ id }) => id));
+    const others = [...held.keys()].filter(id => !considered.has(id));
+    for (const ids of chunk(others, 500)) {
+        const entries = directoryIsNewer ? await context.findAll('directory', ids) : [];
+        ids.forEach((id, index) => consider(id, entries[index]));
+        yield null;
+    }
+    return [...changes.values()].sort((a, b) => b.rank - a.rank);
+}
+
+/** One run of matching. It yields its progress, or null while it is still reading. */
+async function* runMatching(context, runId) {
+    // The claim comes before the ICPs are read, so the run that claims last has the newest.
+    await stateRef(context).set({ runId }, { merge: true });
+    const [targets, state, { revision }] = await Promise.all([
+        readTargets(context),
+        stateRef(context).get(),
+        readDirectorySummary(context),
+    ]);
+    const cap = Number(context.settings.optional('MATCH_CAP')) || DEFAULT_CAP;
+    const run = { context, runId, targets, cap };
+
+    await fillFirstScreen(run);
+    const held = yield* readHeld(run);
+    const { best, found } = yield* readCandidates(run, held);
+    const changes = yield* planChanges(run, held, best, revision !== (state.get('revision') ?? 0));
+
+    let done = 0;
+    for (const group of groupsOf(changes)) {
+        yield { done, total: changes.length };
+        await write(run, group);
+        done += group.length;
+    }
+    await stateRef(context).update({ revision });
+    return { found, cap };
+}
+
+// A run lives as long as its runner's context. After a crash the next runner starts afresh and,
+// since it writes only differences, does what was left.
+const runs = new WeakMap();
+
+/** Copies the directory's best matches into the team, and rescores what the team has. */
+export const matchCompanies = async (context, job) => {
+    if (!runs.has(context)) {
+        runs.set(context, runMatching(context, job.leaseId));
+    }
+    const sliceEnd = context.now() + SLICE_MS;
+    try {
+        for (;;) {
+            const { done, value } = await runs.get(context).next();
+            if (done) {
+                return { done, result: value };
+            }
+            if (context.now() >= sliceEnd) {
+                return { progress: value };
+            }
+        }
+    } catch (error) {
+        runs.delete(context);
+        if (error instanceof Superseded) {
+            return { done: true };
+        }
+        throw error;
+    }
+};
+
+export const matchOnIcpChange = jobOnChange('icps', ICP_CRITERIA, 'match');
+
+/** Runs matching again, as after a run that failed. */
+export const rematch = {
+    run: async context => {
+        await spendAllowance(context, `rematch:${context.teamId}`, {
+            limit: 20,
+            windowMs: HOUR_MS,
+            message: 'Matching has been restarted many times. Try again in an hour.',
+        });
+        return { jobId: await startJob(context, 'match') };
     },
+};
+
+/** Starts matching for every team. Gives how many there are. */
+export const directoryChanged = async services => {
+    let count = 0;
+    for await (const teams of pagesOf(services.db.collection('teams').select('ownerId'), 200)) {
+        await Promise.all(
+            teams.map(team =>
+                startJob(
+                    createContext(services, { teamId: team.id, uid: team.get('ownerId') }),
+                    'match',
+                ),
+            ),
+        );
+        count += teams.length;
+    }
+    return count;
 };

@@ -1,0 +1,10 @@
+/** A query's snapshots, a page at a time. */
+export async function* pagesOf(query, size = 2500) {
+    let docs;
+    do {
+        ({ docs } = await (docs ? query.startAfter(docs.at(-1)) : query).limit(size).get());
+        if (docs.length) {
+            yield docs;
+        }
+    } while (docs.length === size);
+}

@@ -1,0 +1,72 @@
+import {
+    clipText,
+    companyCopies,
+    DEAL_DEFAULTS,
+    MATCH_THRESHOLD,
+    MAX_NAME_LENGTH,
+    recordOf,
+    SUGGESTION_LIFE_MS,
+} from '@tackline/domain';
+import { createContext } from '../core/context.js';
+import { stableId } from '../core/ids.js';
+import { writeTombstone } from '../records/tombstones.js';
+import { UNCLAIMED } from './companies.js';
+import { pagesOf } from './pages.js';
+
+const OCCASIONS = { funding: 'New funding', hiring: 'Hiring', tech: 'Tech change' };
+
+/** The fields that make an opportunity a suggestion, for the signal that prompted it. */
+export const asSuggestion = signal => ({
+    stage: null,
+    closeDate: null,
+    suggestedUntil: signal.publishedAt + SUGGESTION_LIFE_MS,
+});
+
+/** The opportunity that Scout should suggest at a company with these deals, or null. */
+export const suggestionFor = (company, deals, { currency, now }) => {
+    const signal = company.buyingSignal;
+    const wanted =
+        signal?.publishedAt > now - SUGGESTION_LIFE_MS &&
+        (company.named || company.matchScore >= MATCH_THRESHOLD) &&
+        !deals.some(deal => deal.open);
+    return wanted
+        ? {
+              id: stableId('suggestion', company.id, signal.key),
+              ...DEAL_DEFAULTS,
+              ...UNCLAIMED,
+              ...companyCopies(company),
+              ...asSuggestion(signal),
+              name: clipText(`${OCCASIONS[signal.kind]} at ${company.name}`, MAX_NAME_LENGTH),
+              amount: 0,
+              currency,
+              signal,
+          }
+        : null;
+};
+
+export const dropSuggestion = (context, writer, suggestion, precondition = {}) => {
+    writer.delete(context.ref('opportunities', suggestion.id), precondition);
+    writeTombstone(context, writer, 'opportunities', suggestion);
+};
+
+/** Removes every team's suggestions whose signal has grown too old. */
+export const expireSuggestions = async services => {
+    for await (const teams of pagesOf(services.db.collection('teams').select())) {
+        for (const team of teams) {
+            const context = createContext(services, { teamId: team.id });
+            const expired = context
+                .collection('opportunities')
+                .where('suggestedUntil', '<=', services.now());
+            for await (const page of pagesOf(expired, 200)) {
+                const batch = services.db.batch();
+                // The precondition spares one that a seller saves at this very moment.
+                page.forEach(each =>
+                    dropSuggestion(context, batch, recordOf(each), {
+                        lastUpdateTime: each.updateTime,
+                    }),
+                );
+                await batch.commit().catch(error => services.logger.warn(error));
+            }
+        }
+    }
+};
