@@ -1,11 +1,11 @@
 import {
     activityAbout,
+    chunk,
     companyContactsQuery,
     HOUR_MS,
     MATCH_THRESHOLD,
     matcherFor,
 } from '@tackline/domain';
-import { chunk } from '../../backend/src/core/chunk.js';
 import { writeDirectory } from '../../backend/src/scout/directory.js';
 import { COMPANIES_PER_WRITE, reconcileCompanies } from '../../backend/src/scout/reconcile.js';
 import { inventDirectory } from './directory.js';
@@ -93,7 +93,10 @@ export const seedScout = async ({ services, random, owner, seller }) => {
     const matches = directory
         .filter(entry => scoreOf(entry) >= MATCH_THRESHOLD)
         .sort((a, b) => scoreOf(b) - scoreOf(a));
-    const entries = await owner.findAll('directory', matches.map(entry => entry.domain));
+    const entries = await owner.findAll(
+        'directory',
+        matches.map(entry => entry.domain),
+    );
     for (const group of chunk(entries, COMPANIES_PER_WRITE)) {
         const changes = group.map(entry => ({ id: entry.id, entry }));
         await services.db.runTransaction(transaction =>

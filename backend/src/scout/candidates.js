@@ -1,9 +1,9 @@
 import {
+    chunk,
     directoryByFactQuery,
     directoryByPairQuery,
     directoryKeysFor,
 } from '@tackline/domain';
-import { chunk } from '../core/chunk.js';
 
 const KEYS_PER_QUERY = 30;
 

@@ -1,11 +1,11 @@
 import {
+    chunk,
     COMPANY_FACTS,
     directoryKeysOf,
     emailKey,
     normalizeDomain,
     textKey,
 } from '@tackline/domain';
-import { chunk } from '../core/chunk.js';
 import { companyIdFor, stableId } from '../core/ids.js';
 import { UNKNOWN_FACTS } from './companies.js';
 import { createTally, noteDirectoryChange } from './directorySummary.js';
@@ -62,7 +62,9 @@ const mergePeople = (held = [], rows = []) => {
 };
 
 const mergeSignals = (held = [], rows = [], now) =>
-    [...held, ...unseenSignals(held, signalsFrom(rows, now))].sort(newestFirst).slice(0, MAX_SIGNALS);
+    [...held, ...unseenSignals(held, signalsFrom(rows, now))]
+        .sort(newestFirst)
+        .slice(0, MAX_SIGNALS);
 
 /** A directory entry after a change. Its `stamp` tells a team whether its copy is current. */
 export const mergeEntry = (stored, change, now) => {

@@ -1,4 +1,5 @@
 import {
+    chunk,
     COMPANY_FACTS,
     HOUR_MS,
     ICP_CRITERIA,
@@ -6,7 +7,6 @@ import {
     personasQuery,
     recordOf,
 } from '@tackline/domain';
-import { chunk } from '../core/chunk.js';
 import { createContext } from '../core/context.js';
 import { spendAllowance } from '../core/rateLimit.js';
 import { startJob } from '../jobs/runner.js';
@@ -35,7 +35,8 @@ const groupsOf = changes => {
     const groups = [];
     let room = 0;
     for (const change of changes) {
-        const records = 1 + (change.entry?.people.length ?? 0) + (change.entry?.signals.length ?? 0);
+        const records =
+            1 + (change.entry?.people.length ?? 0) + (change.entry?.signals.length ?? 0);
         if (records > room || groups.at(-1).length === COMPANIES_PER_WRITE) {
             groups.push([]);
             room = RECORDS_PER_WRITE;

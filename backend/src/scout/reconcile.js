@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+    chunk,
     COMPANY_FACTS,
     companyCopies,
     icpsQuery,
@@ -9,7 +10,6 @@ import {
     personasQuery,
     recordOf,
 } from '@tackline/domain';
-import { chunk } from '../core/chunk.js';
 import { stableId } from '../core/ids.js';
 import { newCompany, newContact, UNCLAIMED } from './companies.js';
 import { createPeopleIndex } from './directory.js';
