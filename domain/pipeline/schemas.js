@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { amountField, dayField, idField, nameField, requiredTextField } from '../common/fields.js';
+import {
+    amountField,
+    dayField,
+    idField,
+    nameField,
+    requiredTextField,
+    textField,
+} from '../common/fields.js';
 import { STAGES } from './stages.js';
 
 export const MAX_NOTE_LENGTH = 10_000;
@@ -15,6 +22,7 @@ export const dealSchema = v.object({
     stage: v.picklist(STAGES, 'Choose a stage'),
     // An imported deal may have no date, and can be edited without being given one.
     closeDate: v.nullable(dayField),
+    lostReason: v.optional(textField(MAX_LOST_REASON_LENGTH)),
 });
 
 export const nextStepSchema = v.object({
@@ -23,3 +31,27 @@ export const nextStepSchema = v.object({
 });
 
 export const noteSchema = v.object({ text: requiredTextField(MAX_NOTE_LENGTH, 'Write a note') });
+
+/** Whole cents, or null for a blank field. */
+const amountBoundField = v.pipe(
+    v.string(),
+    v.transform(text => text.trim() || null),
+    v.nullable(amountField),
+);
+
+export const dealFilterSchema = v.pipe(
+    v.object({
+        stages: v.array(v.picklist(STAGES)),
+        ownerId: v.nullable(idField()),
+        closeMonth: v.nullable(v.string()),
+        minAmount: amountBoundField,
+        maxAmount: amountBoundField,
+    }),
+    v.forward(
+        v.check(
+            ({ minAmount, maxAmount }) => !(minAmount > (maxAmount ?? Infinity)),
+            'Can’t be less than “Amount from”',
+        ),
+        ['maxAmount'],
+    ),
+);

@@ -1,4 +1,4 @@
-import { monthOf } from '../common/dates.js';
+import { monthOf, startOfDay } from '../common/dates.js';
 
 export const STAGE_LABELS = {
     qualify: 'Qualify',
@@ -44,3 +44,14 @@ export const DEAL_DEFAULTS = {
     nextStep: '',
     nextStepDate: null,
 };
+
+/** A new deal's fields. One that is entered as closed on an earlier day counts as closed then. */
+export const newDealFields = (values, moment) => ({
+    ...DEAL_DEFAULTS,
+    ...values,
+    ...stageChange(values, values.stage, { ...moment, lostReason: values.lostReason }),
+    ...(isClosedStage(values.stage) &&
+        values.closeDate < moment.today && {
+            closedAt: startOfDay(values.closeDate, moment.timeZone),
+        }),
+});

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clipText, dayOf, formatNearDay, joinFacts, timeOf } from '@tackline/domain';
-import { ActionButton, AppText, Card, IconButton, InitialsBadge, Row } from '../../components';
+import {
+    ActionButton,
+    AppText,
+    Card,
+    IconButton,
+    InitialsBadge,
+    Row,
+    WaitingPill,
+} from '../../components';
 import { useMemberNames } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
 
@@ -32,6 +40,7 @@ const NoteCard = ({ note }) => {
                         )}
                     </AppText>
                 </View>
+                {note.waiting && <WaitingPill />}
                 {own && (
                     <IconButton
                         icon="create"

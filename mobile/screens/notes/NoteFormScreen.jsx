@@ -1,5 +1,5 @@
 import { COLLECTION_OF_TYPE, noteSchema } from '@tackline/domain';
-import { FormField, FormPage, RecordGate } from '../../components';
+import { DeleteButton, FormField, FormPage, RecordGate } from '../../components';
 import { useRecord } from '../../src/api/live';
 import { useNote, useNoteActions } from '../../src/api/notes';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
@@ -48,7 +48,9 @@ const EditNote = ({ navigation, id }) => {
                     title="Edit note"
                     text={note.text}
                     onSave={text => editNote(note, text)}
-                />
+                >
+                    <DeleteButton collection="notes" record={note} noun="note" />
+                </NoteForm>
             )}
         </RecordGate>
     );

@@ -1,24 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { formatDay, formatMoney, joinFacts, STAGE_LABELS } from '@tackline/domain';
-import { IconButton, ListCard, Pill } from '../../components';
+import { formatMoney, formatNearDay, joinFacts, STAGE_LABELS } from '@tackline/domain';
+import { AppText, IconButton, ListCard, Pill, WaitingPill } from '../../components';
+import { useSession } from '../../src/context/SessionContext';
+import OwnerBadge from './OwnerBadge';
 import { STAGE_LOOKS } from './stageLooks';
+import { useDealHint } from './useDealHint';
 
-/** A deal in a list. With `onMove` it can be moved; without, it shows its stage. */
-const DealRow = ({ deal, onMove }) => {
+/** A deal in a list. With `onMove` its owner can move it. `inStage` leaves its stage unsaid. */
+const DealRow = ({ deal, inStage, onMove }) => {
     const navigation = useNavigation();
-    const move = onMove && (() => onMove(deal));
+    const { uid, today } = useSession();
+    const { stripe, ...hint } = useDealHint(deal);
+    const own = deal.ownerId === uid;
+    const move = own && onMove ? () => onMove(deal) : undefined;
     return (
         <ListCard
             title={deal.name}
             initialsOf={deal.companyName}
-            subtitle={joinFacts(deal.companyName, deal.closeDate && formatDay(deal.closeDate))}
+            subtitle={joinFacts(
+                deal.companyName,
+                deal.closeDate && formatNearDay(deal.closeDate, today),
+            )}
+            stripe={stripe}
             pills={
                 <>
-                    <Pill text={formatMoney(deal.amount, deal.currency)} />
-                    {!move && deal.stage && (
+                    <AppText tone="blue" bold>
+                        {formatMoney(deal.amount, deal.currency)}
+                    </AppText>
+                    {!inStage && deal.stage && (
                         <Pill text={STAGE_LABELS[deal.stage]} {...STAGE_LOOKS[deal.stage]} />
                     )}
+                    {Boolean(hint.text) && <Pill {...hint} />}
+                    {!own && deal.ownerId && <OwnerBadge ownerId={deal.ownerId} />}
+                    {deal.waiting && <WaitingPill />}
                 </>
             }
             accessory={

@@ -1,4 +1,5 @@
-import { addDays, CURRENCIES, dealSchema, STAGE_LABELS } from '@tackline/domain';
+import { useWatch } from 'react-hook-form';
+import { addDays, CURRENCIES, dealSchema, formatAmount, STAGE_LABELS } from '@tackline/domain';
 import {
     ChoiceField,
     DateField,
@@ -7,33 +8,33 @@ import {
     RecordField,
     RecordGate,
 } from '../../components';
-import { useDealActions } from '../../src/api/deals';
+import { useDeal, useDealActions, useDealEditing } from '../../src/api/deals';
 import { useTeam } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useMoves } from './useMoves';
 
-const CURRENCY_OPTIONS = Object.fromEntries(CURRENCIES.map(code => [code, code]));
 const USUAL_DAYS_TO_CLOSE = 30;
 
-const OpportunityForm = ({ navigation, currency, companyId = '', stage = 'qualify' }) => {
-    const { today } = useSession();
-    const { addDeal } = useDealActions();
-    const form = useSchemaForm(dealSchema, {
-        name: '',
-        companyId,
-        amount: '',
-        currency,
-        stage,
-        closeDate: addDays(today, USUAL_DAYS_TO_CLOSE),
-    });
+/** `deal` is the one being edited. `onSave` gets the values with the answers about closing. */
+const DealForm = ({ navigation, title, deal, initial, onSave }) => {
+    const form = useSchemaForm(dealSchema, initial);
+    const stage = useWatch({ control: form.control, name: 'stage' });
+    const { approve, sheets } = useMoves();
+    const currencies = Object.fromEntries(
+        [initial.currency, ...CURRENCIES].map(code => [code, code]),
+    );
 
     const save = async values => {
-        await addDeal(values);
-        navigation.goBack();
+        const answer = values.stage === deal?.stage ? {} : await approve(values, values.stage);
+        if (answer) {
+            await onSave({ ...values, ...answer });
+            navigation.goBack();
+        }
     };
 
     return (
-        <FormPage title="New opportunity" form={form} onSubmit={save} needsConnection>
+        <FormPage title={title} form={form} onSubmit={save} needsConnection={!deal}>
             <FormField form={form} name="name" label="Name" icon="briefcase" />
             <FormField
                 form={form}
@@ -41,6 +42,11 @@ const OpportunityForm = ({ navigation, currency, companyId = '', stage = 'qualif
                 as={RecordField}
                 type="company"
                 label="Company"
+                {...(deal && {
+                    disabled: true,
+                    text: deal.companyName,
+                    hint: 'A deal stays with its company.',
+                })}
             />
             <FormField form={form} name="amount" label="Amount" icon="cash" kind="amount" />
             <FormField
@@ -49,7 +55,7 @@ const OpportunityForm = ({ navigation, currency, companyId = '', stage = 'qualif
                 as={ChoiceField}
                 label="Currency"
                 icon="card"
-                options={CURRENCY_OPTIONS}
+                options={currencies}
             />
             <FormField
                 form={form}
@@ -60,16 +66,65 @@ const OpportunityForm = ({ navigation, currency, companyId = '', stage = 'qualif
                 options={STAGE_LABELS}
             />
             <FormField form={form} name="closeDate" as={DateField} label="Expected close date" />
+            {stage === 'closed_lost' && deal?.stage === stage && (
+                <FormField form={form} name="lostReason" label="Reason (optional)" icon="chatbox" />
+            )}
+            {sheets}
         </FormPage>
     );
 };
 
-const OpportunityFormScreen = ({ navigation, route }) => (
-    <RecordGate title="New opportunity" result={useTeam()}>
-        {team => (
-            <OpportunityForm navigation={navigation} currency={team.currency} {...route.params} />
-        )}
+const NewDeal = ({ navigation, companyId = '', stage = 'qualify' }) => {
+    const { today } = useSession();
+    const { addDeal } = useDealActions();
+    const closeDate = addDays(today, USUAL_DAYS_TO_CLOSE);
+    return (
+        <RecordGate title="New opportunity" result={useTeam()}>
+            {({ currency }) => (
+                <DealForm
+                    navigation={navigation}
+                    title="New opportunity"
+                    initial={{ name: '', companyId, amount: '', currency, stage, closeDate }}
+                    onSave={addDeal}
+                />
+            )}
+        </RecordGate>
+    );
+};
+
+const DealEditor = ({ navigation, deal }) => {
+    const { opened, saveChanges } = useDealEditing(deal);
+    const { name, companyId, amount, currency, stage, closeDate, lostReason } = opened;
+    return (
+        <DealForm
+            navigation={navigation}
+            title="Edit opportunity"
+            deal={opened}
+            initial={{
+                name,
+                companyId,
+                amount: formatAmount(amount),
+                currency,
+                stage,
+                closeDate,
+                lostReason,
+            }}
+            onSave={saveChanges}
+        />
+    );
+};
+
+const EditDeal = ({ navigation, id }) => (
+    <RecordGate title="Edit opportunity" result={useDeal(id)}>
+        {deal => <DealEditor navigation={navigation} deal={deal} />}
     </RecordGate>
 );
+
+const OpportunityFormScreen = ({ navigation, route: { params } }) =>
+    params?.id ? (
+        <EditDeal navigation={navigation} id={params.id} />
+    ) : (
+        <NewDeal navigation={navigation} {...params} />
+    );
 
 export default OpportunityFormScreen;

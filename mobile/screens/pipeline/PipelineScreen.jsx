@@ -1,49 +1,54 @@
 import { useCallback, useState } from 'react';
-import { STAGE_LABELS, STAGES } from '@tackline/domain';
-import { Chip, ChipRow, RecordList, TabPage, Toolbar } from '../../components';
-import { useDealsInStage } from '../../src/api/deals';
+import { NO_DEAL_FILTER, STAGES } from '@tackline/domain';
+import { TabPage, Toolbar } from '../../components';
+import { usePipeline } from '../../src/api/pipeline';
 import { useSession } from '../../src/context/SessionContext';
-import DealRow from './DealRow';
-import MoveSheet from './MoveSheet';
+import { useLayout } from '../../src/hooks/useLayout';
+import Board from './board/Board';
+import { emptyPipeline } from './emptyPipeline';
+import FiguresBar from './figures/FiguresBar';
+import FilterBar from './filters/FilterBar';
+import SearchNotice from './filters/SearchNotice';
+import StageList from './StageList';
+import StageTabs from './StageTabs';
+import { useMoves } from './useMoves';
 
 const PipelineScreen = ({ navigation }) => {
     const { uid } = useSession();
-    const [stage, setStage] = useState(STAGES[0]);
-    const [moving, setMoving] = useState(null);
-    const deals = useDealsInStage(stage);
+    const { isTablet } = useLayout();
+    const [filter, setFilter] = useState({ ...NO_DEAL_FILTER, ownerId: uid });
+    const [chosenStage, setStage] = useState(STAGES[0]);
+    const pipeline = usePipeline(filter);
+    const { chooseStage, moveTo, sheets } = useMoves();
 
+    // A phone shows one stage at a time, except that a search lists its matches in all of them.
+    const tab = pipeline.stages.includes(chosenStage) ? chosenStage : pipeline.stages[0];
+    const stage = isTablet || pipeline.searching ? undefined : tab;
+
+    const change = useCallback(fields => setFilter(before => ({ ...before, ...fields })), []);
     const add = () => navigation.navigate('OpportunityForm', { stage });
-    const renderRow = useCallback(
-        deal => <DealRow deal={deal} onMove={deal.ownerId === uid ? setMoving : undefined} />,
-        [uid],
-    );
+    const empty = emptyPipeline({ pipeline, stage, uid, change, add });
 
     return (
         <TabPage title="Pipeline" action={{ icon: 'add', label: 'New opportunity', onPress: add }}>
-            <Toolbar>
-                <ChipRow>
-                    {STAGES.map(each => (
-                        <Chip
-                            key={each}
-                            text={STAGE_LABELS[each]}
-                            selected={each === stage}
-                            onPress={() => setStage(each)}
-                        />
-                    ))}
-                </ChipRow>
+            <Toolbar wide>
+                <FilterBar filter={filter} onChange={change} />
+                <SearchNotice search={pipeline.search} />
+                {(isTablet || stage) && <FiguresBar pipeline={pipeline} />}
+                {stage && <StageTabs pipeline={pipeline} value={stage} onChange={setStage} />}
             </Toolbar>
-            <RecordList
-                key={stage}
-                list={deals}
-                renderRow={renderRow}
-                empty={{
-                    icon: 'podium',
-                    title: `No deals in ${STAGE_LABELS[stage]}`,
-                    hint: 'Add one, or move one here from another stage.',
-                    action: { title: 'Add an opportunity', onPress: add },
-                }}
-            />
-            {moving && <MoveSheet deal={moving} onClose={() => setMoving(null)} />}
+            {isTablet ? (
+                <Board pipeline={pipeline} empty={empty} onChoose={chooseStage} onDrop={moveTo} />
+            ) : (
+                <StageList
+                    key={stage}
+                    pipeline={pipeline}
+                    stage={stage}
+                    empty={empty}
+                    onMove={chooseStage}
+                />
+            )}
+            {sheets}
         </TabPage>
     );
 };

@@ -1,26 +1,32 @@
+import { useState } from 'react';
 import {
     activityAbout,
     companyDealsQuery,
     dayOf,
-    DEAL_DEFAULTS,
-    dealsInStageQuery,
+    dealHealth,
+    isOpenStage,
+    newDealFields,
     STAGE_LABELS,
     stageChange,
 } from '@tackline/domain';
+import { useSession, useStore } from '../context/SessionContext';
 import { withWrites } from '../offline/overlay';
 import { useBound, useList, useRecord } from './live';
+import { refreshAfter } from './scout';
 
 const DEALS = 'opportunities';
 
 export const useDeal = id => useRecord(DEALS, id);
 
-export const useDealsInStage = stage => useList(dealsInStageQuery({ stage }));
-
 export const useCompanyDeals = companyId => useList(companyDealsQuery({ companyId }));
 
-const enterStage = (store, deal, stage, lostReason) => {
+export const useDealHealth = deal =>
+    dealHealth(deal, { today: useSession().today, now: useStore().clock.now() });
+
+const momentOf = store => {
     const now = store.clock.now();
-    return stageChange(deal, stage, { now, today: dayOf(now, store.user().timeZone), lostReason });
+    const { timeZone } = store.user();
+    return { now, timeZone, today: dayOf(now, timeZone) };
 };
 
 /** The deal as screens show it now, which is newer than a copy that a sheet or a toast has held. */
@@ -31,52 +37,63 @@ const latest = ({ pathOf, cache, overlay }, deal) =>
         cache,
     )[0];
 
-const writeMove = (store, deal, fields, detail) =>
-    store.edit(DEALS, deal, fields, {
-        lead: 'stage',
-        activity: activityAbout('moved', 'opportunity', deal, detail),
-    });
-
-/** Gives a function that puts back all that the move changed, the close date included. */
-const moveDeal = async (store, given, stage, lostReason) => {
-    const deal = latest(store, given);
-    const change = enterStage(store, deal, stage, lostReason);
-    const why = change.lostReason && ` (${change.lostReason})`;
-    if (deal.stage !== stage) {
-        await writeMove(store, deal, change, `to ${STAGE_LABELS[stage]}${why}`);
-    }
-
+/**
+ * Writes a change that stands or falls with its `lead` field, and gives the function that undoes
+ * it. Undo leaves alone whatever has been changed again since.
+ */
+const changeUndoably = async (store, deal, change, { undoActivity, ...options }) => {
+    await store.edit(DEALS, deal, change, options);
     return async () => {
-        const moved = latest(store, deal);
-        const before = Object.keys(change)
-            .filter(field => moved[field] === change[field])
-            .map(field => [field, deal[field] ?? DEAL_DEFAULTS[field]]);
-        if (moved.stage === stage) {
-            await writeMove(
-                store,
-                moved,
-                Object.fromEntries(before),
-                `back to ${STAGE_LABELS[deal.stage]}`,
-            );
+        const changed = latest(store, deal);
+        const fields = Object.keys(change).filter(field => changed[field] === change[field]);
+        if (fields.includes(options.lead)) {
+            const before = Object.fromEntries(fields.map(field => [field, deal[field]]));
+            await store.edit(DEALS, changed, before, { ...options, activity: undoActivity });
         }
     };
 };
 
+/** Scout suggests a deal only at a company that has no open one. */
+const refreshSuggestion = deal => refreshAfter({ id: deal.companyId });
+
+const moveDeal = (store, given, stage, lostReason) => {
+    const deal = latest(store, given);
+    const change =
+        deal.stage === stage ? {} : stageChange(deal, stage, { ...momentOf(store), lostReason });
+    const moved = detail => activityAbout('moved', 'opportunity', deal, detail);
+    return changeUndoably(store, deal, change, {
+        lead: 'stage',
+        followUp: deal.open === isOpenStage(stage) ? undefined : refreshSuggestion(deal),
+        activity: moved(
+            `to ${STAGE_LABELS[stage]}${change.lostReason ? ` (${change.lostReason})` : ''}`,
+        ),
+        undoActivity: moved(`back to ${STAGE_LABELS[deal.stage]}`),
+    });
+};
+
+const completeNextStep = (store, deal) => {
+    const about = verb => activityAbout(verb, 'opportunity', deal, `(${deal.nextStep})`);
+    return changeUndoably(
+        store,
+        deal,
+        { nextStep: '', nextStepDate: null },
+        {
+            lead: 'nextStep',
+            activity: about('finished a step on'),
+            undoActivity: about('reopened a step on'),
+        },
+    );
+};
+
 const actions = {
     addDeal: (store, values) =>
-        store.create(
-            DEALS,
-            {
-                ...DEAL_DEFAULTS,
-                ...values,
-                ...enterStage(store, values, values.stage, values.lostReason),
-            },
-            {
-                activity: deal =>
-                    activityAbout('opened', 'opportunity', deal, `at ${deal.companyName}`),
-            },
-        ),
+        store.create(DEALS, newDealFields(values, momentOf(store)), {
+            followUp: refreshSuggestion(values),
+            activity: deal =>
+                activityAbout('opened', 'opportunity', deal, `at ${deal.companyName}`),
+        }),
     moveDeal,
+    completeNextStep,
     /** A stage is a write of its own, so that the other fields survive if it loses a conflict. */
     editDeal: async (store, deal, { stage, ...values }) => {
         const moving = stage && stage !== deal.stage;
@@ -89,3 +106,18 @@ const actions = {
 };
 
 export const useDealActions = () => useBound(actions);
+
+/**
+ * For a form: the deal as it was `opened`, and `saveChanges(values)`, which writes only what
+ * differs from that. A change that arrives meanwhile from another device therefore stands.
+ */
+export const useDealEditing = deal => {
+    const { editDeal } = useDealActions();
+    const [opened] = useState(deal);
+    const isChanged = ([field, value]) => value !== opened[field];
+    return {
+        opened,
+        saveChanges: values =>
+            editDeal(deal, Object.fromEntries(Object.entries(values).filter(isChanged))),
+    };
+};

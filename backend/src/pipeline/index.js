@@ -1,0 +1,5 @@
+import { unlinkContact } from './unlinkContact.js';
+
+export default {
+    beforeDelete: { contacts: (context, contact) => () => unlinkContact(context, contact) },
+};

@@ -1,0 +1,75 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { countOf, formatCount, STAGE_LABELS } from '@tackline/domain';
+import { AppText, ChipRow, Tappable } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
+import { GUTTER, TOUCH_SIZE, useStyles } from '../../src/theme';
+
+/** The stages as segments with their counts. The chosen one scrolls to the middle. */
+const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
+    const styles = useStyles(stylesFor);
+    const { width } = useLayout();
+    const scroller = useRef(null);
+    const middles = useRef({});
+
+    useEffect(() => {
+        scroller.current.scrollTo({ x: Math.max(0, (middles.current[value] ?? 0) - width / 2) });
+    }, [value, width]);
+
+    return (
+        <ChipRow ref={scroller}>
+            <View role="tablist" style={styles.track}>
+                {stages.map(stage => {
+                    const chosen = stage === value;
+                    const total = figures.stages[stage];
+                    return (
+                        <Tappable
+                            key={stage}
+                            role="tab"
+                            label={STAGE_LABELS[stage]}
+                            accessibilityHint={total ? countOf(total.count, 'deal') : undefined}
+                            aria-selected={chosen}
+                            style={[styles.tab, chosen && styles.chosen]}
+                            onLayout={({ nativeEvent: { layout } }) => {
+                                middles.current[stage] = GUTTER + layout.x + layout.width / 2;
+                            }}
+                            onPress={() => onChange(stage)}
+                        >
+                            <AppText tone={chosen ? 'onFill' : 'text'} style={styles.label}>
+                                {STAGE_LABELS[stage]}
+                            </AppText>
+                            {total && (
+                                <AppText kind="small" tone={chosen ? 'onFill' : 'muted'}>
+                                    {formatCount(total.count)}
+                                </AppText>
+                            )}
+                        </Tappable>
+                    );
+                })}
+            </View>
+        </ChipRow>
+    );
+};
+
+const stylesFor = palette => ({
+    track: {
+        flexDirection: 'row',
+        padding: 2,
+        borderRadius: 12,
+        borderWidth: 1,
+        borderColor: palette.border,
+        backgroundColor: palette.card,
+    },
+    tab: {
+        minHeight: TOUCH_SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingHorizontal: 9,
+        borderRadius: 10,
+    },
+    chosen: { backgroundColor: palette.blue },
+    label: { fontSize: 14, fontWeight: '600' },
+});
+
+export default StageTabs;

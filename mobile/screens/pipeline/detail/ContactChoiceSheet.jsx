@@ -1,0 +1,48 @@
+import { ActionButton, Card, ListSection, OptionRow, Sheet } from '../../../components';
+import { useCompanyContacts } from '../../../src/api/contacts';
+
+/** The company's contacts, with those on the deal ticked. Each tap is saved at once. */
+const ContactChoices = ({ deal, onToggle }) => {
+    const list = useCompanyContacts(deal.companyId);
+    const isOnDeal = contact => deal.contactIds.includes(contact.id);
+    return (
+        <ListSection
+            title={deal.companyName}
+            small
+            list={{
+                ...list,
+                rows: list.rows.filter(contact => contact.status !== 'hidden' || isOnDeal(contact)),
+            }}
+            empty="This company has no contacts yet."
+            renderRow={contact => (
+                <Card flush>
+                    <OptionRow
+                        role="checkbox"
+                        icon="person"
+                        tone="indigo"
+                        label={contact.name}
+                        hint={contact.title}
+                        selected={isOnDeal(contact)}
+                        onPress={() => onToggle(contact.id)}
+                    />
+                </Card>
+            )}
+        />
+    );
+};
+
+const ContactChoiceSheet = ({ onNew, onClose, ...choices }) => (
+    <Sheet title="People on this deal" onClose={onClose}>
+        <ContactChoices {...choices} />
+        <ActionButton
+            look="dashed"
+            icon="person-add"
+            title="New contact"
+            needsConnection
+            onPress={onNew}
+        />
+        <ActionButton title="Done" onPress={onClose} />
+    </Sheet>
+);
+
+export default ContactChoiceSheet;

@@ -1,0 +1,143 @@
+import { formatMoney, joinFacts, STAGE_LABELS } from '@tackline/domain';
+import {
+    ActionTiles,
+    ActivityRow,
+    DeleteButton,
+    DetailHero,
+    ListSection,
+    Notice,
+    Page,
+    Pill,
+    RecordGate,
+    ScrollBody,
+    Section,
+    WaitingPill,
+} from '../../../components';
+import { useActivities } from '../../../src/api/activities';
+import { useDeal } from '../../../src/api/deals';
+import { useMemberNames } from '../../../src/api/team';
+import { useSession } from '../../../src/context/SessionContext';
+import { useShareLink } from '../../../src/hooks/useShareLink';
+import NotesSection from '../../notes/NotesSection';
+import { STAGE_LOOKS } from '../stageLooks';
+import { useMoves } from '../useMoves';
+import DealContacts from './DealContacts';
+import DealFacts from './DealFacts';
+import HealthSection from './HealthSection';
+import NextStepCard from './NextStepCard';
+import StageTrack from './StageTrack';
+
+const CopilotShortcuts = ({ deal, own, navigation }) => {
+    const chat = action => () =>
+        navigation.push('Chat', { contextType: 'opportunity', contextId: deal.id, action });
+    return (
+        <Section title="Copilot">
+            <ActionTiles
+                actions={[
+                    { label: 'Ask copilot', icon: 'sparkles', onPress: chat() },
+                    { label: 'Meeting prep', icon: 'clipboard', onPress: chat('meeting_prep') },
+                    { label: 'POC document', icon: 'flask', onPress: chat('poc') },
+                    own && {
+                        label: 'Debrief',
+                        icon: 'mic',
+                        onPress: () => navigation.navigate('Debrief', { id: deal.id }),
+                    },
+                ]}
+            />
+        </Section>
+    );
+};
+
+const OpportunityDetail = ({ deal, navigation }) => {
+    const own = deal.ownerId === useSession().uid;
+    const nameOf = useMemberNames();
+    const { chooseStage, moveTo, sheets } = useMoves();
+    const edit = {
+        icon: 'create',
+        label: 'Edit opportunity',
+        onPress: () => navigation.navigate('OpportunityForm', { id: deal.id }),
+    };
+    const closeAs = (label, stage) =>
+        own && deal.open && { label, ...STAGE_LOOKS[stage], onPress: () => moveTo(deal, stage) };
+
+    return (
+        <Page title="Opportunity" actions={[own && edit, useShareLink('opportunity', deal.id)]}>
+            <ScrollBody
+                hero={
+                    <DetailHero
+                        name={deal.name}
+                        initialsOf={deal.companyName}
+                        subtitle={joinFacts(
+                            deal.companyName,
+                            deal.stage && formatMoney(deal.amount, deal.currency),
+                        )}
+                    >
+                        <Pill
+                            text={STAGE_LABELS[deal.stage] ?? 'Suggested'}
+                            {...STAGE_LOOKS[deal.stage]}
+                        />
+                        {deal.waiting && <WaitingPill />}
+                    </DetailHero>
+                }
+            >
+                {deal.open && <StageTrack stage={deal.stage} />}
+                {!own && deal.ownerId && (
+                    <Notice
+                        icon="lock-closed"
+                        text={`${nameOf(deal.ownerId)} owns this deal. You can read it and add notes.`}
+                    />
+                )}
+                {own && (
+                    <ActionTiles
+                        actions={[
+                            {
+                                label: 'Move',
+                                icon: 'arrow-forward-circle',
+                                tone: 'blue',
+                                onPress: () => chooseStage(deal),
+                            },
+                            closeAs('Won', 'closed_won'),
+                            closeAs('Lost', 'closed_lost'),
+                            {
+                                label: 'Email',
+                                icon: 'mail',
+                                onPress: () =>
+                                    navigation.push('Draft', {
+                                        opportunityId: deal.id,
+                                        contactId: deal.contactIds[0],
+                                    }),
+                            },
+                        ]}
+                    />
+                )}
+                {deal.open && <NextStepCard deal={deal} own={own} />}
+                {deal.open && <HealthSection deal={deal} />}
+                <DealFacts deal={deal} />
+                <CopilotShortcuts deal={deal} own={own} navigation={navigation} />
+                {deal.stage && <DealContacts deal={deal} own={own} />}
+                {deal.stage && <NotesSection targetType="opportunity" target={deal} />}
+                <ListSection
+                    title="Activity"
+                    list={useActivities(deal.id)}
+                    empty="Nothing has happened yet."
+                    renderRow={activity => <ActivityRow activity={activity} plain />}
+                />
+                <DeleteButton
+                    collection="opportunities"
+                    record={deal}
+                    noun="opportunity"
+                    message="Its notes go with it. This can’t be undone."
+                />
+            </ScrollBody>
+            {sheets}
+        </Page>
+    );
+};
+
+const OpportunityScreen = ({ navigation, route }) => (
+    <RecordGate title="Opportunity" result={useDeal(route.params.id)}>
+        {deal => <OpportunityDetail deal={deal} navigation={navigation} />}
+    </RecordGate>
+);
+
+export default OpportunityScreen;
