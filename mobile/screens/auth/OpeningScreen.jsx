@@ -3,42 +3,44 @@ import { NEW_ACCOUNT_SCHEMAS } from '@tackline/domain';
 import { ActionButton, LoadState, SubmitButton } from '../../components';
 import { finishSignUp, unfinishedSignUp, useOwnProfile, useSignOut } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
-import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-import NameFields from './NameFields';
+import NewAccountFields, { useNewAccountForm } from './NewAccountFields';
 import WelcomePage from './WelcomePage';
 
-/** Finishes a sign-up with what this phone kept of it, and asks only if that is not enough. */
-const FinishSignUp = () => {
-    const services = useServices();
-    const form = useSchemaForm(NEW_ACCOUNT_SCHEMAS.founding, { name: '', companyName: '' });
-    const [asking, setAsking] = useState(false);
+const schemaFor = way => NEW_ACCOUNT_SCHEMAS[way];
 
+/** Finishes a sign-up with what this phone `kept` of it, and asks only if that is not enough. */
+const DetailsForm = ({ kept }) => {
+    const services = useServices();
+    const account = useNewAccountForm(schemaFor, kept);
+    const [asking, setAsking] = useState(!kept);
     const finish = values =>
         finishSignUp(services, values).catch(error => {
             setAsking(true);
             throw error;
         });
 
-    const resume = useEffectEvent(details => {
-        setAsking(!details);
-        if (details) {
-            form.reset(details);
-            form.submitWith(finish)();
-        }
-    });
-
+    const resume = useEffectEvent(() => kept && account.form.submitWith(finish)());
     useEffect(() => {
-        unfinishedSignUp(services).then(details => resume(details));
-    }, [services]);
+        resume();
+    }, []);
 
     return asking ? (
         <>
-            <NameFields form={form} />
-            <SubmitButton form={form} title="Finish signing up" onSubmit={finish} />
+            <NewAccountFields {...account} />
+            <SubmitButton form={account.form} title="Finish signing up" onSubmit={finish} />
         </>
     ) : (
         <LoadState status="loading" />
     );
+};
+
+const FinishSignUp = () => {
+    const services = useServices();
+    const [kept, setKept] = useState();
+    useEffect(() => {
+        unfinishedSignUp(services).then(setKept, () => setKept(null));
+    }, [services]);
+    return kept === undefined ? <LoadState status="loading" /> : <DetailsForm kept={kept} />;
 };
 
 /** Shown while someone is signed in but their user record is not on the phone. */

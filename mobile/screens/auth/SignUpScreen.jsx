@@ -2,25 +2,22 @@ import { signUpSchemaFor } from '@tackline/domain';
 import { ActionButton, FormField, SubmitButton } from '../../components';
 import { startSignUp } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
-import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-import NameFields from './NameFields';
+import NewAccountFields, { useNewAccountForm } from './NewAccountFields';
+import NewPasswordField from './NewPasswordField';
 import WelcomePage from './WelcomePage';
 
 const SignUpScreen = ({ navigation }) => {
     const services = useServices();
-    const form = useSchemaForm(signUpSchemaFor('founding'), {
-        name: '',
-        companyName: '',
-        email: '',
-        password: '',
-    });
+    const account = useNewAccountForm(signUpSchemaFor, { email: '', password: '' });
+    const { form } = account;
+    const signUp = values => startSignUp(services, values);
 
     return (
         <WelcomePage
             title="Create your account"
             hint="Find accounts, work deals and send outreach."
         >
-            <NameFields form={form} />
+            <NewAccountFields {...account} />
             <FormField
                 form={form}
                 name="email"
@@ -28,21 +25,14 @@ const SignUpScreen = ({ navigation }) => {
                 icon="mail"
                 kind="email"
                 autoComplete="email"
+                hint={
+                    account.way === 'joining' ? 'The address that your invite came to' : undefined
+                }
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('password')}
             />
-            <FormField
-                form={form}
-                name="password"
-                label="Password"
-                icon="lock-closed"
-                kind="password"
-                autoComplete="new-password"
-                hint="At least 8 characters"
-            />
-            <SubmitButton
-                form={form}
-                title="Sign up"
-                onSubmit={values => startSignUp(services, values)}
-            />
+            <NewPasswordField form={form} label="Password" onSubmit={signUp} />
+            <SubmitButton form={form} title="Sign up" onSubmit={signUp} />
             <ActionButton
                 look="quiet"
                 compact

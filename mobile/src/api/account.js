@@ -1,19 +1,26 @@
 import {
     createUserWithEmailAndPassword,
     onAuthStateChanged,
+    signInWithCustomToken,
     signInWithEmailAndPassword,
     signOut,
 } from 'firebase/auth';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { countOf, emailKey } from '@tackline/domain';
 import { useFeedback } from '../context/FeedbackContext';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/SessionContext';
-import { useRecord } from './live';
+import { createShelf } from '../offline/shelf';
+import { deviceTimeZone } from '../utils/deviceTimeZone';
+import { useBound, useRecord } from './live';
 import { callServer } from './server';
 
 const UID_KEY = 'signedInUid';
 const SIGN_UP_KEY = 'unfinishedSignUp';
+
+/** When a sign-in ends by itself, the server's records leave the phone. Waiting writes stay. */
+const dropCopies = (storage, uid) =>
+    Promise.all(['cache', 'own'].map(name => createShelf(storage, uid, name).clear()));
 
 /**
  * Who is signed in: undefined until known, then a uid or null. Firebase asks its server before it
@@ -24,16 +31,17 @@ export const useSignedInUid = () => {
     const [uid, setUid] = useState();
 
     useEffect(() => {
-        storage
-            .getItem(UID_KEY)
-            .then(
-                stored => setUid(known => (known === undefined && stored ? stored : known)),
+        let last = storage.getItem(UID_KEY).catch(() => null);
+        last.then(stored => setUid(known => (known === undefined && stored ? stored : known)));
+        return onAuthStateChanged(firebase.auth, account => {
+            const current = account?.uid ?? null;
+            setUid(current);
+            crashes.identify(current);
+            last.then(before => before && before !== current && dropCopies(storage, before)).catch(
                 crashes.report,
             );
-        return onAuthStateChanged(firebase.auth, account => {
-            setUid(account?.uid ?? null);
-            crashes.identify(account?.uid);
-            storage.setItem(UID_KEY, account?.uid ?? '').catch(crashes.report);
+            last = Promise.resolve(current);
+            storage.setItem(UID_KEY, current ?? '').catch(crashes.report);
         });
     }, [firebase, storage, crashes]);
 
@@ -44,6 +52,18 @@ export const useOwnProfile = () => useRecord('users', useStore().uid);
 
 export const signInWithPassword = ({ firebase }, { email, password }) =>
     signInWithEmailAndPassword(firebase.auth, email, password);
+
+export const requestSignInCode = (services, email) =>
+    callServer(services, 'requestCode', { email });
+
+/** Resolves to false when the account is unverified, and the person must first be warned. */
+export const signInWithCode = async (services, input) => {
+    const { token } = await callServer(services, 'verifyCode', input);
+    if (token) {
+        await signInWithCustomToken(services.firebase.auth, token);
+    }
+    return Boolean(token);
+};
 
 /** The names are kept on the phone first, so a sign-up that is cut off can finish later. */
 export const startSignUp = async ({ firebase, storage }, { email, password, ...details }) => {
@@ -59,16 +79,49 @@ export const unfinishedSignUp = async ({ firebase, storage }) => {
 };
 
 export const finishSignUp = async (services, details) => {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    await callServer(services, 'completeSignUp', { ...details, timeZone });
+    await callServer(services, 'completeSignUp', { ...details, timeZone: deviceTimeZone() });
     await services.storage.removeItem(SIGN_UP_KEY);
 };
 
-/** Signs out and clears the person's cache and queue, after a warning if writes are waiting. */
-export const useSignOut = () => {
+const actions = {
+    resendConfirmation: store => store.call('resendConfirmation'),
+    confirmAddress: (store, code) => store.call('confirmAddress', { code }),
+    requestDeletion: (store, heirId) => store.call('requestDeletion', { heirId }),
+};
+
+export const useAccountActions = () => useBound(actions);
+
+/** Signs out, and removes all that the phone kept for the person. */
+export const useLeavePhone = () => {
+    const { firebase, crashes } = useServices();
+    const store = useStore();
+    return useCallback(async () => {
+        await store.erase().catch(crashes.report);
+        await signOut(firebase.auth);
+    }, [firebase, crashes, store]);
+};
+
+/** Gives a handler for the server's refusals, which signs out when one says the sign-in is over. */
+export const useSignOutIfEnded = () => {
     const { firebase } = useServices();
+    const { notify } = useFeedback();
+    const leave = useLeavePhone();
+    return useCallback(
+        async ({ reason, message }) => {
+            if (reason === 'erased' || reason === 'sign_in_ended') {
+                await (reason === 'erased' ? leave() : signOut(firebase.auth));
+                notify(message, { tone: 'warning' });
+            }
+        },
+        [firebase, notify, leave],
+    );
+};
+
+/** The sign-out that a person chooses, with a warning if writes are waiting. */
+export const useSignOut = () => {
     const { confirm } = useFeedback();
     const store = useStore();
+    const leave = useLeavePhone();
 
     return async () => {
         const waiting = store.queue.waiting().length;
@@ -81,8 +134,7 @@ export const useSignOut = () => {
                 danger: true,
             }));
         if (agreed) {
-            await store.erase();
-            await signOut(firebase.auth);
+            await leave();
         }
     };
 };

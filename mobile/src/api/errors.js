@@ -15,6 +15,10 @@ const KNOWN_ERRORS = {
         field: 'email',
     },
     'auth/weak-password': { message: 'Choose a stronger password', field: 'password' },
+    'auth/password-does-not-meet-requirements': {
+        message: 'Choose a stronger password',
+        field: 'password',
+    },
     // The server's own faults carry details. Without them, these mean that no answer came.
     'functions/internal': { message: NEEDS_CONNECTION, reason: 'offline' },
     'functions/unavailable': { message: NEEDS_CONNECTION, reason: 'offline' },

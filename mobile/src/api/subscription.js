@@ -1,9 +1,11 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { isPlanLive, PLAN_CHECK_INTERVAL_MS } from '@tackline/domain';
 import { useStore } from '../context/SessionContext';
 import { useTick } from '../hooks/useTick';
+import { recordKey } from '../offline/cache';
 import { PLAN_KEY } from '../offline/store';
+import { useSignOutIfEnded } from './account';
+import { useEntry } from './live';
 
 /**
  * Whether the person may use the app. The plan is checked on launch and every 6 hours, and the
@@ -11,31 +13,39 @@ import { PLAN_KEY } from '../offline/store';
  */
 export const useLivePlan = user => {
     const store = useStore();
-    const { data: checked } = useQuery({ queryKey: PLAN_KEY, queryFn: skipToken });
+    const signOutIfEnded = useSignOutIfEnded();
+    const checked = useEntry(PLAN_KEY);
+    const shutOut = Boolean(useEntry(recordKey('users', store.uid))?.failed);
     const checkedAt = useRef(0);
-    const teamId = user?.teamId;
+    const hadAccount = useRef(false);
+    const { teamId, signInsValidFrom } = user ?? {};
 
     const isLive = () =>
-        Boolean(user) && [user, checked ?? user].every(plan => isPlanLive(plan, store.clock.now()));
+        Boolean(user) &&
+        checked?.subscriptionStatus !== 'expired' &&
+        isPlanLive(user, store.clock.now());
     const live = isLive();
     const [, setSeenLive] = useState(live);
 
     const check = useCallback(async () => {
-        checkedAt.current = await store.checkPlan().then(
-            () => Date.now(),
-            () => 0,
-        );
-    }, [store]);
+        checkedAt.current = Date.now();
+        await store.checkPlan().catch(error => {
+            checkedAt.current = 0;
+            return signOutIfEnded(error);
+        });
+    }, [store, signOutIfEnded]);
 
+    // A user record that is refused, or gone, may mean that this sign-in has ended.
     useEffect(() => {
-        if (teamId) {
+        hadAccount.current ||= Boolean(teamId) || shutOut;
+        if (hadAccount.current) {
             check();
         }
-    }, [teamId, check]);
+    }, [teamId, signInsValidFrom, shutOut, check]);
 
     useTick(() => {
         setSeenLive(isLive());
-        if (teamId && Date.now() - checkedAt.current >= PLAN_CHECK_INTERVAL_MS) {
+        if (teamId && Math.abs(Date.now() - checkedAt.current) >= PLAN_CHECK_INTERVAL_MS) {
             check();
         }
     });

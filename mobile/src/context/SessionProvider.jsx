@@ -1,13 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 import { useSignedInUid } from '../api/account';
 import { useRecord } from '../api/live';
 import { useLivePlan } from '../api/subscription';
 import { useQueueNotices } from '../hooks/useQueueNotices';
 import { useToday } from '../hooks/useToday';
 import { openStore } from '../offline/store';
+import { useLook } from '../theme';
 import { useServices } from './ServicesContext';
-import { SessionContext, StoreContext } from './SessionContext';
+import { SessionContext, StoreContext, useStore } from './SessionContext';
 
 const phaseOf = (user, planIsLive) => {
     if (!user) {
@@ -19,12 +20,39 @@ const phaseOf = (user, planIsLive) => {
     return user.onboardedAt ? 'ready' : 'onboarding';
 };
 
-const OpenSession = ({ uid, children }) => {
+/** Calls back when the person is on another team than the one whose records the phone holds. */
+const useTeamChange = (teamId, onChange) => {
+    const store = useStore();
+    const { crashes } = useServices();
+    useEffect(() => {
+        if (teamId) {
+            const shelf = store.shelf('session');
+            shelf
+                .read('teamId')
+                .then(held => (held ? held !== teamId && onChange() : shelf.write({ teamId })))
+                .catch(crashes.report);
+        }
+    }, [store, crashes, teamId, onChange]);
+};
+
+/** The theme is the person's, so it follows them to another device. */
+const useOwnTheme = theme => {
+    const { choose } = useLook();
+    useEffect(() => {
+        if (theme) {
+            choose(theme);
+        }
+    }, [theme, choose]);
+};
+
+const OpenSession = ({ uid, onTeamChange, children }) => {
     const { record: user } = useRecord('users', uid);
     const phase = phaseOf(user, useLivePlan(user));
     const timeZone = user?.timeZone ?? 'UTC';
     const today = useToday(timeZone);
     useQueueNotices();
+    useTeamChange(user?.teamId, onTeamChange);
+    useOwnTheme(user?.theme);
 
     const session = useMemo(
         () => ({ phase, uid, teamId: user?.teamId, user, timeZone, today }),
@@ -33,7 +61,7 @@ const OpenSession = ({ uid, children }) => {
     return <SessionContext value={session}>{children}</SessionContext>;
 };
 
-const StoreGate = ({ uid, children }) => {
+const StoreGate = ({ uid, onErased, children }) => {
     const services = useServices();
     const [{ store, error }, setOpened] = useState({});
 
@@ -48,13 +76,17 @@ const StoreGate = ({ uid, children }) => {
         };
     }, [services, uid]);
 
+    const startAfresh = useCallback(() => store.erase().finally(onErased), [store, onErased]);
+
     if (error) {
         throw error;
     }
     return store ? (
         <StoreContext value={store}>
             <QueryClientProvider client={store.cache.queryClient}>
-                <OpenSession uid={uid}>{children}</OpenSession>
+                <OpenSession uid={uid} onTeamChange={startAfresh}>
+                    {children}
+                </OpenSession>
             </QueryClientProvider>
         </StoreContext>
     ) : null;
@@ -62,11 +94,12 @@ const StoreGate = ({ uid, children }) => {
 
 const SessionProvider = ({ children }) => {
     const uid = useSignedInUid();
+    const [erasures, countErasure] = useReducer(count => count + 1, 0);
     if (uid === undefined) {
         return null;
     }
     return uid ? (
-        <StoreGate key={uid} uid={uid}>
+        <StoreGate key={`${uid}/${erasures}`} uid={uid} onErased={countErasure}>
             {children}
         </StoreGate>
     ) : (

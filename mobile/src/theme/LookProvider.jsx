@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { useServices } from '../context/ServicesContext';
@@ -30,7 +30,7 @@ const paperThemeOf = palette => {
 
 /** Draws nothing until the stored choice is known, so the wrong theme never flashes. */
 const LookProvider = ({ children }) => {
-    const { storage } = useServices();
+    const { storage, crashes } = useServices();
     const system = useColorScheme();
     const [choice, setChoice] = useState(null);
     const palette = (choice === 'system' ? system : choice) === 'dark' ? darkPalette : lightPalette;
@@ -49,17 +49,15 @@ const LookProvider = ({ children }) => {
         }
     }, [choice]);
 
-    const look = useMemo(
-        () => ({
-            palette,
-            choice,
-            choose: next => {
-                setChoice(next);
-                return storage.setItem(STORAGE_KEY, next);
-            },
-        }),
-        [palette, choice, storage],
+    const choose = useCallback(
+        next => {
+            setChoice(next);
+            storage.setItem(STORAGE_KEY, next).catch(crashes.report);
+        },
+        [storage, crashes],
     );
+
+    const look = useMemo(() => ({ palette, choice, choose }), [palette, choice, choose]);
     const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
 
     return choice ? (
