@@ -37,13 +37,14 @@ module.exports = {
     extends: ['eslint:recommended', '@react-native'],
     plugins: ['import'],
     env: { es2022: true },
-    ignorePatterns: ['backend/dist/', 'dev/.data/', 'test/.output/', '!.eslintrc.cjs'],
+    ignorePatterns: ['backend/dist/', 'dev/.data/', 'test/.output/', '!.eslintrc.cjs', '!.ci'],
     settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
     rules: {
         'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
         'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
     overrides: [
+        { files: ['test/app/**'], env: { jest: true } },
         {
             files: ['*.js', '*.jsx', '*.cjs'],
             parser: 'espree',
@@ -61,7 +62,7 @@ module.exports = {
                 'react-native/no-color-literals': 'error',
             },
         },
-        { files: ['{backend,dev,test,bench}/**', '*.cjs', '*.config.js'], env: { node: true } },
+        { files: ['{.ci,backend,dev,test,bench}/**', '*.cjs', '*.config.js'], env: { node: true } },
         {
             files: ['dev/{browser,page}/**', 'test/{e2e,support}/**', 'bench/**'],
             env: { browser: true },

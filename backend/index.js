@@ -12,6 +12,9 @@ export const {
     billingWebhook,
     runJob,
     matchOnIcpChange,
+    assignOnPersonaChange,
+    readDueFeeds,
+    expireSuggestions,
     sweepJobs,
     sweepUploads,
 } = createFunctions(() => createServices(process.env), { secrets: registry.secrets });

@@ -9,7 +9,7 @@ import { runWithCleanUp, untilStopped } from '../dev/stack/lifetime.js';
 import { isListening, requireFreePorts, ROOT } from '../dev/stack/ports.js';
 import { serveBuiltPreview } from '../dev/stack/preview.js';
 import { startWebServer } from '../dev/stack/webServer.js';
-import { findChromium } from './support/chromium.js';
+import { findChromium } from '../dev/stack/chromium.js';
 import { OUTPUT_FOLDER, ports } from './support/ports.js';
 
 // `npm test` runs everything; `npm test -- PATH…` the tests in those files or folders.

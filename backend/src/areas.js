@@ -2,6 +2,7 @@ import accounts from './accounts/index.js';
 import copilot from './copilot/index.js';
 import engage from './engage/index.js';
 import jobs from './jobs/index.js';
+import pipeline from './pipeline/index.js';
 import records from './records/index.js';
 import scout from './scout/index.js';
 import search from './search/index.js';
@@ -23,7 +24,7 @@ import transfer from './transfer/index.js';
  * - `expiring`: collections whose documents Firestore removes at their `expiresAt`
  * - `unindexed`: collection → large fields that no query names
  */
-const AREAS = [accounts, copilot, engage, jobs, records, scout, search, studio, transfer];
+const AREAS = [accounts, copilot, engage, jobs, pipeline, records, scout, search, studio, transfer];
 
 const gather = part => Object.assign({}, ...AREAS.map(area => area[part]));
 

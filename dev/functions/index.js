@@ -10,5 +10,6 @@ export const {
     copilotReply,
     billingWebhook,
     runJob,
+    assignOnPersonaChange,
     matchOnIcpChange,
 } = createFunctions(() => createDevServices(process.env));

@@ -1,5 +1,12 @@
 const path = require('node:path');
 
+// Babel writes the build's settings into the code, here as in a phone build.
+Object.assign(process.env, {
+    TACKLINE_FIREBASE_API_KEY: 'unused',
+    TACKLINE_FIREBASE_PROJECT_ID: 'demo-unused',
+    TACKLINE_WEB_DOMAIN: 'app.example',
+});
+
 module.exports = {
     preset: '@react-native/jest-preset',
     rootDir: '../..',
@@ -13,7 +20,7 @@ module.exports = {
         ],
     },
     transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@?firebase|marked|github-slugger))',
+        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@sentry|@?firebase|marked|github-slugger))',
     ],
     testTimeout: 120_000,
     maxWorkers: 2,

@@ -4,7 +4,7 @@ import { wordsOf } from '@tackline/domain';
 import { LOGINS } from '../../dev/seed/accounts.js';
 import { isSeeded, seed } from '../../dev/seed/index.js';
 import { addressesOf } from '../../dev/stack/environment.js';
-import { launchChromium } from './chromium.js';
+import { launchChromium } from '../../dev/stack/chromium.js';
 import { phoneOf } from './phone.js';
 import { OUTPUT_FOLDER, ports } from './ports.js';
 import { screenOf } from './screen.js';

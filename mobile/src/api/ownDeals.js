@@ -5,7 +5,10 @@ import { ownKey } from '../offline/cache';
 import { withWrites } from '../offline/overlay';
 import { useEntry, useWrites, waitingStatus } from './live';
 
-/** The deals of the offline set, last changed first. `hasMore` when the seller has more than it holds. */
+/**
+ * The deals of the offline set, last changed first. `cutOff` says whether the seller has more
+ * `open` or `closed` deals than it holds.
+ */
 export const useOwnDeals = () => {
     const store = useStore();
     const online = useOnline();
@@ -22,7 +25,8 @@ export const useOwnDeals = () => {
     return {
         rows,
         status: entry ? 'ready' : waitingStatus(entry, online),
-        hasMore: Boolean(entry?.hasMore),
+        cutOff: entry?.cutOff,
+        hasMore: Boolean(entry?.cutOff?.open),
         refresh: store.refresh,
     };
 };

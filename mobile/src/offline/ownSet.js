@@ -18,10 +18,10 @@ export const openOwnSet = async ({ uid, teamId, cache, shelf }) => {
     const state = { format: CACHE_FORMAT, teamId, cursors: null, companyIds: [] };
 
     const entry = () => cache.queryClient.getQueryData(key);
-    const setDeals = (rows, hasMore = entry().hasMore) =>
+    const setDeals = (rows, cutOff = entry().cutOff) =>
         cache.queryClient.setQueryData(key, {
             rows: rows.map(row => cache.remember(paths.opportunities, row)),
-            hasMore,
+            cutOff,
         });
 
     const restore = async name => {
@@ -32,14 +32,14 @@ export const openOwnSet = async ({ uid, teamId, cache, shelf }) => {
     };
 
     // The app opens once the deals are back. Companies and contacts follow.
-    const { count, hasMore, ...stored } =
+    const { count, cutOff, ...stored } =
         (await shelf('own')
             .read('state')
             .catch(() => null)) ?? {};
     let restored = Promise.resolve();
     if (stored.format === CACHE_FORMAT && stored.teamId === teamId) {
         const deals = await restore('opportunities').catch(() => []);
-        setDeals(deals, hasMore);
+        setDeals(deals, cutOff);
         restored = Promise.all([restore('companies'), restore('contacts')]).then(
             // Full storage may have evicted a part, and then all is fetched again.
             related => [deals, ...related].flat().length === count && Object.assign(state, stored),
@@ -65,7 +65,7 @@ export const openOwnSet = async ({ uid, teamId, cache, shelf }) => {
         };
         const summary = {
             ...state,
-            hasMore: entry().hasMore,
+            cutOff: entry().cutOff,
             count: Object.values(records).flat().length,
         };
         await shelf('own')

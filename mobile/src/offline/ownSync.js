@@ -58,10 +58,10 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
             ),
         ]);
         Object.assign(state, { cursors, companyIds: [], overtaken: false });
-        ownSet.setDeals(
-            [...open, ...closed],
-            open.length > OFFLINE_OPEN_DEALS || closed.length > OFFLINE_CLOSED_DEALS,
-        );
+        ownSet.setDeals([...open, ...closed], {
+            open: open.length > OFFLINE_OPEN_DEALS,
+            closed: closed.length > OFFLINE_CLOSED_DEALS,
+        });
     };
 
     const takeDeals = rows => {

@@ -1,6 +1,6 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
-import { SetupError } from '../../dev/stack/ports.js';
+import { SetupError } from './ports.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

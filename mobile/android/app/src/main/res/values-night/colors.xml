@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0f0f0f</color>
+    <color name="accent">#bb86fc</color>
+</resources>
