@@ -1,6 +1,5 @@
 import { AwsClient } from 'aws4fetch';
-import { isFileKey } from '@tackline/domain';
-import { chunk } from '../core/chunk.js';
+import { chunk, isFileKey } from '@tackline/domain';
 
 const URL_LIFE_SECONDS = 15 * 60;
 const TIMEOUT_MS = 60_000;

@@ -1,15 +1,24 @@
 import { createFileStore } from '../services/files.js';
-import {
-    discardUploadsOf,
-    getFileUrl,
-    removeUpload,
-    startUpload,
-    sweepUploads,
-} from './uploads.js';
+import { draftBrandVoice } from './brandVoice.js';
+import { discardGeneration, generate, generateDocument } from './generate.js';
+import { addSource, indexDocument, readSource, removeSourceFile, rereadSource } from './sources.js';
+import { discardUploadsOf, getFileUrl, removeUpload, startUpload, sweepUploads } from './uploads.js';
 
 export default {
-    callables: { startUpload, getFileUrl, removeUpload },
+    callables: {
+        startUpload,
+        getFileUrl,
+        removeUpload,
+        addSource,
+        rereadSource,
+        indexDocument,
+        generateDocument,
+        discardGeneration,
+        draftBrandVoice,
+    },
+    jobs: { readSource, generate },
     schedules: { sweepUploads: { minutes: 60, run: sweepUploads } },
+    beforeDelete: { documents: removeSourceFile },
     onMemberLeaving: discardUploadsOf,
     services: { files: createFileStore },
     secrets: ['FILES_SECRET_KEY'],

@@ -16,6 +16,9 @@ const UPLOAD_ALLOWANCE = {
     message: 'That is a lot of uploads. Try again in an hour.',
 };
 
+const fileGone = () =>
+    new Refusal('not-found', 'The file isn’t on the server. Upload it again.', { reason: 'file_gone' });
+
 const uploads = services => services.db.collection('uploads');
 
 const uploadRef = (context, key) =>
@@ -43,7 +46,7 @@ export const personalFolder = ({ teamId, uid }) => `teams/${teamId}/members/${ui
 /** Refuses a key that is not an upload of the caller's, or that something has kept already. */
 export const requireOwnUpload = async (context, key, transaction) => {
     if (!(await isOwnUpload(context, key, transaction))) {
-        throw notFound();
+        throw fileGone();
     }
 };
 
@@ -51,9 +54,11 @@ export const requireOwnUpload = async (context, key, transaction) => {
 export const readOwnUpload = async (context, key) => {
     await requireOwnUpload(context, key);
     const size = await context.files.sizeOf(key);
-    const problem = size === null ? 'The file didn’t arrive. Try again.' : uploadSizeProblem(size);
-    if (problem) {
-        throw new Refusal('failed-precondition', problem);
+    if (size === null) {
+        throw fileGone();
+    }
+    if (uploadSizeProblem(size)) {
+        throw new Refusal('invalid-argument', uploadSizeProblem(size), { reason: 'bad_file' });
     }
     return context.files.read(key);
 };

@@ -1,10 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { uploadExtensionOf, uploadProblem, uploadSizeProblem } from '@tackline/domain';
+import { MINUTE_MS, uploadExtensionOf, uploadProblem, uploadSizeProblem } from '@tackline/domain';
 import { useStore } from '../context/SessionContext';
+import { useOnline } from '../hooks/useOnline';
 import { AppError } from './errors';
 
 // On bad reception a request can hang for good without failing.
-const STALL_MS = 60_000;
+const STALL_MS = MINUTE_MS;
+const URL_FRESH_MS = 10 * MINUTE_MS;
 
 const cancelled = () => new AppError({ message: 'The upload was cancelled.', reason: 'cancelled' });
 
@@ -49,12 +52,7 @@ const sendBlob = ({ url, type }, blob, { onProgress, signal }) =>
     });
 
 /** MediaStore over short-lived signed URLs, which `call` gets from the server. */
-const createMediaStore = call => {
-    const remove = async key => {
-        await call('removeUpload', { key });
-    };
-
-    return {
+const createMediaStore = call => ({
         /**
          * Uploads a picked file and gives its key. `onProgress` gets the share sent, from 0 to 1.
          * A file that is too large or unsupported fails before any call, with the reason
@@ -76,11 +74,24 @@ const createMediaStore = call => {
         /** An address from which the file can be fetched for the next 15 minutes. */
         get: async key => (await call('getFileUrl', { key })).url,
 
-        remove,
-    };
-};
+    remove: key => call('removeUpload', { key }),
+});
 
 export const useMediaStore = () => {
     const { call } = useStore();
     return useMemo(() => createMediaStore(call), [call]);
+};
+
+/** A stored file's address, to show it. Until there is one, `status` says why. */
+export const useFileUrl = key => {
+    const mediaStore = useMediaStore();
+    const online = useOnline();
+    const { data: url, isError, refetch } = useQuery({
+        queryKey: ['fileUrl', key],
+        queryFn: () => mediaStore.get(key),
+        staleTime: URL_FRESH_MS,
+        enabled: online,
+    });
+    const waiting = isError ? 'error' : 'loading';
+    return { url, status: online ? waiting : 'offline', refresh: refetch };
 };
