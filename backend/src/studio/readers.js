@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 const MAX_DOCX_XML_BYTES = 50 * 2 ** 20;
 
 // Word keeps an encrypted document in a compound file, in a stream of this name.
@@ -19,8 +21,12 @@ export const OVER_LIMIT = { reason: 'unreadable', overLimit: true };
 
 const readPdf = async bytes => {
     const { extractText, getDocumentProxy } = await import('unpdf');
+    // Chinese, Japanese and Korean fonts name their encoding, and PDF.js reads it from this folder.
+    const cMapUrl = fileURLToPath(
+        new URL('cmaps/', import.meta.resolve('pdfjs-dist/package.json')),
+    );
     try {
-        const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+        const pdf = await getDocumentProxy(new Uint8Array(bytes), { cMapUrl, verbosity: 0 });
         return { text: (await extractText(pdf)).text.join('\n\n') };
     } catch (error) {
         return { reason: error.name === 'PasswordException' ? 'password_protected' : 'unreadable' };

@@ -53,26 +53,26 @@ const sendBlob = ({ url, type }, blob, { onProgress, signal }) =>
 
 /** MediaStore over short-lived signed URLs, which `call` gets from the server. */
 const createMediaStore = call => ({
-        /**
-         * Uploads a picked file and gives its key. `onProgress` gets the share sent, from 0 to 1.
-         * A file that is too large or unsupported fails before any call, with the reason
-         * 'bad_file'. Aborting `signal` fails it with the reason 'cancelled'.
-         */
-        put: async (file, options = {}) => {
-            refuse(uploadProblem(file));
-            const blob = await file.read();
-            // A cloud drive may not know a file's size until it has been read.
-            refuse(uploadSizeProblem(blob.size));
-            const { key, ...target } = await call('startUpload', {
-                extension: uploadExtensionOf(file),
-                size: blob.size,
-            });
-            await sendBlob(target, blob, options);
-            return key;
-        },
+    /**
+     * Uploads a picked file and gives its key. `onProgress` gets the share sent, from 0 to 1.
+     * A file that is too large or unsupported fails before any call, with the reason
+     * 'bad_file'. Aborting `signal` fails it with the reason 'cancelled'.
+     */
+    put: async (file, options = {}) => {
+        refuse(uploadProblem(file));
+        const blob = await file.read();
+        // A cloud drive may not know a file's size until it has been read.
+        refuse(uploadSizeProblem(blob.size));
+        const { key, ...target } = await call('startUpload', {
+            extension: uploadExtensionOf(file),
+            size: blob.size,
+        });
+        await sendBlob(target, blob, options);
+        return key;
+    },
 
-        /** An address from which the file can be fetched for the next 15 minutes. */
-        get: async key => (await call('getFileUrl', { key })).url,
+    /** An address from which the file can be fetched for the next 15 minutes. */
+    get: async key => (await call('getFileUrl', { key })).url,
 
     remove: key => call('removeUpload', { key }),
 });
@@ -86,10 +86,15 @@ export const useMediaStore = () => {
 export const useFileUrl = key => {
     const mediaStore = useMediaStore();
     const online = useOnline();
-    const { data: url, isError, refetch } = useQuery({
+    const {
+        data: url,
+        isError,
+        refetch,
+    } = useQuery({
         queryKey: ['fileUrl', key],
         queryFn: () => mediaStore.get(key),
         staleTime: URL_FRESH_MS,
+        gcTime: MINUTE_MS,
         enabled: online,
     });
     const waiting = isError ? 'error' : 'loading';
