@@ -4,9 +4,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import CrashBoundary from './components/CrashBoundary';
 import FeedbackHost from './components/FeedbackHost';
 import AppNavigator from './navigation/AppNavigator';
+import { useWaitingLink } from './navigation/useWaitingLink';
 import { ServicesContext } from './src/context/ServicesContext';
 import SessionProvider from './src/context/SessionProvider';
 import LookProvider from './src/theme/LookProvider';
+
+const Screens = () => {
+    const link = useWaitingLink();
+    return (
+        <SessionProvider>
+            <AppNavigator link={link} />
+        </SessionProvider>
+    );
+};
 
 const App = ({ services }) => (
     <ServicesContext value={services}>
@@ -15,9 +25,7 @@ const App = ({ services }) => (
                 <LookProvider>
                     <CrashBoundary onError={services.crashes.report}>
                         <FeedbackHost>
-                            <SessionProvider>
-                                <AppNavigator />
-                            </SessionProvider>
+                            <Screens />
                         </FeedbackHost>
                     </CrashBoundary>
                 </LookProvider>

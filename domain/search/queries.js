@@ -3,7 +3,7 @@ import { defineQuery } from '../common/query.js';
 const recentlyChanged = collection =>
     defineQuery({
         collection,
-        where: { status: ['status', '=='] },
+        where: { statuses: ['status', 'in'] },
         optional: collection === 'companies' ? {} : { companyId: ['companyId', '=='] },
         orderBy: [['updatedAt', 'desc']],
     });

@@ -4,8 +4,9 @@ export const MAX_PREFIX_LENGTH = 15;
 export const MAX_TERMS = 1500;
 
 // Scripts in which a word can start anywhere in a run of letters: Thai, kana, Han and Hangul.
-const UNSPACED_RUN =
-    /([\u0e00-\u0e7f\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]+)/u;
+export const UNSPACED_LETTER =
+    /[\u0e00-\u0e7f\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]/u;
+const UNSPACED_RUN = new RegExp(`((?:${UNSPACED_LETTER.source})+)`, UNSPACED_LETTER.flags);
 
 // Marks that people leave out when they type O'Neil, AT&T or Coca-Cola.
 const JOINERS = /['’&-]/g;
@@ -42,20 +43,29 @@ export const askedTokens = (query, ofWord) => [
     ),
 ];
 
-/** Every term that finds this text. */
-export const indexTerms = text => {
+/** Each word of a text once, and again as it is typed without its joiners. */
+const spellingsOf = text => {
     const written = String(text ?? '').split(/\s+/);
-    const spellings = new Set([...written, ...written.map(word => word.replace(JOINERS, ''))]);
-    return [...new Set(offeredTokens([...spellings].join(' '), prefixesOf))];
+    return [...new Set([...written, ...written.map(word => word.replace(JOINERS, ''))])].join(' ');
 };
+
+/** Every term that finds this text. */
+export const indexTerms = text => [...new Set(offeredTokens(spellingsOf(text), prefixesOf))];
 
 /** The terms that a text must all have to match this query. */
 export const queryTerms = query => askedTokens(query, word => prefixesOf(word).pop());
 
-export const matchesQuery = (text, query) => {
-    const held = new Set(indexTerms(text));
-    const wanted = queryTerms(query);
-    return wanted.length > 0 && wanted.every(term => held.has(term));
+// A text has a term when one of its tokens starts with it, so matching need not list the prefixes.
+const tokenLine = text => ` ${offeredTokens(spellingsOf(text), word => word).join(' ')}`;
+
+const holdsAll = (line, terms) =>
+    terms.length > 0 && terms.every(term => line.includes(` ${term}`));
+
+export const matchesQuery = (text, query) => holdsAll(tokenLine(text), queryTerms(query));
+
+export const countHeldTerms = (text, terms) => {
+    const line = tokenLine(text);
+    return terms.filter(term => holdsAll(line, [term])).length;
 };
 
 /** The stored form of a text's terms, which Firestore can query with one equality per term. */
@@ -77,3 +87,22 @@ export const searchFields = (collection, record) =>
               terms: termMap(searchText(collection, record)),
           }
         : {};
+
+const tokenLines = new WeakMap();
+
+/**
+ * The records in hand that match, a document by its text too. Each record is folded once, so
+ * thousands can be searched at every keystroke.
+ */
+export const recordsMatching = (collection, records, query) => {
+    const terms = queryTerms(query);
+    return records.filter(record => {
+        if (!tokenLines.has(record)) {
+            tokenLines.set(
+                record,
+                tokenLine(`${searchText(collection, record)} ${record.text ?? ''}`),
+            );
+        }
+        return holdsAll(tokenLines.get(record), terms);
+    });
+};

@@ -1,26 +1,28 @@
 import { useState } from 'react';
 import { useRecordChoices } from '../src/api/search';
 import { RECORD_KINDS } from '../src/utils/recordKinds';
-import ListCard from './ListCard';
 import ListSection from './ListSection';
+import MatchCard from './MatchCard';
 import SearchBox from './SearchBox';
+import SearchNotice from './SearchNotice';
 import Segments from './Segments';
 import Sheet from './Sheet';
 
-/** Picks one record of the given `types`, and calls `onPick(record, type)`. */
-const RecordPickerSheet = ({ title, types, companyId, onPick, onClose }) => {
+// The typed text lives inside the sheet: state above it would reach the input a render late,
+// through the sheet's portal, and drop keystrokes.
+const Choices = ({ types, companyId, onPick }) => {
     const [type, setType] = useState(types[0]);
     const [text, setText] = useState('');
-    const kind = RECORD_KINDS[type];
-    const choices = useRecordChoices(kind.collection, text, companyId);
-
-    const pick = record => {
-        onClose();
-        onPick(record, type);
-    };
+    const atCompany = (type !== 'company' && companyId) || undefined;
+    const { search, ...choices } = useRecordChoices(type, text, atCompany);
+    const plural = RECORD_KINDS[type].plural.toLowerCase();
+    const searching = search.status !== 'idle';
+    const noneYet = atCompany
+        ? `No ${plural} at this company yet.`
+        : `No saved ${plural} yet. Type a name to search all of your team’s.`;
 
     return (
-        <Sheet title={title} tall onClose={onClose}>
+        <>
             {types.length > 1 && (
                 <Segments
                     options={Object.fromEntries(
@@ -30,26 +32,37 @@ const RecordPickerSheet = ({ title, types, companyId, onPick, onClose }) => {
                     onChange={setType}
                 />
             )}
-            <SearchBox
-                label={`Search ${kind.plural.toLowerCase()}`}
-                value={text}
-                onChange={setText}
-            />
+            <SearchBox label={`Search ${plural}`} value={text} onChange={setText} />
+            <SearchNotice search={search} />
             <ListSection
-                title={text ? 'Results' : 'Recent'}
+                title={searching ? 'Results' : 'Recent'}
                 small
                 list={choices}
-                empty="Nothing here yet. Save an account in Scout first."
+                empty={searching ? `No ${plural} match “${search.query}”.` : noneYet}
                 renderRow={record => (
-                    <ListCard
-                        title={record.name}
-                        subtitle={kind.describe(record)}
-                        onPress={() => pick(record)}
+                    <MatchCard
+                        type={type}
+                        record={record}
+                        query={search.query}
+                        onPress={() => onPick(record, type)}
                     />
                 )}
             />
-        </Sheet>
+        </>
     );
 };
+
+/** Picks one record of the given `types`, at one company if given, and calls `onPick(record, type)`. */
+const RecordPickerSheet = ({ title, onPick, onClose, ...choices }) => (
+    <Sheet title={title} tall onClose={onClose}>
+        <Choices
+            {...choices}
+            onPick={(record, type) => {
+                onClose();
+                onPick(record, type);
+            }}
+        />
+    </Sheet>
+);
 
 export default RecordPickerSheet;

@@ -1,9 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSession } from '../src/context/SessionContext';
 import { usePalette } from '../src/theme';
+import { linking } from './linking';
+import LinkOpener from './LinkOpener';
 import { routesByPhase } from './routes';
 
 const Stack = createStackNavigator();
@@ -28,29 +30,45 @@ const navigationThemeOf = palette => ({
     },
 });
 
-/** One stack. Only the screens of the session's phase exist, so nothing else can be reached. */
-const AppNavigator = () => {
-    const { phase } = useSession();
+const PhaseStack = ({ phase, link }) => {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
+    const [mounted, setMounted] = useState(false);
+    const routes = routesByPhase[phase];
+    const takesLinks = phase === 'ready';
 
     return (
-        <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+            theme={theme}
+            documentTitle={DOCUMENT_TITLE}
+            linking={takesLinks ? linking : undefined}
+            initialState={{ routes: [{ name: Object.keys(routes)[0] }] }}
+            onReady={() => setMounted(true)}
+        >
             <BottomSheetModalProvider>
                 <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-                    {Object.entries(routesByPhase[phase]).map(([name, component]) => (
+                    {Object.entries(routes).map(([name, component]) => (
                         <Stack.Screen
                             key={name}
-                            navigationKey={phase}
                             name={name}
                             component={component}
                             getId={recordIdOf}
                         />
                     ))}
                 </Stack.Navigator>
+                {takesLinks && mounted && <LinkOpener link={link} />}
             </BottomSheetModalProvider>
         </NavigationContainer>
     );
+};
+
+/**
+ * One stack. Only the screens of the session's phase exist, so nothing else can be reached, and
+ * `link` waits until the phase is 'ready'. A screen renders when it is first opened.
+ */
+const AppNavigator = ({ link }) => {
+    const { phase } = useSession();
+    return <PhaseStack key={phase} phase={phase} link={link} />;
 };
 
 export default AppNavigator;

@@ -2,14 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BLOCKS } from '../../backend/src/search/blocks.js';
 import { findPassages, readPassages, writePassages } from '../../backend/src/search/passages.js';
-import { addRecord, allRecords, isolatedServices, newOwner } from '../support/world.js';
-import { countReads } from './search/countReads.js';
-
-const addDocument = async (person, title, text) => {
-    const document = await addRecord(person, 'documents', { kind: 'blog', title, text: '' });
-    await writePassages(person, document, text);
-    return document;
-};
+import { countReads } from '../support/countReads.js';
+import { addIndexedDocument } from '../support/searchable.js';
+import { allRecords, isolatedServices, newOwner } from '../support/world.js';
 
 // Every page uses most words of the questions below, so only the right passage can win.
 const PAGE_SENTENCES = [
@@ -44,7 +39,7 @@ test('a question finds its passage in 500 pages, with few reads', async () => {
     const owner = await newOwner(isolatedServices());
     const pages = Array.from({ length: 500 }, (unused, number) => page(number));
     ANSWERS.forEach(answer => (pages[answer.page] += answer.text));
-    const { id } = await addDocument(owner, 'Handbook', pages.join('\n\n'));
+    const { id } = await addIndexedDocument(owner, 'Handbook', pages.join('\n\n'));
 
     for (const { question, text } of ANSWERS) {
         const { result, reads } = await countReads(owner, () => findPassages(owner, question));
@@ -65,10 +60,10 @@ test('in a large library, the reads stay bounded and common words still find the
     const topics = ['Onboarding is guided.', 'Warehouse scanners work.', 'It takes two weeks.'];
     await Promise.all(
         Array.from({ length: 240 }, (unused, index) =>
-            addDocument(owner, `Note ${index}`, topics[index % 3]),
+            addIndexedDocument(owner, `Note ${index}`, topics[index % 3]),
         ),
     );
-    await addDocument(owner, 'Rollout', 'Onboarding a warehouse takes six weeks.');
+    await addIndexedDocument(owner, 'Rollout', 'Onboarding a warehouse takes six weeks.');
 
     const { result, reads } = await countReads(owner, () =>
         findPassages(owner, 'How many weeks does it take to onboard a warehouse in Peru?'),
@@ -80,8 +75,8 @@ test('in a large library, the reads stay bounded and common words still find the
 test('passages stay within the team and the named documents', async () => {
     const services = isolatedServices();
     const [owner, outsider] = await Promise.all([newOwner(services), newOwner(services)]);
-    const first = await addDocument(owner, 'First', 'The constructor audits every refund.');
-    const second = await addDocument(owner, 'Second', 'Refunds take a week.');
+    const first = await addIndexedDocument(owner, 'First', 'The constructor audits every refund.');
+    const second = await addIndexedDocument(owner, 'Second', 'Refunds take a week.');
     const titles = async (person, question, options) =>
         (await findPassages(person, question, options)).map(({ title }) => title);
 
@@ -97,7 +92,7 @@ test('passages stay within the team and the named documents', async () => {
 
 test('a new text replaces the passages, and deleting the document removes them', async () => {
     const owner = await newOwner(isolatedServices());
-    const document = await addDocument(owner, 'Terms', `${page(1).repeat(50)} Zeppelin.`);
+    const document = await addIndexedDocument(owner, 'Terms', `${page(1).repeat(50)} Zeppelin.`);
 
     await writePassages(owner, document, 'Short now.');
     assert.deepEqual(await readPassages(owner, document.id), [

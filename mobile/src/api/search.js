@@ -1,25 +1,84 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
 import {
-    matchesQuery,
+    isSuggestedDeal,
+    queryTerms,
     recentCompaniesQuery,
     recentContactsQuery,
     recentDealsQuery,
-    searchText,
 } from '@tackline/domain';
-import { useList } from './live';
+import { useStore } from '../context/SessionContext';
+import { useOnline } from '../hooks/useOnline';
+import { useSettledValue } from '../hooks/useSettledValue';
+import { useList, useRecord } from './live';
+import { joinPages, searchPhone, searchServer } from './searchSources';
 
-const RECENT_QUERIES = {
-    companies: recentCompaniesQuery,
-    contacts: recentContactsQuery,
-    opportunities: recentDealsQuery,
+const TYPING_PAUSE_MS = 250;
+const KEEP_ANSWERS_MS = 30_000;
+
+/**
+ * The records that match `text`, in `groups` by name: all six, or the pages of one `group`. Until
+ * the server has answered this very text they are the phone's own, and `status` says why:
+ * 'loading', 'offline' or 'error'. After that it is 'ready', and with no word to seek, 'idle'.
+ * Turning `active` on again asks again.
+ */
+export const useSearch = (text, { group, companyId, active = true } = {}) => {
+    const store = useStore();
+    const online = useOnline();
+    const query = useDeferredValue(text.trim());
+    const paused = useSettledValue(query, TYPING_PAUSE_MS) === query;
+    const idle = queryTerms(query).length === 0;
+    const request = useMemo(() => ({ query, group, companyId }), [query, group, companyId]);
+
+    const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+        queryKey: ['search', store.user().teamId, request],
+        queryFn: ({ pageParam }) => searchServer(store, request, pageParam),
+        initialPageParam: null,
+        getNextPageParam: page => page.cursor,
+        enabled: active && online && paused && !idle,
+        gcTime: KEEP_ANSWERS_MS,
+    });
+
+    const pages = online && data?.pages;
+    const groups = useMemo(() => {
+        if (idle) {
+            return {};
+        }
+        return pages ? joinPages(request, pages) : searchPhone(store, request);
+        // The phone's records may have been edited while the search was not active.
+        // eslint-disable-next-line react-hooks/exhaustive-deps
+    }, [store, request, pages, idle, active]);
+
+    const statuses = { idle, offline: !online, error: isError && !isFetching, loading: !pages };
+    const status = Object.keys(statuses).find(name => statuses[name]) ?? 'ready';
+    return {
+        query,
+        groups,
+        status,
+        hasMore: status === 'ready' && hasNextPage,
+        loadMore: () => fetchNextPage({ cancelRefetch: false }),
+        refresh: () => refetch(),
+    };
 };
 
-/** The records that a picker offers for what has been typed. */
-export const useRecordChoices = (collection, text, companyId) => {
-    const list = useList(RECENT_QUERIES[collection]({ status: 'saved', companyId }));
-    return text.trim()
-        ? {
-              ...list,
-              rows: list.rows.filter(record => matchesQuery(searchText(collection, record), text)),
-          }
-        : list;
+const PICKED = {
+    company: { group: 'companies', recent: recentCompaniesQuery },
+    contact: { group: 'people', recent: recentContactsQuery },
+    opportunity: { group: 'opportunities', recent: recentDealsQuery },
 };
+
+/**
+ * What a picker offers, as a list: the matches for `text`, or else the records changed last. Those
+ * are the team's saved ones, or at one company, all that are not hidden.
+ */
+export const useRecordChoices = (type, text, companyId) => {
+    const { group, recent } = PICKED[type];
+    const statuses = companyId ? ['saved', 'new'] : ['saved'];
+    const recents = useList(recent({ statuses, companyId }));
+    const search = useSearch(text, { group, companyId });
+    const list = search.status === 'idle' ? recents : { ...search, rows: search.groups[group] };
+    const rows = list.rows.filter(record => type !== 'opportunity' || !isSuggestedDeal(record));
+    return { ...list, rows, search };
+};
+
+export const useSignalRecord = id => useRecord('signals', id);

@@ -1,10 +1,22 @@
 import {
     COLLECTION_OF_TYPE,
     countOf,
+    dayOf,
+    DOCUMENT_KIND_LABELS,
+    formatDay,
     formatMoney,
+    formatRegion,
+    isSuggestedDeal,
     joinFacts,
     STAGE_LABELS,
 } from '@tackline/domain';
+
+export const SIGNAL_LOOKS = {
+    news: { icon: 'newspaper', tone: 'blue' },
+    hiring: { icon: 'people', tone: 'indigo' },
+    funding: { icon: 'cash', tone: 'success' },
+    tech: { icon: 'hardware-chip', tone: 'purple' },
+};
 
 const LOOKS = {
     company: {
@@ -16,7 +28,7 @@ const LOOKS = {
             joinFacts(
                 company.industry,
                 company.employees && countOf(company.employees, 'employee'),
-                company.region,
+                formatRegion(company.region),
             ),
     },
     contact: {
@@ -34,11 +46,29 @@ const LOOKS = {
         describe: deal =>
             joinFacts(
                 deal.companyName,
-                formatMoney(deal.amount, deal.currency),
-                STAGE_LABELS[deal.stage],
+                !isSuggestedDeal(deal) && formatMoney(deal.amount, deal.currency),
+                STAGE_LABELS[deal.stage] ?? 'Suggested',
             ),
     },
-    document: { plural: 'Documents', icon: 'document-text', tone: 'warning', route: 'Document' },
+    document: {
+        plural: 'Documents',
+        icon: 'document-text',
+        tone: 'warning',
+        route: 'Document',
+        describe: document => joinFacts(DOCUMENT_KIND_LABELS[document.kind], document.description),
+    },
+    signal: {
+        plural: 'Signals',
+        icon: 'flash',
+        tone: 'warning',
+        route: 'Signal',
+        collection: 'signals',
+        describe: (signal, { timeZone }) =>
+            joinFacts(
+                signal.companyName,
+                signal.publishedAt && formatDay(dayOf(signal.publishedAt, timeZone)),
+            ),
+    },
     draft: { plural: 'Mail', icon: 'mail', tone: 'purple', route: 'Draft' },
 };
 
@@ -46,6 +76,6 @@ const LOOKS = {
 export const RECORD_KINDS = Object.fromEntries(
     Object.entries(LOOKS).map(([type, look]) => [
         type,
-        { ...look, collection: COLLECTION_OF_TYPE[type] },
+        { collection: COLLECTION_OF_TYPE[type], ...look },
     ]),
 );

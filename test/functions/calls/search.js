@@ -1,0 +1,3 @@
+export default {
+    search: { access: 'member', ids: [], input: async () => ({ query: 'acme' }) },
+};
