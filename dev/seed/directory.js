@@ -18,13 +18,13 @@ const LAST_NAMES =
     );
 const REGIONS = [
     'United States',
-    'United States',
-    'United States',
-    'Canada',
-    'United Kingdom',
-    'Germany',
-    'Germany',
-    'Netherlands',
+    'Chicago, IL',
+    'Savannah, Georgia',
+    'Toronto, ON, Canada',
+    'Leeds, UK',
+    'DE',
+    'Hamburg, Germany',
+    'Rotterdam, Netherlands',
     'France',
     'Sweden',
     'Poland',
@@ -101,7 +101,7 @@ const TITLES = [
     'Supply Chain Analyst',
 ];
 
-const HEADLINES = {
+export const HEADLINES = {
     news: [
         'opens a second distribution centre',
         'names a new chief executive',

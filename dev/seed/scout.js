@@ -2,6 +2,7 @@ import {
     activityAbout,
     chunk,
     companyContactsQuery,
+    companyDealsQuery,
     HOUR_MS,
     MATCH_THRESHOLD,
     matcherFor,
@@ -9,9 +10,9 @@ import {
 import { writeDirectory } from '../../backend/src/scout/directory.js';
 import { COMPANIES_PER_WRITE, reconcileCompanies } from '../../backend/src/scout/reconcile.js';
 import { inventDirectory } from './directory.js';
-import { addIcp, addRecord } from './records.js';
 
 const SAVED_ACCOUNTS = 26;
+const NAMED_ACCOUNTS = 4;
 
 const ICPS = [
     {
@@ -36,10 +37,12 @@ const ICPS = [
 
 const SOLUTIONS = [
     {
+        id: 'radar',
         name: 'Shipment Radar',
         summary: 'Live arrival times across every carrier. Customers cut late deliveries by 31%.',
     },
     {
+        id: 'docks',
         name: 'Dock Planner',
         summary: 'Books dock slots from real arrival times, which halves truck waiting fees.',
     },
@@ -69,15 +72,21 @@ const PERSONAS = [
     },
 ];
 
-const claimAccount = async (person, companyId, hoursAgo) => {
+const claimAccount = async (person, companyId, index) => {
     const company = await person.get('companies', companyId);
     const contacts = (await person.list(companyContactsQuery({ companyId }))).slice(0, 2);
     const claimed = { status: 'saved', ownerId: person.uid };
-    const batch = person.db.batch().update(person.ref('companies', companyId), claimed);
+    const batch = person.db
+        .batch()
+        .update(person.ref('companies', companyId), { ...claimed, named: index < NAMED_ACCOUNTS });
+    // These accounts are about to get deals, which end their suggestions.
+    for (const { id } of await person.list(companyDealsQuery({ companyId }))) {
+        batch.delete(person.ref('opportunities', id));
+    }
     contacts.forEach(contact => batch.update(person.ref('contacts', contact.id), claimed));
     person.logActivity(batch, {
         ...activityAbout('saved', 'company', company),
-        createdAt: Date.now() - hoursAgo * HOUR_MS,
+        createdAt: Date.now() - (30 + index * 41) * HOUR_MS,
     });
     await batch.commit();
     return { person, company, contacts };
@@ -109,13 +118,29 @@ export const seedScout = async ({ services, random, owner, seller }) => {
             .filter((entry, index) => index % 2)
             .slice(0, SAVED_ACCOUNTS)
             .map((entry, index) =>
-                claimAccount(index % 5 < 3 ? owner : seller, entry.domain, 30 + index * 41),
+                claimAccount(index % 5 < 3 ? owner : seller, entry.domain, index),
             ),
     );
-    await Promise.all([
-        ...SOLUTIONS.map(solution => addRecord(owner, 'solutions', solution)),
-        ...PERSONAS.map(persona => addRecord(owner, 'personas', persona)),
-        ...ICPS.map(icp => addIcp(owner, icp)),
-    ]);
+
+    // In one write, so that the matching that it sets off sees every ICP.
+    const batch = services.db.batch();
+    const lists = { icps: ICPS, solutions: SOLUTIONS, personas: PERSONAS };
+    for (const [collection, records] of Object.entries(lists)) {
+        records.forEach(({ id, ...fields }, index) =>
+            batch.set(
+                owner.ref(collection, id),
+                owner.newRecord(collection, { ...fields, createdAt: Date.now() - HOUR_MS + index }),
+            ),
+        );
+    }
+    await batch.commit();
+
+    const followed = accounts[0].company.id;
+    await owner.call('followFeed', {
+        id: followed,
+        url: `${services.settings.required('DEV_FEEDS_URL')}/${followed}`,
+    });
+    await owner.call('addCompany', { name: 'Halyard Cold Stores', domain: 'halyard.example' });
+    await owner.call('setScoutStatus', { id: matches.at(-1).domain, status: 'hidden' });
     return { accounts };
 };

@@ -1,5 +1,6 @@
 export * from './directoryKeys.js';
 export * from './personas.js';
+export * from './phones.js';
 export * from './queries.js';
 export * from './regions.js';
 export * from './schemas.js';

@@ -13,17 +13,17 @@ export const icpsQuery = defineQuery({ collection: 'icps', orderBy: OLDEST_FIRST
 export const solutionsQuery = defineQuery({ collection: 'solutions', orderBy: OLDEST_FIRST });
 export const personasQuery = defineQuery({ collection: 'personas', orderBy: OLDEST_FIRST });
 
-const scoutQuery = collection =>
+const scoutQuery = (collection, filters) =>
     defineQuery({
         collection,
         where: { statuses: ['status', 'in'] },
-        optional: { minScore: ['matchScore', '>='], ...OF_ICP },
+        optional: { minScore: ['matchScore', '>='], ...OF_ICP, ...filters },
         orderBy: BY_SCORE,
     });
 
 export const scoutCompaniesQuery = scoutQuery('companies');
 export const scoutContactsQuery = scoutQuery('contacts');
-export const scoutDealsQuery = scoutQuery('opportunities');
+export const scoutDealsQuery = scoutQuery('opportunities', { closedAt: ['closedAt', '=='] });
 
 export const namedBelowScoreQuery = defineQuery({
     collection: 'companies',

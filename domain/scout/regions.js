@@ -123,6 +123,8 @@ export const regionNamesOf = region => [
     ),
 ];
 
+export const isWorldRegion = name => placesCalled(placeKey(name))[0]?.kind === 'region';
+
 /** A location for display: a bare code becomes its country's or state's name. */
 export const formatRegion = region => {
     const text = (region ?? '').trim();

@@ -121,7 +121,7 @@ const changeEntries = async (services, changes, onProgress) => {
 export const writeDirectory = async (services, companies, onProgress) => {
     await changeEntries(
         services,
-        companies.map(company => [companyIdFor(company), company]),
+        companies.map(company => [company.id ?? companyIdFor(company), company]),
         onProgress,
     );
 };

@@ -1,11 +1,20 @@
 import * as v from 'valibot';
-import { HOUR_MS, tagsField } from '@tackline/domain';
+import { HOUR_MS, isWorldRegion, tagsField } from '@tackline/domain';
 import { spendAllowance } from '../core/rateLimit.js';
 import { countCandidates } from './candidates.js';
 import { createTally, readDirectorySummary } from './directorySummary.js';
 
 const OWN_SAMPLE = 200;
 const MAX_CHOICES = 500;
+
+/** World regions always outnumber their countries, so they get every third place. */
+const mixRegions = names =>
+    [
+        ...names.filter(name => !isWorldRegion(name)).map((name, index) => [index, name]),
+        ...names.filter(isWorldRegion).map((name, index) => [2 * index + 1.5, name]),
+    ]
+        .sort(([a], [b]) => a - b)
+        .map(([, name]) => name);
 
 /** The industries and regions in the directory and the team's own lists, commonest first. */
 export const getIcpChoices = {
@@ -21,7 +30,7 @@ export const getIcpChoices = {
         const namesOf = counts => counts.slice(0, MAX_CHOICES).map(({ name }) => name);
         return {
             industries: namesOf(industries),
-            regions: namesOf(regions),
+            regions: mixRegions(namesOf(regions)),
             directorySize: summary.companies,
         };
     },

@@ -13,7 +13,7 @@ import {
 import { stableId } from '../core/ids.js';
 import { newCompany, newContact, UNCLAIMED } from './companies.js';
 import { createPeopleIndex } from './directory.js';
-import { buyingSignalOf, unseenSignals } from './signals.js';
+import { buyingSignalOf, signalIdAt, unseenSignals } from './signals.js';
 import { dropSuggestion, suggestionFor } from './suggestions.js';
 
 /** An `in` filter takes this many values. */
@@ -122,7 +122,7 @@ const writeSignals = (work, company, held, fresh) => {
     held.forEach(signal => updateIfChanged(work, 'signals', signal, copies));
     for (const signal of fresh) {
         transaction.set(
-            context.ref('signals', stableId(company.id, signal.key)),
+            context.ref('signals', signalIdAt(company, signal)),
             context.newRecord('signals', { ...signal, ...copies, ownerId: null }),
         );
     }

@@ -13,7 +13,12 @@ export const webAddress = (text, base) => {
 const pageKey = address => {
     const url = new URL(address);
     const query = [...url.searchParams].filter(([name]) => !name.startsWith('utm_'));
-    return [url.host.replace(/^www\./, ''), url.pathname.replace(/\/$/, ''), query, url.hash].join();
+    return [
+        url.host.replace(/^www\./, ''),
+        url.pathname.replace(/\/$/, ''),
+        query,
+        url.hash,
+    ].join();
 };
 
 /**
@@ -40,6 +45,8 @@ export const signalsFrom = (items, now) => {
     });
     return [...new Map(keyed.map(signal => [signal.key, signal])).values()];
 };
+
+export const signalIdAt = (company, signal) => stableId(company.id, signal.key);
 
 export const unseenSignals = (held, signals) => {
     const seen = new Set(held.flatMap(({ key, url, title }) => [key, `${url} ${title}`]));

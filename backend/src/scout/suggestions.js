@@ -12,6 +12,7 @@ import { stableId } from '../core/ids.js';
 import { writeTombstone } from '../records/tombstones.js';
 import { UNCLAIMED } from './companies.js';
 import { pagesOf } from './pages.js';
+import { signalIdAt } from './signals.js';
 
 const OCCASIONS = { funding: 'New funding', hiring: 'Hiring', tech: 'Tech change' };
 
@@ -39,7 +40,7 @@ export const suggestionFor = (company, deals, { currency, now }) => {
               name: clipText(`${OCCASIONS[signal.kind]} at ${company.name}`, MAX_NAME_LENGTH),
               amount: 0,
               currency,
-              signal,
+              signal: { ...signal, id: signalIdAt(company, signal) },
           }
         : null;
 };

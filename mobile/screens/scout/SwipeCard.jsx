@@ -20,7 +20,7 @@ const Hint = ({ label, icon, tone, side }) => (
 
 /**
  * A ListCard with an action for a swipe to the `right` and to the `left`, each
- * `{ label, icon, tone, run }`. A screen reader offers the same as custom actions.
+ * `{ label, icon, tone, onPress }`. A screen reader offers the same as custom actions.
  */
 const SwipeCard = ({ right, left, onPress, ...card }) => {
     const offset = useSharedValue(0);
@@ -34,7 +34,7 @@ const SwipeCard = ({ right, left, onPress, ...card }) => {
     const release = distance => {
         swipedAt.current = Date.now();
         if (Math.abs(distance) >= TRIGGER_DISTANCE) {
-            (distance > 0 ? right : left).run();
+            (distance > 0 ? right : left).onPress();
         }
     };
 
@@ -64,7 +64,7 @@ const SwipeCard = ({ right, left, onPress, ...card }) => {
                         onPress={() => Date.now() - swipedAt.current > PRESS_GUARD_MS && onPress()}
                         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
                         onAccessibilityAction={({ nativeEvent }) =>
-                            actions.find(({ label }) => label === nativeEvent.actionName)?.run()
+                            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
                         }
                         {...card}
                     />

@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { SCORE_POINTS } from '@tackline/domain';
 import { FormField, TagsField } from '../../components';
+import { useIcpChoices } from '../../src/api/targets';
+import IcpReach from './IcpReach';
 
 export const BLANK_ICP = {
     name: '',
@@ -10,62 +13,71 @@ export const BLANK_ICP = {
     keywords: [],
 };
 
-const IcpFields = ({ form }) => (
-    <>
-        <FormField
-            form={form}
-            name="name"
-            label="Profile name"
-            icon="locate"
-            placeholder="Mid-market logistics"
-        />
-        <FormField
-            form={form}
-            name="industries"
-            as={TagsField}
-            label="Industries"
-            icon="layers"
-            kind="name"
-            hint="Worth 40 points"
-        />
-        <View style={styles.range}>
+const worth = part => `Worth ${SCORE_POINTS[part]} points`;
+
+const IcpFields = ({ form }) => {
+    const { industries, regions } = useIcpChoices();
+    return (
+        <>
             <FormField
                 form={form}
-                name="employeeMin"
-                label="Employees from"
-                icon="people"
-                kind="count"
-                hint="Worth 30 points"
-                style={styles.end}
+                name="name"
+                label="Profile name"
+                icon="locate"
+                placeholder="Mid-market logistics"
             />
             <FormField
                 form={form}
-                name="employeeMax"
-                label="Employees to"
-                icon="people"
-                kind="count"
-                style={styles.end}
+                name="industries"
+                as={TagsField}
+                label="Industries"
+                icon="layers"
+                kind="name"
+                suggestions={industries}
+                hint={worth('industry')}
             />
-        </View>
-        <FormField
-            form={form}
-            name="regions"
-            as={TagsField}
-            label="Regions"
-            icon="earth"
-            kind="name"
-            hint="Countries or world regions. Worth 20 points"
-        />
-        <FormField
-            form={form}
-            name="keywords"
-            as={TagsField}
-            label="Keywords"
-            icon="pricetag"
-            hint="Sought in names and descriptions. Worth 10 points"
-        />
-    </>
-);
+            <View style={styles.range}>
+                <FormField
+                    form={form}
+                    name="employeeMin"
+                    label="Employees from"
+                    icon="people"
+                    kind="count"
+                    hint={worth('employees')}
+                    style={styles.end}
+                />
+                <FormField
+                    form={form}
+                    name="employeeMax"
+                    label="Employees to"
+                    icon="people"
+                    kind="count"
+                    style={styles.end}
+                />
+            </View>
+            <FormField
+                form={form}
+                name="regions"
+                as={TagsField}
+                label="Regions"
+                icon="earth"
+                kind="name"
+                suggestions={regions}
+                placeholder="A country, a state, EMEA…"
+                hint={worth('region')}
+            />
+            <FormField
+                form={form}
+                name="keywords"
+                as={TagsField}
+                label="Keywords"
+                icon="pricetag"
+                hint={`Sought in names and descriptions. ${worth('keyword')}`}
+            />
+            <IcpReach form={form} />
+        </>
+    );
+};
 
 const styles = StyleSheet.create({ range: { flexDirection: 'row', gap: 12 }, end: { flex: 1 } });
 

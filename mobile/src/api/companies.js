@@ -1,44 +1,27 @@
-import {
-    activityAbout,
-    companySignalsQuery,
-    MATCH_THRESHOLD,
-    scoutCompaniesQuery,
-} from '@tackline/domain';
+import { companySignalsQuery } from '@tackline/domain';
 import { useBound, useList, useRecord } from './live';
+import { refreshAfter } from './scout';
 
 export const useCompany = id => useRecord('companies', id);
 
-/** The matches, or with a `status` the saved or hidden companies whatever their score. */
-export const useScoutCompanies = status =>
-    useList(
-        scoutCompaniesQuery(
-            status
-                ? { statuses: [status] }
-                : { statuses: ['new', 'saved'], minScore: MATCH_THRESHOLD },
-        ),
-    );
-
 export const useCompanySignals = companyId =>
-    useList(companySignalsQuery({ companyId }), { pageSize: 10 });
+    useList(companySignalsQuery({ companyId }), { pageSize: 6 });
 
 const actions = {
-    /** An owner's own change is queued. Anyone else's goes through the server, where a save claims. */
-    setCompanyStatus: (store, company, status) => {
-        const saving = status === 'saved';
-        return company.ownerId === store.uid
-            ? store.edit(
-                  'companies',
-                  company,
-                  { status },
-                  { activity: saving && activityAbout('saved', 'company', company) },
-              )
-            : store.preview(
-                  'companies',
-                  company,
-                  { status, ownerId: saving ? store.uid : company.ownerId },
-                  () => store.call('setScoutStatus', { id: company.id, status }),
-              );
-    },
+    /** Gives the company's `id`, and the `outcome`: 'added', 'filled' or 'existing'. */
+    addCompany: (store, values) => store.call('addCompany', values),
+    editCompany: (store, company, values) =>
+        store.edit('companies', company, values, { followUp: refreshAfter(company) }),
+    nameAccount: (store, company) =>
+        store.preview(
+            'companies',
+            company,
+            { named: true, status: 'saved', ownerId: store.uid },
+            () => store.call('nameAccount', { id: company.id }),
+        ),
+    followFeed: (store, { id }, url) => store.call('followFeed', { id, url }),
+    unfollowFeed: (store, { id }) => store.call('unfollowFeed', { id }),
+    refreshFeed: (store, { id }) => store.call('refreshFeed', { id }),
 };
 
 export const useCompanyActions = () => useBound(actions);

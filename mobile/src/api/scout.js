@@ -18,15 +18,15 @@ const QUERIES = {
 };
 
 /**
- * One of Scout's lists, best first: the matches followed by the other named accounts or, with a
- * `status`, the saved or hidden records whatever their score.
+ * One of Scout's lists, best first: the matches, without closed deals, and then the other named
+ * accounts. With a `status`, the saved or hidden records whatever their score.
  */
 export const useScoutList = (type, { status, icpId }) => {
     const matches = useList(
         QUERIES[type](
             status
                 ? { statuses: [status], icpId }
-                : { statuses: ['new', 'saved'], minScore: MATCH_THRESHOLD, icpId },
+                : { statuses: ['new', 'saved'], minScore: MATCH_THRESHOLD, closedAt: null, icpId },
         ),
     );
     const reachesNamed = type === 'company' && !status && !matches.hasMore;
@@ -52,30 +52,46 @@ export const useMatchingJob = () => {
 /** What has the server bring a company's score and copies in line after a queued edit. */
 export const refreshAfter = company => ({ name: 'refreshCompany', input: { id: company.id } });
 
-const claims = new Map();
+const underWay = new Map();
 
-/**
- * Saves, hides or restores a record. Its owner's change is queued; a claim, and giving one back
- * with 'new', go through the server. A change waits for the claim that is on its way.
- */
-export const setScoutStatus = async (store, type, record, status) => {
-    const collection = COLLECTION_OF_TYPE[type];
-    const key = `${collection}/${record.id}`;
-    await claims.get(key);
-    if (record.ownerId === store.uid && status !== 'new') {
-        const followUp = type === 'company' ? refreshAfter(record) : undefined;
-        return store.edit(collection, record, { status }, { followUp });
-    }
-    const ownerId = status === 'saved' ? store.uid : null;
-    const claim = store
-        .preview(collection, record, { status, ownerId }, () =>
-            store.call('setScoutStatus', { type, id: record.id, status }),
-        )
-        .finally(() => claims.delete(key));
-    claims.set(key, claim);
-    return claim;
+/** Runs one record's status changes in turn, so that Undo cannot overtake what it undoes. */
+const inTurn = (type, { id }, change) => {
+    const key = `${type}/${id}`;
+    const turn = Promise.resolve(underWay.get(key))
+        .then(change)
+        .finally(() => underWay.get(key) === turn && underWay.delete(key));
+    underWay.set(key, turn);
+    return turn;
 };
 
-const actions = { setScoutStatus, rematch: store => store.call('rematch') };
+const askServer = (store, type, record, status) => {
+    const collection = COLLECTION_OF_TYPE[type];
+    const newest = store.cache.peek(store.pathOf(collection), record.id) ?? record;
+    const ownerId = status === 'saved' ? store.uid : null;
+    return store.preview(collection, newest, { status, ownerId }, () =>
+        store.call('setScoutStatus', { type, id: record.id, status }),
+    );
+};
+
+/** An owner's own change is queued. Anyone else's goes through the server, where a save claims. */
+export const setScoutStatus = (store, type, record, status) =>
+    inTurn(type, record, () =>
+        record.ownerId === store.uid
+            ? store.edit(
+                  COLLECTION_OF_TYPE[type],
+                  record,
+                  { status },
+                  { followUp: type === 'company' ? refreshAfter(record) : undefined },
+              )
+            : askServer(store, type, record, status),
+    );
+
+const actions = {
+    setScoutStatus,
+    /** Gives a saved match back, for anyone to claim. */
+    releaseMatch: (store, type, record) =>
+        inTurn(type, record, () => askServer(store, type, record, 'new')),
+    rematch: store => store.call('rematch'),
+};
 
 export const useScoutActions = () => useBound(actions);

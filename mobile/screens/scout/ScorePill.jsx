@@ -1,0 +1,6 @@
+import { Pill } from '../../components';
+import { scoreLook } from './scoutLooks';
+
+const ScorePill = ({ score }) => <Pill text={`Score ${score}`} tone={scoreLook(score).tone} />;
+
+export default ScorePill;

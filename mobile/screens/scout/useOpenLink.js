@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import { useFeedback } from '../../src/context/FeedbackContext';
+
+/** Gives a function that hands an address to the device, and says so when it has no app for it. */
+export const useOpenLink = () => {
+    const { notify } = useFeedback();
+    return url =>
+        Linking.openURL(url).catch(() =>
+            notify('This device has no app for that.', { tone: 'warning' }),
+        );
+};
