@@ -1,5 +1,8 @@
 module.exports = {
-    presets: ['module:@react-native/babel-preset'],
+    // Hermes V1 runs classes as they are written, which this profile leaves alone.
+    presets: [
+        ['module:@react-native/babel-preset', { unstable_transformProfile: 'hermes-stable' }],
+    ],
     plugins: [
         ['transform-inline-environment-variables', { include: require('./buildSettings') }],
         '@babel/plugin-transform-export-namespace-from',
