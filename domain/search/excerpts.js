@@ -5,6 +5,7 @@ const EXCERPT_LENGTH = 160;
 const LEAD_IN_PIECES = 8;
 const BETWEEN_WORDS = /([^\p{L}\p{N}\p{M}]+)/u;
 const EACH_UNSPACED_LETTER = new RegExp(`(${UNSPACED_LETTER.source})`, UNSPACED_LETTER.flags);
+const WRAPPED_LINE = /\r?\n *(?=\p{Ll})/gu;
 const SENTENCE = /.+?(?:[.!?](?=\s)|[。！？]|$)/gm;
 const MARKDOWN_MARKS = /^[\s#>*-]+|[*`]+/g;
 
@@ -40,7 +41,7 @@ export const markMatches = (text, query) =>
 export const matchingExcerpt = (text, query) => {
     const terms = queryTerms(query);
     let best = { sentence: '', held: 0 };
-    for (const sentence of text.match(SENTENCE) ?? []) {
+    for (const sentence of text.replace(WRAPPED_LINE, ' ').match(SENTENCE) ?? []) {
         const held = countHeldTerms(sentence, terms);
         best = held > best.held ? { sentence, held } : best;
         if (held === terms.length) {

@@ -4,7 +4,7 @@ import { idField, textField } from '../common/fields.js';
 export const MAX_QUERY_LENGTH = 200;
 
 /** How many of a group's results show before "More". */
-export const GROUP_PREVIEW_SIZE = 4;
+export const GROUP_PREVIEW_SIZE = 3;
 
 /** Search's groups in their order. `kinds` are the kinds of signal that a group holds. */
 export const SEARCH_GROUPS = {

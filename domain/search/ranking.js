@@ -1,16 +1,13 @@
 import { textKey } from '../common/text.js';
-import { matchesQuery } from './terms.js';
+import { queryTerms, UNSPACED_LETTER } from './terms.js';
 
 const STATUS_ORDER = { saved: 0, new: 1, hidden: 2 };
 
-const closeness = (record, query, key) => {
-    if (record.nameKey === key) {
-        return 0;
+const closeness = ({ nameKey }, key, starts) => {
+    if (nameKey.startsWith(key)) {
+        return nameKey === key ? 0 : 1;
     }
-    if (record.nameKey.startsWith(key)) {
-        return 1;
-    }
-    return matchesQuery(record.name ?? record.title, query) ? 2 : 3;
+    return starts.every(start => ` ${nameKey}`.includes(start)) ? 2 : 3;
 };
 
 /**
@@ -19,10 +16,11 @@ const closeness = (record, query, key) => {
  */
 export const rankMatches = (records, query) => {
     const key = textKey(query);
+    const starts = queryTerms(query).map(term => (UNSPACED_LETTER.test(term) ? term : ` ${term}`));
     return records
         .map(record => ({
             record,
-            closeness: closeness(record, query, key),
+            closeness: closeness(record, key, starts),
             status: STATUS_ORDER[record.status] ?? 0,
             time: record.publishedAt ?? record.updatedAt,
         }))

@@ -88,15 +88,7 @@ e2e('a link says when its record is another team’s, or is not on the phone', a
     await app.page.goto('/copilot/gone');
     await app.sees('Not found');
 
-    // The page's own files must still load, as an installed app's do.
-    const origin = new URL(app.page.url()).origin;
-    await app.page.route(
-        url => url.origin !== origin,
-        route => route.abort(),
-    );
-    await app.page.addInitScript(() =>
-        Object.defineProperty(navigator, 'onLine', { value: false }),
-    );
+    await app.setAirplaneMode(true);
     await app.page.goto(`/companies/${company.id}`);
     await app.sees('Needs connection');
     await app.tap('Back');

@@ -56,7 +56,7 @@ e2e('each group’s result opens its detail, More pages on, and the query is kep
     await type(app, 'tidal');
     await app.sees('No results');
 
-    await app.page.goto('/');
+    await app.restart();
     await app.tap('Search');
     await app.tap('muller');
     await app.sees('Series B closed');
@@ -104,7 +104,7 @@ e2e(
         await app.sees('Slow Boats');
         await app.seesNo('Try again');
 
-        await app.page.context().setOffline(true);
+        await app.setAirplaneMode(true);
         await type(app, 'cran harb');
         await app.sees('Searching only what’s on this phone.');
         await app.sees('Harbour cranes');
@@ -129,9 +129,13 @@ e2e(
         await app.fill({ Name: 'Loom sensors', Amount: '25k' });
         await app.tap('Save');
         await app.seesNo('Save');
-        await app.page.goto('/');
+        await app.restart();
         await app.tap('Search');
+        const answer = app.page.waitForResponse(response =>
+            isSearchFor(response.request(), 'lodz'),
+        );
         await type(app, 'lodz');
+        await answer;
         await app.page.getByLabel('Loading').last().waitFor({ state: 'hidden' });
         await app.sees('Łódź Textiles');
         await app.sees('Loom sensors');

@@ -14,6 +14,7 @@ import {
 } from '../support/world.js';
 
 const MAX_READS = 150;
+const UNCLAIMED = { ownerId: null, status: 'new' };
 
 const nameOf = record => record.name ?? record.title;
 const times = (length, make) => Array.from({ length }, (unused, index) => make(index));
@@ -107,17 +108,18 @@ test('prefixes in any order, case, accents, punctuation, Chinese, Japanese and K
     });
 });
 
-test('two words find their record among thousands, and the exact name comes first', async () => {
+test('two words find their record among thousands, and the exact name and one’s own lead', async () => {
     const owner = await newOwner(isolatedServices());
     await addMany(owner, 'companies', [
-        ...times(2000, index => ({ id: `a${index}`, name: `Bay ${index}` })),
-        ...times(2000, index => ({ id: `b${index}`, name: `${index} Oil` })),
-        { id: 'y', name: 'Bay Oil' },
-        { id: 'z', name: 'Oil' },
+        ...times(2000, index => ({ id: `a${index}`, name: `Bay ${index}`, ...UNCLAIMED })),
+        ...times(2000, index => ({ id: `b${index}`, name: `${index} Oil`, ...UNCLAIMED })),
+        { id: 'y', name: 'Bay Oil', ...UNCLAIMED },
+        { id: 'z', name: 'Oil', ...UNCLAIMED },
+        { id: 'x', name: 'Western Oil', status: 'saved' },
     ]);
 
     assert.deepEqual(await found(owner, 'oil bay'), { companies: ['Bay Oil'] });
-    assert.equal((await found(owner, 'OIL')).companies[0], 'Oil');
+    assert.deepEqual((await found(owner, 'OIL')).companies.slice(0, 2), ['Oil', 'Western Oil']);
     assert.deepEqual((await findRecords(owner, 'companies', 'oil', 1)).map(nameOf), ['Oil']);
 });
 

@@ -41,18 +41,18 @@ export const splitPassages = given => {
     return passages.filter(Boolean);
 };
 
-/** Stem → the offsets of the passages that hold it, once for each time that they do. */
+/** Stem → "offset:uses" for each passage that holds it. */
 const postingsOf = passages => {
     const postings = new Map();
     passages.forEach((passage, offset) => {
         for (const stem of textStems(passage)) {
-            postings.set(
-                stem,
-                postings.has(stem) ? `${postings.get(stem)} ${offset}` : `${offset}`,
-            );
+            const uses = postings.get(stem) ?? new Map();
+            postings.set(stem, uses.set(offset, (uses.get(offset) ?? 0) + 1));
         }
     });
-    return Object.fromEntries(postings);
+    return Object.fromEntries(
+        [...postings].map(([stem, uses]) => [stem, [...uses].map(use => use.join(':')).join(' ')]),
+    );
 };
 
 const blockOf = ({ first, passages, terms }) => ({

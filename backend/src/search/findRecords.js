@@ -24,13 +24,15 @@ const NAME_QUERIES = {
     signals: signalsInNameRangeQuery,
 };
 
+const read = async (query, limit) => (await query.limit(limit).get()).docs.map(recordOf);
+
 /**
  * One page of the team's records that match, best first, and the id that the `next` page starts
- * after. Matches by terms come in id order, so the first page also reads up to `names` records
- * whose name starts with the query. It reads at most `names + size` documents.
+ * after. Matches by terms come in id order, so the first page also reads the likeliest: up to `lead`
+ * whose name starts with the query, and as many of the caller's own.
  */
 export const findRecordPage = async (context, collection, query, options) => {
-    const { names, size, after, companyId, kinds } = options;
+    const { lead, size, after, companyId, kinds } = options;
     const terms = queryTerms(query);
     if (terms.length === 0) {
         return { records: [], next: null };
@@ -47,21 +49,23 @@ export const findRecordPage = async (context, collection, query, options) => {
         where: byName.where.filter(([field]) => field !== 'nameKey'),
         orderBy: [],
     });
-    const [named, { docs }] = await Promise.all([
-        after ? [] : context.list(byName, names),
-        afterId(withTerms(scope, terms), after).limit(size).get(),
+    const matching = withTerms(scope, terms);
+    const [named, own, page] = await Promise.all([
+        after ? [] : context.list(byName, lead),
+        after ? [] : read(matching.where('ownerId', '==', context.uid), lead),
+        read(afterId(matching, after), size),
     ]);
-    const matches = mergeMatches([...named, ...docs.map(recordOf)]).filter(record =>
+    const matches = mergeMatches([...named, ...own, ...page]).filter(record =>
         matchesQuery(searchText(collection, record), query),
     );
     return {
         records: rankMatches(matches, query),
-        next: docs.length === size ? docs.at(-1).id : null,
+        next: page.length === size ? page.at(-1).id : null,
     };
 };
 
-/** The team's best records that hold every word of the query. Reads at most twice `limit`. */
+/** The team's best records that hold every word of the query. Reads up to 3 × `limit`. */
 export const findRecords = async (context, collection, query, limit = 5) => {
-    const page = await findRecordPage(context, collection, query, { names: limit, size: limit });
+    const page = await findRecordPage(context, collection, query, { lead: limit, size: limit });
     return page.records.slice(0, limit);
 };

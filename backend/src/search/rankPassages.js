@@ -64,13 +64,11 @@ const readCandidates = async (scope, stems) => {
     return [...new Map(found.flat().map(block => [block.id, block])).values()];
 };
 
-const usesIn = (block, stem) => {
-    const uses = new Map();
-    for (const offset of block.get(postingsPath(stem))?.split(' ') ?? []) {
-        uses.set(offset, (uses.get(offset) ?? 0) + 1);
-    }
-    return [...uses].map(([offset, times]) => ({ ref: block.ref, offset, times }));
-};
+const usesIn = (block, stem) =>
+    (block.get(postingsPath(stem))?.split(' ') ?? []).map(use => {
+        const [offset, times] = use.split(':');
+        return { ref: block.ref, offset, times: Number(times) };
+    });
 
 /**
  * `{ ref, offset, score }` for each passage that holds a stem, best first by BM25. Passages are

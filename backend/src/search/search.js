@@ -10,10 +10,9 @@ import { findRecordPage } from './findRecords.js';
 // One more than the screen shows, by which it knows whether to offer "More".
 const PREVIEW_RESULTS = GROUP_PREVIEW_SIZE + 1;
 
-// The most that a group reads by name, by terms and by text. With the caller's own record, all six
-// groups come to 138 reads, and a page of one to 128.
-const PREVIEW = { names: PREVIEW_RESULTS, size: 15, texts: PREVIEW_RESULTS };
-const PAGE = { names: 30, size: 40, texts: 15 };
+// With the caller's user record, all six groups come to at most 146 reads, and a page of one to 138.
+const PREVIEW = { lead: PREVIEW_RESULTS, size: 14, texts: PREVIEW_RESULTS };
+const PAGE = { lead: 20, size: 40, texts: 15 };
 
 const FINISHED = { records: [], next: null };
 

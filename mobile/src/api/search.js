@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import {
     isSuggestedDeal,
     queryTerms,
@@ -10,7 +10,7 @@ import {
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
 import { useSettledValue } from '../hooks/useSettledValue';
-import { useList, useRecord } from './live';
+import { PAGE_SIZE, useList, useRecord } from './live';
 import { joinPages, searchPhone, searchServer } from './searchSources';
 
 const TYPING_PAUSE_MS = 250;
@@ -78,7 +78,23 @@ export const useRecordChoices = (type, text, companyId) => {
     const search = useSearch(text, { group, companyId });
     const list = search.status === 'idle' ? recents : { ...search, rows: search.groups[group] };
     const rows = list.rows.filter(record => type !== 'opportunity' || !isSuggestedDeal(record));
-    return { ...list, rows, search };
+
+    // A sheet mounts all its rows, and the phone may hold thousands.
+    const [grown, setGrown] = useState(null);
+    const signature = `${type} ${search.query}`;
+    const size = grown?.signature === signature ? grown.size : PAGE_SIZE;
+    return {
+        ...list,
+        search,
+        rows: rows.slice(0, size),
+        hasMore: list.hasMore || rows.length > size,
+        loadMore: () => {
+            setGrown({ signature, size: size + PAGE_SIZE });
+            if (list.hasMore && rows.length < size + PAGE_SIZE) {
+                list.loadMore();
+            }
+        },
+    };
 };
 
 export const useSignalRecord = id => useRecord('signals', id);

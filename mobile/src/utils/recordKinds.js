@@ -13,9 +13,9 @@ import {
 
 export const SIGNAL_LOOKS = {
     news: { icon: 'newspaper', tone: 'blue' },
-    hiring: { icon: 'people', tone: 'indigo' },
+    hiring: { icon: 'person-add', tone: 'indigo' },
     funding: { icon: 'cash', tone: 'success' },
-    tech: { icon: 'hardware-chip', tone: 'purple' },
+    tech: { icon: 'hardware-chip', tone: 'warning' },
 };
 
 const LOOKS = {
