@@ -1,1 +1,14 @@
-export default {};
+import { exportRecords, startExport } from './exporting/exportJob.js';
+import { discardFoldersOf, sweepTransferFolders } from './folders.js';
+import { importRecords } from './importing/importJob.js';
+import { previewImport } from './importing/preview.js';
+import { startImport } from './importing/startImport.js';
+
+export default {
+    callables: { previewImport, startImport, startExport },
+    jobs: { import: importRecords, export: exportRecords },
+    schedules: { sweepTransferFolders: { minutes: 60, run: sweepTransferFolders } },
+    onMemberLeaving: discardFoldersOf,
+    expiring: ['importReceipts'],
+    unindexed: { importReceipts: ['counts', 'problems', 'staleCompanyIds'] },
+};

@@ -1,59 +1,37 @@
-import chardet from 'chardet';
-import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { clipText, MAX_NAME_LENGTH, normalizeDomain, textKey } from '@tackline/domain';
-import { Refusal } from '../core/Refusal.js';
+import { hasNames } from './reader/columns.js';
+import { readFile } from './reader/readFile.js';
+import { SHAPES } from './reader/shapes.js';
+import { badFile } from './reader/sheets.js';
 
-// Field → the headings that stand for it, best first.
-const HEADINGS = {
-    companies: {
-        name: ['company name', 'company', 'name', 'organization'],
-        domain: ['domain', 'website', 'url'],
-        industry: ['industry', 'company category', 'category', 'sector'],
-        employees: ['employees', 'full time employees', 'number of employees', 'team size'],
-        region: ['country', 'region', 'location'],
-        description: ['description', 'about'],
-    },
-};
-
-/** "51-200" is its middle, "10,001+" its start, and anything else unknown. */
-const readHeadcount = text => {
-    const [, low, high = low] = text.replace(/[,\s]/g, '').match(/^(\d+)(?:-(\d+)|\+)?$/) ?? [];
-    return low ? Math.round((Number(low) + Number(high)) / 2) : null;
-};
-
-/** Reads a CSV file as records of a kind. Each row that gives no record is among the problems. */
-export const readRecords = (bytes, kind) => {
-    const text = iconv.decode(bytes, chardet.detect(bytes));
-    const [header, ...rows] = parse(text, {
-        info: true,
-        relax_column_count: true,
-        skip_empty_lines: true,
-    });
-    const headings = header?.record.map(textKey) ?? [];
-    const columnOf = field =>
-        headings.indexOf(HEADINGS[kind][field].find(name => headings.includes(name)));
-    if (columnOf('name') < 0) {
-        throw new Refusal('invalid-argument', 'No column holds a name. Head one "Name".');
+/**
+ * Reads a CSV or XLSX file as new records of a kind, by the suggested mapping and before repeats
+ * are merged. Each row gives a record, whose line is at the same place in `lines`, or a problem
+ * marked `refused`. Other problems are cells that could not be read in rows that were kept.
+ * Without a kind, it goes by the file's columns.
+ */
+export const readRecords = async (bytes, wantedKind, choices) => {
+    const { kind, rows, problems, questions, rowCount, headerLine, columns, mapping } =
+        await readFile(bytes, { ...choices, kind: wantedKind });
+    if (rowCount && !rows.length && !hasNames(kind, mapping)) {
+        throw badFile(
+            kind === 'signals'
+                ? 'No column holds a title. Head one "Title".'
+                : 'No column holds a name. Head one "Name".',
+        );
     }
-
-    const records = [];
-    const problems = [];
-    for (const { record: cells, info } of rows) {
-        const cell = (field, length = MAX_NAME_LENGTH) =>
-            clipText(cells[columnOf(field)]?.trim() ?? '', length);
-        if (cell('name')) {
-            records.push({
-                name: cell('name'),
-                domain: normalizeDomain(cell('domain', 2000)),
-                industry: cell('industry'),
-                employees: readHeadcount(cell('employees')),
-                region: cell('region'),
-                description: cell('description', 5000),
-            });
-        } else {
-            problems.push({ line: info.lines, message: 'The name is blank' });
-        }
-    }
-    return { records, problems };
+    return {
+        kind,
+        records: rows.map(({ values }) => SHAPES[kind].complete(values)),
+        lines: rows.map(({ line }) => line),
+        problems,
+        questions,
+        rowCount,
+        headerLine,
+        mapping: Object.fromEntries(
+            Object.entries(mapping).map(([field, indexes]) => [
+                field,
+                indexes.map(index => columns[index].heading),
+            ]),
+        ),
+    };
 };

@@ -1,0 +1,158 @@
+import {
+    formatCount,
+    formatFileSize,
+    MAX_IMPORT_COLUMNS,
+    MAX_IMPORT_ROWS,
+    uploadSizeProblem,
+} from '@tackline/domain';
+import { Refusal } from '../../core/Refusal.js';
+import { HEADER_SEARCH_ROWS, tableLikeness } from './table.js';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const MAX_UNPACKED_BYTES = 160 * 1024 * 1024;
+// Room for the title, header and footer rows, which do not count towards the limit.
+const MAX_LINES = MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS;
+
+export const badFile = message => new Refusal('invalid-argument', message, { reason: 'bad_file' });
+
+export const tooManyRows = () =>
+    badFile(
+        `This file has more than ${formatCount(MAX_IMPORT_ROWS)} rows. Split it and import each part.`,
+    );
+
+const notATable = () => badFile('This isn’t a CSV or XLSX file.');
+
+const isFilled = ({ cells }) => cells.some(cell => cell.trim());
+
+const breaksIn = cells =>
+    cells.reduce((sum, cell) => sum + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
+
+const splitRows = (parse, text, options) =>
+    parse(text, {
+        record_delimiter: '\n',
+        relax_column_count: true,
+        relax_quotes: true,
+        ltrim: true,
+        skip_empty_lines: true,
+        ignore_last_delimiters: MAX_IMPORT_COLUMNS + 1,
+        on_record: (cells, { lines }) =>
+            isFilled({ cells }) ? { line: lines - breaksIn(cells), cells } : null,
+        ...options,
+    });
+
+/** The separator under which the first rows look most like a table. */
+const separatorOf = (parse, text) => {
+    const start = text.slice(0, 200_000);
+    const likeness = SEPARATORS.map(delimiter =>
+        tableLikeness(
+            splitRows(parse, start, {
+                delimiter,
+                to: HEADER_SEARCH_ROWS,
+                skip_records_with_error: true,
+            }),
+        ),
+    );
+    return SEPARATORS[likeness.indexOf(Math.max(...likeness))];
+};
+
+const readCsv = async bytes => {
+    const [{ detect }, { default: iconv }, { parse }] = await Promise.all([
+        import('chardet'),
+        import('iconv-lite'),
+        import('csv-parse/sync'),
+    ]);
+    const encoding = detect(bytes);
+    if (!iconv.encodingExists(encoding)) {
+        throw badFile('This file’s text encoding isn’t supported. Save it as CSV UTF-8.');
+    }
+    const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+    if (text.slice(0, 1000).split('\0').length > Math.min(text.length, 1000) / 10 + 1) {
+        throw badFile('This file doesn’t read as text. Save it as CSV UTF-8 or XLSX.');
+    }
+
+    let unclosed = false;
+    const rows = splitRows(parse, text, {
+        delimiter: separatorOf(parse, text),
+        to: MAX_LINES,
+        skip_records_with_error: true,
+        on_skip: () => {
+            unclosed = true;
+        },
+    });
+    if (unclosed) {
+        const last = rows.at(-1);
+        const line = last ? last.line + breaksIn(last.cells) + 1 : 1;
+        throw badFile(
+            `A quotation mark near line ${line} is never closed, so the rest can’t be read.`,
+        );
+    }
+    if (rows.length >= MAX_LINES) {
+        throw tooManyRows();
+    }
+    return [{ name: '', rows }];
+};
+
+const textOfCell = cell => {
+    if (cell instanceof Date) {
+        return cell.toJSON()?.replace('T00:00:00.000Z', '') ?? '';
+    }
+    // A fourth decimal keeps 12.345 from being read as twelve thousand.
+    return typeof cell === 'number' ? String(cell).replace(/\.\d{3}$/, '$&0') : String(cell ?? '');
+};
+
+const readWorkbook = async bytes => {
+    const [{ unzipSync }, { default: readExcelFile }] = await Promise.all([
+        import('fflate'),
+        import('read-excel-file/universal'),
+    ]);
+    let unpacked = 0;
+    unzipSync(bytes, {
+        filter: entry => {
+            unpacked += entry.originalSize;
+            return false;
+        },
+    });
+    if (unpacked > MAX_UNPACKED_BYTES) {
+        throw badFile(
+            `This workbook unpacks to more than ${formatFileSize(MAX_UNPACKED_BYTES)}. Save the sheet as CSV.`,
+        );
+    }
+    return (await readExcelFile(bytes)).map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data
+            .map((cells, index) => ({ line: index + 1, cells: cells.map(textOfCell) }))
+            .filter(isFilled),
+    }));
+};
+
+const refuseDamaged = error => {
+    throw error instanceof Refusal
+        ? error
+        : badFile('This file can’t be opened as a workbook. Save it again as XLSX or CSV.');
+};
+
+/** A file's sheets that hold anything, each `{ name, rows: [{ line, cells }] }` without blank rows. */
+export const readSheets = async input => {
+    if (uploadSizeProblem(input.length)) {
+        throw badFile(uploadSizeProblem(input.length));
+    }
+    const bytes = Buffer.from(input.buffer, input.byteOffset, input.length);
+    const { fileTypeFromBuffer } = await import('file-type');
+    const { ext } = (await fileTypeFromBuffer(bytes).catch(refuseDamaged)) ?? {};
+    if (ext === 'cfb') {
+        throw badFile(
+            'This workbook has a password or is in the old XLS format. Save it as XLSX or CSV, without a password.',
+        );
+    }
+    const zipped = ['xlsx', 'xlsm', 'zip'].includes(ext);
+    // Only these, since text can begin like many a rarer format: "BMW,…" reads as a bitmap.
+    if (['pdf', 'docx', 'ods', 'png', 'jpg', 'xml', 'vcf', 'gz'].includes(ext)) {
+        throw notATable();
+    }
+    const sheets = await (zipped ? readWorkbook(bytes).catch(refuseDamaged) : readCsv(bytes));
+    const filled = sheets.filter(({ rows }) => rows.length);
+    if (!filled.length) {
+        throw badFile('This file is empty.');
+    }
+    return filled;
+};

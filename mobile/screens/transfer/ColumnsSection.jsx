@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { countOf, IMPORT_FIELDS, matchesQuery } from '@tackline/domain';
+import {
+    ActionButton,
+    AppText,
+    Card,
+    Notice,
+    OptionRow,
+    OptionsSheet,
+    SearchBox,
+    Section,
+} from '../../components';
+import SwitchRow from './SwitchRow';
+
+const SEARCH_FROM = 12;
+const COLUMNS_LISTED = 60;
+const LEFT_OUT = 'Not imported';
+
+const examplesOf = column => column.examples.join(', ') || 'Empty';
+
+const ColumnSheet = ({ title, columns, chosen, onChoose, onClose }) => {
+    const [query, setQuery] = useState('');
+    const searchable = columns.length > SEARCH_FROM;
+    const found = columns
+        .map((column, index) => ({
+            key: index,
+            label: column.heading,
+            hint: examplesOf(column),
+            selected: chosen.includes(index),
+            onPress: () => onChoose([index]),
+        }))
+        .filter(({ label }) => !query.trim() || matchesQuery(label, query));
+    const none = { label: LEFT_OUT, selected: !chosen.length, onPress: () => onChoose([]) };
+    return (
+        <OptionsSheet
+            title={title}
+            tall={searchable}
+            options={[none, ...found.slice(0, COLUMNS_LISTED)]}
+            onClose={onClose}
+        >
+            {searchable && <SearchBox label="Search columns" value={query} onChange={setQuery} />}
+            {found.length === 0 && <AppText tone="muted">No column has that name.</AppText>}
+            {found.length > COLUMNS_LISTED && (
+                <AppText kind="small">
+                    The first {COLUMNS_LISTED} of {found.length}. Search to find the others.
+                </AppText>
+            )}
+        </OptionsSheet>
+    );
+};
+
+/** Which column fills each field. Fields that none fills are folded away. */
+const ColumnsSection = ({ preview, choices, onChange }) => {
+    const { kind, columns, questions } = preview;
+    const mapping = { ...preview.mapping, ...choices.mapping };
+    const unsure = questions.some(({ about }) => about === 'columns');
+    const [showAll, setShowAll] = useState(false);
+    const [editing, setEditing] = useState(null);
+    const fields = Object.keys(IMPORT_FIELDS[kind]);
+    const shown = fields.filter(field => showAll || mapping[field] || (unsure && field === 'name'));
+    const used = new Set(Object.values(mapping).flat()).size;
+
+    return (
+        <Section title="Columns">
+            <AppText kind="small">
+                Using {used} of {countOf(columns.length, 'column')}. Tap a field to change its
+                column.
+            </AppText>
+            {unsure && (
+                <Notice
+                    tone="warning"
+                    text="The file doesn’t say which column holds the names. Check these before you import."
+                />
+            )}
+            {(unsure || choices.hasHeader !== undefined) && (
+                <SwitchRow
+                    label="The first row holds column names"
+                    value={choices.hasHeader ?? preview.headerLine !== null}
+                    onChange={hasHeader => onChange({ hasHeader })}
+                />
+            )}
+            <Card flush>
+                {shown.map(field => {
+                    const [first, ...others] = (mapping[field] ?? []).map(index => columns[index]);
+                    const more = others.length ? ` +${others.length}` : '';
+                    return (
+                        <OptionRow
+                            key={field}
+                            label={IMPORT_FIELDS[kind][field]}
+                            value={first ? first.heading + more : LEFT_OUT}
+                            hint={[first, ...others].flatMap(column => column?.examples ?? [])[0]}
+                            opens
+                            onPress={() => setEditing(field)}
+                        />
+                    );
+                })}
+            </Card>
+            {shown.length < fields.length && (
+                <ActionButton
+                    look="dashed"
+                    compact
+                    icon="add"
+                    title="More fields"
+                    onPress={() => setShowAll(true)}
+                />
+            )}
+            {editing && (
+                <ColumnSheet
+                    title={IMPORT_FIELDS[kind][editing]}
+                    columns={columns}
+                    chosen={mapping[editing] ?? []}
+                    onChoose={indexes =>
+                        onChange({ mapping: { ...choices.mapping, [editing]: indexes } })
+                    }
+                    onClose={() => setEditing(null)}
+                />
+            )}
+        </Section>
+    );
+};
+
+export default ColumnsSection;
