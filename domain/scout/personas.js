@@ -74,7 +74,11 @@ const holdsWords = (text, wanted) =>
 const fitOf = (title, persona) => {
     const wanted = plainTitle(persona.title);
     const seniority = seniorityOf(title);
-    if (holdsWords(title, wanted) && [persona.seniority, seniorityOf(wanted)].includes(seniority)) {
+    // Other words may come between, unless they name another department.
+    const holdsTitle =
+        holdsWords(title, wanted) &&
+        (title.includes(wanted) || departmentOf(title) === departmentOf(wanted));
+    if (holdsTitle && [persona.seniority, seniorityOf(wanted)].includes(seniority)) {
         return 1 + wanted.length / title.length;
     }
     const named = plainTitle(persona.department);

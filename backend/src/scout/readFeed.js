@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { clipText } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { webAddress } from './signals.js';
@@ -32,8 +33,15 @@ const instantOf = text => {
     return /\d{4}|\d:\d/.test(date) ? Date.parse(zoned ? date : asUtc) : NaN;
 };
 
-const pageLink = links =>
-    links?.find(link => (link.rel ?? 'alternate') === 'alternate')?.href;
+/** XML is UTF-8 unless it names another encoding. As on the web, Latin-1 means Windows-1252. */
+const statedEncoding = bytes =>
+    isUtf8(bytes)
+        ? 'utf-8'
+        : String.fromCharCode(...bytes.subarray(0, 200))
+              .match(/<\?xml[^>]+encoding=["'](?!utf|us-ascii)([\w-]+)/i)?.[1]
+              .replace(/^iso-8859-1$/i, 'windows-1252');
+
+const pageLink = links => links?.find(link => (link.rel ?? 'alternate') === 'alternate')?.href;
 
 const rssItems = feed =>
     feed.items?.map(item => ({
@@ -74,12 +82,13 @@ const ITEMS = {
  * null for a missing address or date. Relative links are resolved against the feed's `address`.
  */
 export const readFeed = async (bytes, address) => {
-    const [{ parseFeed }, { convert }, { default: chardet }, { default: iconv }] = await Promise.all([
-        import('feedsmith'),
-        import('html-to-text'),
-        import('chardet'),
-        import('iconv-lite'),
-    ]);
+    const [{ parseFeed }, { convert }, { default: chardet }, { default: iconv }] =
+        await Promise.all([
+            import('feedsmith'),
+            import('html-to-text'),
+            import('chardet'),
+            import('iconv-lite'),
+        ]);
 
     // Feeds put HTML in titles without saying so. A lone "<T>" is text, and a closed tag is markup.
     const plainText = (text = '') => {
@@ -98,7 +107,7 @@ export const readFeed = async (bytes, address) => {
 
     let parsed;
     try {
-        parsed = parseFeed(iconv.decode(bytes, chardet.detect(bytes)));
+        parsed = parseFeed(iconv.decode(bytes, statedEncoding(bytes) ?? chardet.detect(bytes)));
     } catch {
         throw new Refusal('invalid-argument', 'That isn’t an RSS or Atom feed.', {
             reason: 'not_a_feed',

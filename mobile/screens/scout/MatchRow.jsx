@@ -3,9 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSuggestedDeal } from '@tackline/domain';
 import { IconButton, Pill } from '../../components';
-import { RECORD_KINDS } from '../../src/utils/recordKinds';
+import { RECORD_KINDS, SIGNAL_LOOKS } from '../../src/utils/recordKinds';
 import ScoreBadge from './ScoreBadge';
-import { SIGNAL_LOOKS } from './scoutLooks';
 import StatusPills from './StatusPills';
 import SwipeCard from './SwipeCard';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
 import { tint, usePalette } from '../../src/theme';
-import { scoreLook } from './scoutLooks';
+import { scoreLook } from './scoreLook';
 
 const ScoreBadge = ({ score, large }) => {
     const { tone } = scoreLook(score);

@@ -1,5 +1,5 @@
 import { Pill } from '../../components';
-import { scoreLook } from './scoutLooks';
+import { scoreLook } from './scoreLook';
 
 const ScorePill = ({ score }) => <Pill text={`Score ${score}`} tone={scoreLook(score).tone} />;
 

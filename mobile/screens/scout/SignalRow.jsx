@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dayOf, formatNearDay, joinFacts, SIGNAL_KIND_LABELS } from '@tackline/domain';
 import { ListCard } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
-import { SIGNAL_LOOKS } from './scoutLooks';
+import { SIGNAL_LOOKS } from '../../src/utils/recordKinds';
 
 const SignalRow = ({ signal }) => {
     const navigation = useNavigation();

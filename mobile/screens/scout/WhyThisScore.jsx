@@ -20,7 +20,7 @@ import { usePalette } from '../../src/theme';
 import { icpTexts } from '../target/icpTexts';
 import FactSheet from './FactSheet';
 import ScoreBadge from './ScoreBadge';
-import { scoreLook } from './scoutLooks';
+import { scoreLook } from './scoreLook';
 
 const PARTS = {
     industry: { label: 'Industry', fact: 'industry', found: company => company.industry },

@@ -2,13 +2,6 @@ import { MATCH_THRESHOLD } from '@tackline/domain';
 
 const STRONG_SCORE = 80;
 
-export const SIGNAL_LOOKS = {
-    news: { icon: 'newspaper', tone: 'blue' },
-    hiring: { icon: 'person-add', tone: 'indigo' },
-    funding: { icon: 'cash', tone: 'success' },
-    tech: { icon: 'hardware-chip', tone: 'warning' },
-};
-
 export const scoreLook = score => {
     if (score >= STRONG_SCORE) {
         return { tone: 'success', verdict: 'Strong match' };
