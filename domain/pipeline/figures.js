@@ -24,9 +24,9 @@ export const totalOfDeals = (parts, home) => {
     return { count, sums: count ? sums : [{ currency: home, amount: 0 }] };
 };
 
-/** "$100 + €100". */
+/** "$100 + €100". A line never breaks inside one sum. */
 export const formatSums = ({ sums }, format = formatMoney) =>
-    sums.map(({ amount, currency }) => format(amount, currency)).join(' + ');
+    sums.map(({ amount, currency }) => format(amount, currency).replace(' ', '\u00a0')).join(' + ');
 
 /** Rounds once, at the end, so that deals and their aggregates give the same cents. */
 const weighted = (parts, currency) =>

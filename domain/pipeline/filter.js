@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '../common/money.js';
 import { compareBySpec, matchesSpec } from '../common/query.js';
-import { indexTerms, queryTerms, searchText } from '../search/terms.js';
+import { queryTerms, recordsMatching } from '../search/terms.js';
 import { dealsByAmountQuery, dealsInStageQuery } from './queries.js';
 import { STAGES } from './stages.js';
 
@@ -34,12 +34,7 @@ export const stageDealsSpec = (filter, stage) => {
     });
 };
 
-// A search runs over thousands of deals at every pause in typing.
-const knownTerms = new WeakMap();
-
-const termsOf = deal =>
-    knownTerms.get(deal) ??
-    knownTerms.set(deal, new Set(indexTerms(searchText('opportunities', deal)))).get(deal);
+export const isDealSearch = filter => queryTerms(filter.text).length > 0;
 
 /** The deals that pass a filter, in the order in which the server lists them. */
 export const filterDeals = (deals, filter) => {
@@ -47,13 +42,7 @@ export const filterDeals = (deals, filter) => {
         stagesOfFilter(filter).map(stage => [stage, stageDealsSpec(filter, stage)]),
     );
     const [anySpec] = specs.values();
-    const terms = queryTerms(filter.text);
-    return deals
-        .filter(
-            deal =>
-                specs.has(deal.stage) &&
-                matchesSpec(deal, specs.get(deal.stage)) &&
-                terms.every(term => termsOf(deal).has(term)),
-        )
+    return (isDealSearch(filter) ? recordsMatching('opportunities', deals, filter.text) : deals)
+        .filter(deal => specs.has(deal.stage) && matchesSpec(deal, specs.get(deal.stage)))
         .sort(compareBySpec(anySpec));
 };

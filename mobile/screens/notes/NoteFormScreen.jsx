@@ -3,12 +3,13 @@ import { DeleteButton, FormField, FormPage, RecordGate } from '../../components'
 import { useRecord } from '../../src/api/live';
 import { useNote, useNoteActions } from '../../src/api/notes';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { changedValues } from '../../src/utils/changedValues';
 
 const NoteForm = ({ navigation, title, text = '', hint, onSave, children }) => {
     const form = useSchemaForm(noteSchema, { text });
 
     const save = async values => {
-        if (values.text !== form.formState.defaultValues.text) {
+        if (changedValues(form, values).text) {
             await onSave(values.text);
         }
         navigation.goBack();

@@ -1,8 +1,9 @@
 import { addDays, nextStepSchema } from '@tackline/domain';
 import { Chip, DateField, FormField, FormPage, RecordGate } from '../../components';
-import { useDeal, useDealEditing } from '../../src/api/deals';
+import { useDeal, useDealActions } from '../../src/api/deals';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { changedValues } from '../../src/utils/changedValues';
 import ChipCloud from './ChipCloud';
 
 const USUAL_WAITS = { Today: 0, Tomorrow: 1, 'In 3 days': 3, 'In a week': 7 };
@@ -28,14 +29,14 @@ const DueField = field => {
 
 const NextStepForm = ({ navigation, deal }) => {
     const { today } = useSession();
-    const { opened, saveChanges } = useDealEditing(deal);
+    const { editDeal } = useDealActions();
     const form = useSchemaForm(nextStepSchema, {
-        nextStep: opened.nextStep,
-        nextStepDate: opened.nextStepDate ?? addDays(today, 1),
+        nextStep: deal.nextStep,
+        nextStepDate: deal.nextStepDate ?? addDays(today, 1),
     });
 
     const save = async values => {
-        await saveChanges(values);
+        await editDeal(deal, deal.nextStepDate ? changedValues(form, values) : values);
         navigation.goBack();
     };
 
@@ -48,7 +49,7 @@ const NextStepForm = ({ navigation, deal }) => {
                 placeholder="Send the proposal"
                 hint={`On ${deal.name}. It shows in Engage, under Today, when it is due.`}
                 rows={2}
-                autoFocus={!opened.nextStep}
+                autoFocus={!deal.nextStep}
             />
             <FormField form={form} name="nextStepDate" as={DueField} label="Due" />
         </FormPage>

@@ -8,16 +8,20 @@ import {
     RecordField,
     RecordGate,
 } from '../../components';
-import { useDeal, useDealActions, useDealEditing } from '../../src/api/deals';
+import { useDeal, useDealActions } from '../../src/api/deals';
 import { useTeam } from '../../src/api/team';
+import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { changedValues } from '../../src/utils/changedValues';
 import { useMoves } from './useMoves';
 
 const USUAL_DAYS_TO_CLOSE = 30;
 
-/** `deal` is the one being edited. `onSave` gets the values with the answers about closing. */
-const DealForm = ({ navigation, title, deal, initial, onSave }) => {
+/** Adds a deal or, given one, saves the fields that the seller changed and no others. */
+const DealForm = ({ navigation, title, deal, initial }) => {
+    const { addDeal, editDeal } = useDealActions();
+    const { notify } = useFeedback();
     const form = useSchemaForm(dealSchema, initial);
     const stage = useWatch({ control: form.control, name: 'stage' });
     const { approve, sheets } = useMoves();
@@ -26,11 +30,18 @@ const DealForm = ({ navigation, title, deal, initial, onSave }) => {
     );
 
     const save = async values => {
-        const answer = values.stage === deal?.stage ? {} : await approve(values, values.stage);
-        if (answer) {
-            await onSave({ ...values, ...answer });
-            navigation.goBack();
+        const fields = deal ? changedValues(form, values) : values;
+        const answer = await approve(values, fields.stage);
+        if (!answer) {
+            return;
         }
+        if (deal) {
+            await editDeal(deal, { ...fields, ...answer });
+        } else {
+            await addDeal({ ...fields, ...answer });
+            notify(`Added to ${STAGE_LABELS[values.stage]}`);
+        }
+        navigation.goBack();
     };
 
     return (
@@ -76,7 +87,6 @@ const DealForm = ({ navigation, title, deal, initial, onSave }) => {
 
 const NewDeal = ({ navigation, companyId = '', stage = 'qualify' }) => {
     const { today } = useSession();
-    const { addDeal } = useDealActions();
     const closeDate = addDays(today, USUAL_DAYS_TO_CLOSE);
     return (
         <RecordGate title="New opportunity" result={useTeam()}>
@@ -85,38 +95,22 @@ const NewDeal = ({ navigation, companyId = '', stage = 'qualify' }) => {
                     navigation={navigation}
                     title="New opportunity"
                     initial={{ name: '', companyId, amount: '', currency, stage, closeDate }}
-                    onSave={addDeal}
                 />
             )}
         </RecordGate>
     );
 };
 
-const DealEditor = ({ navigation, deal }) => {
-    const { opened, saveChanges } = useDealEditing(deal);
-    const { name, companyId, amount, currency, stage, closeDate, lostReason } = opened;
-    return (
-        <DealForm
-            navigation={navigation}
-            title="Edit opportunity"
-            deal={opened}
-            initial={{
-                name,
-                companyId,
-                amount: formatAmount(amount),
-                currency,
-                stage,
-                closeDate,
-                lostReason,
-            }}
-            onSave={saveChanges}
-        />
-    );
-};
-
 const EditDeal = ({ navigation, id }) => (
     <RecordGate title="Edit opportunity" result={useDeal(id)}>
-        {deal => <DealEditor navigation={navigation} deal={deal} />}
+        {deal => (
+            <DealForm
+                navigation={navigation}
+                title="Edit opportunity"
+                deal={deal}
+                initial={{ ...deal, amount: formatAmount(deal.amount) }}
+            />
+        )}
     </RecordGate>
 );
 

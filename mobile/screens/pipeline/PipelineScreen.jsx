@@ -8,14 +8,18 @@ import Board from './board/Board';
 import { emptyPipeline } from './emptyPipeline';
 import FiguresBar from './figures/FiguresBar';
 import FilterBar from './filters/FilterBar';
-import SearchNotice from './filters/SearchNotice';
+import PartialSearchNotice from './filters/PartialSearchNotice';
 import StageList from './StageList';
 import StageTabs from './StageTabs';
 import { useMoves } from './useMoves';
 
+/** A phone on its side is lower than this, and gets a button in place of the figures. */
+const ROOM_FOR_FIGURES = 520;
+
 const PipelineScreen = ({ navigation }) => {
     const { uid } = useSession();
-    const { isTablet } = useLayout();
+    const { isTablet, height } = useLayout();
+    const short = height < ROOM_FOR_FIGURES;
     const [filter, setFilter] = useState({ ...NO_DEAL_FILTER, ownerId: uid });
     const [chosenStage, setStage] = useState(STAGES[0]);
     const pipeline = usePipeline(filter);
@@ -32,9 +36,11 @@ const PipelineScreen = ({ navigation }) => {
     return (
         <TabPage title="Pipeline" action={{ icon: 'add', label: 'New opportunity', onPress: add }}>
             <Toolbar wide>
-                <FilterBar filter={filter} onChange={change} />
-                <SearchNotice search={pipeline.search} />
-                {(isTablet || stage) && <FiguresBar pipeline={pipeline} />}
+                <FilterBar filter={filter} onChange={change}>
+                    {short && <FiguresBar pipeline={pipeline} folded />}
+                </FilterBar>
+                <PartialSearchNotice search={pipeline.search} />
+                {!short && (isTablet || stage) && <FiguresBar pipeline={pipeline} />}
                 {stage && <StageTabs pipeline={pipeline} value={stage} onChange={setStage} />}
             </Toolbar>
             {isTablet ? (

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { countOf, formatCount, STAGE_LABELS } from '@tackline/domain';
 import { AppText, ChipRow, Tappable } from '../../components';
@@ -12,9 +12,8 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
     const scroller = useRef(null);
     const middles = useRef({});
 
-    useEffect(() => {
-        scroller.current.scrollTo({ x: Math.max(0, (middles.current[value] ?? 0) - width / 2) });
-    }, [value, width]);
+    const reveal = stage =>
+        scroller.current?.scrollTo({ x: Math.max(0, middles.current[stage] - width / 2) });
 
     return (
         <ChipRow ref={scroller}>
@@ -32,8 +31,14 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
                             style={[styles.tab, chosen && styles.chosen]}
                             onLayout={({ nativeEvent: { layout } }) => {
                                 middles.current[stage] = GUTTER + layout.x + layout.width / 2;
+                                if (chosen) {
+                                    reveal(stage);
+                                }
                             }}
-                            onPress={() => onChange(stage)}
+                            onPress={() => {
+                                onChange(stage);
+                                reveal(stage);
+                            }}
                         >
                             <AppText tone={chosen ? 'onFill' : 'text'} style={styles.label}>
                                 {STAGE_LABELS[stage]}

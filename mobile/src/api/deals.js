@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
     activityAbout,
     companyDealsQuery,
@@ -106,18 +105,3 @@ const actions = {
 };
 
 export const useDealActions = () => useBound(actions);
-
-/**
- * For a form: the deal as it was `opened`, and `saveChanges(values)`, which writes only what
- * differs from that. A change that arrives meanwhile from another device therefore stands.
- */
-export const useDealEditing = deal => {
-    const { editDeal } = useDealActions();
-    const [opened] = useState(deal);
-    const isChanged = ([field, value]) => value !== opened[field];
-    return {
-        opened,
-        saveChanges: values =>
-            editDeal(deal, Object.fromEntries(Object.entries(values).filter(isChanged))),
-    };
-};

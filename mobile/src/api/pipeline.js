@@ -5,10 +5,10 @@ import {
     filterDeals,
     forecastBars,
     forecastPeriods,
+    isDealSearch,
     isOpenStage,
     monthSpan,
     pipelineFigures,
-    queryTerms,
     stageDealsSpec,
     stagesOfFilter,
 } from '@tackline/domain';
@@ -27,8 +27,8 @@ import { useTeam } from './team';
 /** The filter's stages in which some deal may not be on the phone. */
 const useRemoteStages = (filter, own) => {
     const mine = filter.ownerId === useSession().uid;
-    const lacksOpen = !mine || (own.cutOff?.open ?? own.hasMore);
-    const lacksClosed = !mine || (own.cutOff?.closed ?? own.hasMore);
+    const lacksOpen = !mine || Boolean(own.cutOff?.open);
+    const lacksClosed = !mine || Boolean(own.cutOff?.closed);
     return useMemo(
         () =>
             stagesOfFilter(filter).filter(stage => (isOpenStage(stage) ? lacksOpen : lacksClosed)),
@@ -47,7 +47,7 @@ export const usePipeline = filter => {
     const home = useTeam().record?.currency ?? DEFAULT_CURRENCY;
     const own = useOwnDeals();
     const remote = useRemoteStages(filter, own);
-    const searching = queryTerms(filter.text).length > 0;
+    const searching = isDealSearch(filter);
     const served = useMemo(() => (searching ? [] : remote), [searching, remote]);
     const span = useMemo(() => monthSpan(today, timeZone), [today, timeZone]);
 

@@ -1,10 +1,24 @@
 import { ActionButton, Card, ListSection, OptionRow, Sheet } from '../../../components';
-import { useCompanyContacts } from '../../../src/api/contacts';
+import { useCompanyContacts, useContactActions } from '../../../src/api/contacts';
+import { useFeedback } from '../../../src/context/FeedbackContext';
+import { useOnline } from '../../../src/hooks/useOnline';
 
 /** The company's contacts, with those on the deal ticked. Each tap is saved at once. */
 const ContactChoices = ({ deal, onToggle }) => {
     const list = useCompanyContacts(deal.companyId);
+    const online = useOnline();
+    const { attempt } = useFeedback();
+    const { setContactStatus } = useContactActions();
     const isOnDeal = contact => deal.contactIds.includes(contact.id);
+
+    // Someone on a deal is no longer a new match for teammates to claim.
+    const pick = contact => {
+        onToggle(contact.id);
+        if (online && !contact.ownerId && !isOnDeal(contact)) {
+            attempt(() => setContactStatus(contact, 'saved'));
+        }
+    };
+
     return (
         <ListSection
             title={deal.companyName}
@@ -23,7 +37,7 @@ const ContactChoices = ({ deal, onToggle }) => {
                         label={contact.name}
                         hint={contact.title}
                         selected={isOnDeal(contact)}
-                        onPress={() => onToggle(contact.id)}
+                        onPress={() => pick(contact)}
                     />
                 </Card>
             )}

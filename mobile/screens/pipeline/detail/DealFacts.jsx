@@ -20,7 +20,7 @@ const DealFacts = ({ deal }) => {
                 <FactRow
                     icon="cash"
                     label="Amount"
-                    value={deal.stage && formatMoney(deal.amount, deal.currency)}
+                    value={formatMoney(deal.amount, deal.currency)}
                 />
                 <FactRow
                     icon="calendar"

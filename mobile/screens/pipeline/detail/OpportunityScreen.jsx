@@ -1,4 +1,4 @@
-import { formatMoney, joinFacts, STAGE_LABELS } from '@tackline/domain';
+import { formatMoney, isSuggestedDeal, joinFacts, STAGE_LABELS } from '@tackline/domain';
 import {
     ActionTiles,
     ActivityRow,
@@ -19,6 +19,7 @@ import { useMemberNames } from '../../../src/api/team';
 import { useSession } from '../../../src/context/SessionContext';
 import { useShareLink } from '../../../src/hooks/useShareLink';
 import NotesSection from '../../notes/NotesSection';
+import SuggestionPage from '../../scout/SuggestionPage';
 import { STAGE_LOOKS } from '../stageLooks';
 import { useMoves } from '../useMoves';
 import DealContacts from './DealContacts';
@@ -69,13 +70,10 @@ const OpportunityDetail = ({ deal, navigation }) => {
                         initialsOf={deal.companyName}
                         subtitle={joinFacts(
                             deal.companyName,
-                            deal.stage && formatMoney(deal.amount, deal.currency),
+                            formatMoney(deal.amount, deal.currency),
                         )}
                     >
-                        <Pill
-                            text={STAGE_LABELS[deal.stage] ?? 'Suggested'}
-                            {...STAGE_LOOKS[deal.stage]}
-                        />
+                        <Pill text={STAGE_LABELS[deal.stage]} {...STAGE_LOOKS[deal.stage]} />
                         {deal.waiting && <WaitingPill />}
                     </DetailHero>
                 }
@@ -114,8 +112,8 @@ const OpportunityDetail = ({ deal, navigation }) => {
                 {deal.open && <HealthSection deal={deal} />}
                 <DealFacts deal={deal} />
                 <CopilotShortcuts deal={deal} own={own} navigation={navigation} />
-                {deal.stage && <DealContacts deal={deal} own={own} />}
-                {deal.stage && <NotesSection targetType="opportunity" target={deal} />}
+                <DealContacts deal={deal} own={own} />
+                <NotesSection targetType="opportunity" target={deal} />
                 <ListSection
                     title="Activity"
                     list={useActivities(deal.id)}
@@ -136,7 +134,13 @@ const OpportunityDetail = ({ deal, navigation }) => {
 
 const OpportunityScreen = ({ navigation, route }) => (
     <RecordGate title="Opportunity" result={useDeal(route.params.id)}>
-        {deal => <OpportunityDetail deal={deal} navigation={navigation} />}
+        {deal =>
+            isSuggestedDeal(deal) ? (
+                <SuggestionPage deal={deal} />
+            ) : (
+                <OpportunityDetail deal={deal} navigation={navigation} />
+            )
+        }
     </RecordGate>
 );
 

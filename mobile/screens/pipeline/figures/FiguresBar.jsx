@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoneyShort, formatSums } from '@tackline/domain';
-import { AppText, Card, Glyph, Tappable } from '../../../components';
+import { AppText, Card, Glyph, IconButton, Tappable } from '../../../components';
 import { useForecast } from '../../../src/api/pipeline';
 import { useLayout } from '../../../src/hooks/useLayout';
 import FiguresSheet from './FiguresSheet';
@@ -52,13 +52,22 @@ const SmallChart = ({ forecast }) => (
 );
 
 /** The three figures above the deals, and the forecast's chart where it fits. Opens the rest. */
-const FiguresBar = ({ pipeline }) => {
+const FiguresBar = ({ pipeline, folded }) => {
     const { width, isTablet } = useLayout();
     const [open, setOpen] = useState(false);
-    const charted = width >= CHART_FROM_WIDTH;
+    const charted = !folded && width >= CHART_FROM_WIDTH;
     const forecast = useForecast(pipeline, open || charted);
 
-    return (
+    const sheet = open && (
+        <FiguresSheet pipeline={pipeline} forecast={forecast} onClose={() => setOpen(false)} />
+    );
+
+    return folded ? (
+        <>
+            <IconButton icon="bar-chart" label="Figures" onPress={() => setOpen(true)} />
+            {sheet}
+        </>
+    ) : (
         <Card style={styles.bar}>
             <Tappable
                 accessibilityHint="Opens all figures"
@@ -88,13 +97,7 @@ const FiguresBar = ({ pipeline }) => {
                     <TotalsAge pipeline={pipeline} />
                 </View>
             )}
-            {open && (
-                <FiguresSheet
-                    pipeline={pipeline}
-                    forecast={forecast}
-                    onClose={() => setOpen(false)}
-                />
-            )}
+            {sheet}
         </Card>
     );
 };

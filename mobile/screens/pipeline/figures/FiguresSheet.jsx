@@ -20,7 +20,7 @@ import {
 } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
 import ChipCloud from '../ChipCloud';
-import SearchNotice from '../filters/SearchNotice';
+import PartialSearchNotice from '../filters/PartialSearchNotice';
 import { STAGE_LOOKS } from '../stageLooks';
 import ForecastChart from './ForecastChart';
 import { HEADLINES } from './headlines';
@@ -84,7 +84,7 @@ const FiguresSheet = ({ pipeline, forecast, onClose }) => {
             onClose={onClose}
         >
             {pipeline.served.length > 0 && <TotalsAge pipeline={pipeline} />}
-            <SearchNotice search={pipeline.search} />
+            <PartialSearchNotice search={pipeline.search} />
             <Card>
                 {HEADLINES.map(({ key, caption, ...look }) => (
                     <FactRow

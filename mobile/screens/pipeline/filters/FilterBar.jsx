@@ -35,7 +35,7 @@ const DealSearchBox = ({ text, onChange }) => {
 };
 
 /** Mine or Team, the search box, and the filters. `onChange` takes the fields that changed. */
-const FilterBar = ({ filter, onChange }) => {
+const FilterBar = ({ filter, onChange, children }) => {
     const { uid } = useSession();
     const [open, setOpen] = useState(false);
     return (
@@ -49,6 +49,7 @@ const FilterBar = ({ filter, onChange }) => {
                 />
                 <DealSearchBox text={filter.text} onChange={onChange} />
                 <IconButton icon="options" label="Filters" onPress={() => setOpen(true)} />
+                {children}
             </Row>
             <FilterChips filter={filter} onChange={onChange} />
             {open && (

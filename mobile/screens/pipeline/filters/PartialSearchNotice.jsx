@@ -1,7 +1,7 @@
 import { Notice } from '../../../components';
 
 const NOTICES = {
-    more: { text: 'There are more matches, so totals are left out.', button: 'Find more' },
+    more: { text: 'There may be more matches, so totals are left out.', button: 'Find more' },
     offline: {
         tone: 'warning',
         text: 'Only the deals on this device were searched, so totals are left out.',
@@ -10,11 +10,11 @@ const NOTICES = {
 };
 
 /** Says so when a search has not seen every match. */
-const SearchNotice = ({ search }) => {
+const PartialSearchNotice = ({ search }) => {
     const { button, ...notice } = NOTICES[search.state] ?? {};
     return notice.text ? (
         <Notice {...notice} action={button && { title: button, onPress: search.findMore }} />
     ) : null;
 };
 
-export default SearchNotice;
+export default PartialSearchNotice;
