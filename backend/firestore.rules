@@ -22,8 +22,9 @@ service cloud.firestore {
         }
 
         function hasLivePlanIn(user, teamId) {
-            return user.teamId == teamId && isCurrentSignIn(user) && (user.subscriptionStatus == 'active'
-                || (user.subscriptionStatus == 'trial' && user.trialEndsAt > request.time));
+            return user.teamId == teamId && isCurrentSignIn(user)
+                && (user.subscriptionStatus == 'active'
+                    || (user.subscriptionStatus == 'trial' && user.trialEndsAt > request.time));
         }
 
         function isMember(teamId) {
@@ -50,6 +51,10 @@ service cloud.firestore {
 
         function isList(value, most) {
             return value is list && value.size() <= most;
+        }
+
+        function isIds(value, most) {
+            return isList(value, most) && value.join('').matches('[^/]*');
         }
 
         function isTags(value) {
@@ -281,7 +286,7 @@ service cloud.firestore {
                             : ['closed_won', 'closed_lost'])
                         && isDayOrNull(deal.closeDate)
                         && deal.closeMonth == (deal.closeDate == null ? null : deal.closeDate[0:7])
-                        && isList(deal.contactIds, 100) && deal.status in ['new', 'saved', 'hidden']
+                        && isIds(deal.contactIds, 100) && deal.status in ['new', 'saved', 'hidden']
                         && isCountOrNull(deal.closedAt) && isText(deal.lostReason, 500)
                         && isText(deal.nextStep, 500) && isDayOrNull(deal.nextStepDate)
                         && isCountOrNull(deal.get('lastActivityAt', null)) && isSearchable(deal);
@@ -339,7 +344,7 @@ service cloud.firestore {
 
                 function isValid(document) {
                     return isName(document.title) && isText(document.text, 100000)
-                        && isText(document.description, 5000) && isList(document.sourceIds, 20)
+                        && isText(document.description, 5000) && isIds(document.sourceIds, 20)
                         && isSearchable(document);
                 }
 

@@ -7,12 +7,13 @@ import { Refusal } from '../core/Refusal.js';
 import { confirmationMail, signInMail } from './accountMail.js';
 import { checkCode, sendCode } from './codes.js';
 
+const CLOCK_SLACK_MS = 50;
+
 const patchUser = async (context, uid, fields) => {
     const user = await context.find('users', uid);
     if (user) {
         await context.ref('users', uid).update(context.serverPatch('users', user, fields));
     }
-    return user;
 };
 
 /**
@@ -21,12 +22,12 @@ const patchUser = async (context, uid, fields) => {
  */
 const reclaim = async (context, { uid }, password = randomBytes(32).toString('base64')) => {
     await context.auth.updateUser(uid, { password });
-    await context.auth.revokeRefreshTokens(uid);
-    // A token dates its sign-in in whole seconds, so the new one has to wait for the next.
+    // A token dates its sign-in in whole seconds, so the cut has to fall between two.
     const signInsValidFrom = Math.floor(context.now() / 1000) + 1;
+    await sleep(signInsValidFrom * 1000 - context.now() + CLOCK_SLACK_MS);
+    await context.auth.revokeRefreshTokens(uid);
     await patchUser(context, uid, { signInsValidFrom, emailVerified: true });
     await context.auth.updateUser(uid, { emailVerified: true });
-    await sleep(Math.max(0, signInsValidFrom * 1000 - context.now()));
 };
 
 /** Never looks the address up, so nothing in its answer or its timing tells who has an account. */

@@ -46,16 +46,14 @@ const vacate = (person, wantedId) =>
         const { uid } = person;
         const team = await person.find('teams', person.teamId, transaction);
         const members = await person.list(membersQuery(), null, transaction);
-        transaction.delete(person.ref('members', uid));
-        if (team?.ownerId !== uid) {
-            return team?.ownerId;
-        }
         const heir =
             members.find(({ id }) => id === wantedId && id !== uid) ?? defaultHeir(members, uid);
-        if (heir) {
+        const ownsTeam = team?.ownerId === uid;
+        if (ownsTeam && heir) {
             passTeam(person, transaction, uid, heir.id);
         }
-        return heir?.id;
+        transaction.delete(person.ref('members', uid));
+        return ownsTeam ? heir?.id : team?.ownerId;
     });
 
 const eraseFromTeam = async (person, wantedHeirId) => {

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue } from 'firebase-admin/firestore';
 import { isJobActive } from '@tackline/domain';
 import { contextFor } from '../core/context.js';
+import { personalFolder } from '../studio/uploads.js';
 
 const PAGE = 400;
 const PAUSE_MS = 2000;
@@ -65,6 +66,7 @@ export const clearLeaver = async (leaver, heirId) => {
         await sleep(PAUSE_MS);
         return false;
     }
+    await leaver.files.removeAll(personalFolder(leaver));
     return !(await anyDone([
         ...PRIVATE.map(name => deletePage(ownedBy(leaver, name, uid))),
         ...['folders', 'conversations'].map(name =>

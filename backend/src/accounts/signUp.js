@@ -15,6 +15,13 @@ const firstTeam = async (caller, transaction, { companyName, inviteCode }) => {
     return team;
 };
 
+/** Sign-ins that were ended before there was a user record to say so must stay ended. */
+const earlierCutOff = async ({ auth, uid }) => {
+    const { tokensValidAfterTime, metadata } = await auth.getUser(uid);
+    const cutOff = Date.parse(tokensValidAfterTime);
+    return cutOff > Date.parse(metadata.creationTime) && { signInsValidFrom: cutOff / 1000 };
+};
+
 const createRecords = (caller, details) =>
     caller.db.runTransaction(async transaction => {
         const { uid, token } = caller;
@@ -28,6 +35,7 @@ const createRecords = (caller, details) =>
             ...person,
             ...seatIn(caller, transaction, team, { ...person, id: uid }),
             emailVerified: Boolean(token.email_verified || details.inviteCode),
+            ...(await earlierCutOff(caller)),
             timeZone: details.timeZone,
             theme: 'system',
             signature: '',

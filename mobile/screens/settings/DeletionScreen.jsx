@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { defaultHeir } from '@tackline/domain';
 import { ActionButton, AppText, Card, FactRow, Page, ScrollBody } from '../../components';
 import { useAccountActions, useLeavePhone } from '../../src/api/account';
@@ -92,7 +93,7 @@ const DeletionScreen = () => {
                     This opens a ticket to erase the account of {user.email}, here and on the web.
                     We mail you the ticket’s number.
                 </AppText>
-                <Card>
+                <Card style={styles.facts}>
                     <FactRow
                         icon="person"
                         tone="error"
@@ -117,5 +118,7 @@ const DeletionScreen = () => {
         </Page>
     );
 };
+
+const styles = StyleSheet.create({ facts: { gap: 18 } });
 
 export default DeletionScreen;

@@ -32,6 +32,10 @@ const CONTEXT_FIELDS = {
 };
 const ERROR_CODE = /^[a-z]+(\/[a-z]+)?([_-][a-z]+){0,6}$/i;
 
+const ERROR_TYPE = /^[\w.$]*(Error|Exception)$/;
+// A stack starts with the message, whose lines can be mistaken for frames.
+const CODE_FILE = /\.(jsx?|bundle|jsbundle|java|kt)$/;
+
 const pick = (source, fields) =>
     source &&
     Object.fromEntries(Object.entries(source).filter(([field]) => fields.includes(field)));
@@ -49,12 +53,14 @@ const withoutContent = (event, { originalException }) => {
         ),
         exception: {
             values: (event.exception?.values ?? []).map(({ type, mechanism, stacktrace }) => ({
-                type,
+                type: ERROR_TYPE.test(type) ? type : 'Error',
                 value:
                     typeof code === 'string' && ERROR_CODE.test(code) ? code : 'Message withheld',
                 mechanism: pick(mechanism, ['type', 'handled']),
                 stacktrace: stacktrace && {
-                    frames: stacktrace.frames?.map(frame => pick(frame, FRAME_FIELDS)),
+                    frames: stacktrace.frames
+                        ?.filter(frame => frame.instruction_addr || CODE_FILE.test(frame.filename))
+                        .map(frame => pick(frame, FRAME_FIELDS)),
                 },
             })),
         },

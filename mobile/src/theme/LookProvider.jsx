@@ -1,32 +1,30 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useServices } from '../context/ServicesContext';
 import { LookContext } from './index';
 import { darkPalette, lightPalette } from './palettes';
 
 const STORAGE_KEY = 'theme';
 
-const paperThemeOf = palette => {
-    const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
-    return {
-        ...base,
-        colors: {
-            ...base.colors,
-            primary: palette.purple,
-            onPrimary: palette.onFill,
-            background: palette.page,
-            surface: palette.card,
-            surfaceVariant: palette.border,
-            onSurface: palette.text,
-            onSurfaceVariant: palette.secondary,
-            outline: palette.outline,
-            error: palette.error,
-            onError: palette.onFill,
-            backdrop: palette.scrim,
-        },
-    };
-};
+const paperThemeOf = palette => ({
+    ...DefaultTheme,
+    dark: palette.dark,
+    colors: {
+        ...DefaultTheme.colors,
+        primary: palette.purple,
+        onPrimary: palette.onFill,
+        background: palette.page,
+        surface: palette.card,
+        surfaceVariant: palette.border,
+        onSurface: palette.text,
+        onSurfaceVariant: palette.secondary,
+        outline: palette.outline,
+        error: palette.error,
+        onError: palette.onFill,
+        backdrop: palette.scrim,
+    },
+});
 
 /** Draws nothing until the stored choice is known, so the wrong theme never flashes. */
 const LookProvider = ({ children }) => {
