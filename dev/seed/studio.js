@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isJobActive } from '@tackline/domain';
 import { runJob } from '../../backend/src/jobs/runner.js';
 import { readSource } from '../../backend/src/studio/sources.js';
+import { composeAnswer } from '../standins/model/index.js';
 import { docxOf, pdfOf, pngOf, uploadSource } from './files.js';
 
 const CASE_STUDY = [
@@ -49,9 +50,14 @@ const addSource = async (person, fileName, bytes) => {
     return id;
 };
 
+// The stand-in's answers, without its typing delay.
+const INSTANT_MODEL = {
+    complete: async messages => ({ text: composeAnswer(messages), model: 'Demo model' }),
+};
+
 const generate = async (person, choices) => {
     const { jobId } = await person.call('generateDocument', choices);
-    await runJob(person, person.teamId, jobId);
+    await runJob(Object.create(person, { model: { value: INSTANT_MODEL } }), person.teamId, jobId);
     // The trigger may have claimed the job first.
     while (isJobActive(await person.find('jobs', jobId))) {
         await sleep(100);

@@ -23,8 +23,8 @@ export const DOCUMENT_KIND_LABELS = {
 export const SOURCE_TEXT_PROBLEMS = {
     password_protected: 'This file is password-protected',
     unreadable: 'This file is damaged',
-    no_text: 'This file has no text, only images',
-    too_large: 'This file unpacks to more than can be read',
+    no_text: 'No text: this file is image-only or blank',
+    too_large: 'This file is too big once unpacked',
     failed: 'Reading failed on our side',
 };
 
@@ -32,7 +32,10 @@ const KNOWN_ENDING = new RegExp(`\\.(${SOURCE_EXTENSIONS.join('|')})$`, 'i');
 
 export const titleOfFile = fileName =>
     clipText(
-        fileName.replace(KNOWN_ENDING, '').replace(/[\s_]+/g, ' ').trim() || 'Untitled',
+        fileName
+            .replace(KNOWN_ENDING, '')
+            .replace(/[\s_]+/g, ' ')
+            .trim() || 'Untitled',
         MAX_NAME_LENGTH,
     );
 

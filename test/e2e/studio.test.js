@@ -135,6 +135,9 @@ e2e('a failed generation keeps its choices, and the next goes on after leaving',
 
     await app.tap('Brand voice');
     await app.tap('Draft from documents');
+    await app.fill({ 'Search documents': 'penguins' });
+    await app.sees('No documents match');
+    await app.fill({ 'Search documents': 'fact' });
     await app.tap('Brand guide');
     await app.tap('Use 1 document');
     await app.sees(/^Drafted by/);

@@ -44,6 +44,12 @@ test('a text file reads the same however it was saved', async () => {
     }
 });
 
+test('text whose first letters are the signature of another type is still text', async () => {
+    for (const text of ['BMW cut its delays.', 'Our free trial lasts 30 days.', 'GIFT guide']) {
+        assert.deepEqual(await extractText(Buffer.from(text), 'notes.txt'), { text });
+    }
+});
+
 test('a file without text says why', async () => {
     const compoundFile = Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex');
     const lockedDocx = Buffer.concat([compoundFile, Buffer.from('EncryptedPackage', 'utf16le')]);

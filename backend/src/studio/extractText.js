@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { stripVTControlCharacters } from 'node:util';
 import { IMAGE_EXTENSIONS } from '@tackline/domain';
 import { sourceTypeOf } from './fileType.js';
 
@@ -30,7 +31,7 @@ const readInTurn = file => {
 };
 
 const tidy = text =>
-    text
+    stripVTControlCharacters(text)
         .toWellFormed()
         .normalize('NFC')
         .replace(/\r\n?|[\f\v\u0085\u2028\u2029]/g, '\n')

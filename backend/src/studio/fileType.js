@@ -1,10 +1,26 @@
-import { IMAGE_EXTENSIONS, SOURCE_EXTENSIONS, UPLOAD_TYPES, uploadExtensionOf } from '@tackline/domain';
+import {
+    IMAGE_EXTENSIONS,
+    SOURCE_EXTENSIONS,
+    UPLOAD_TYPES,
+    uploadExtensionOf,
+} from '@tackline/domain';
 
-// A damaged or encrypted DOCX shows only its container, and XML or a calendar is still text.
-const CONTAINERS = { docx: ['zip', 'cfb'], txt: ['xml', 'ics', 'vcf', 'vtt'] };
+// A damaged or encrypted DOCX shows only its container, and one made from a template may keep its type.
+const FORMS_OF_DOCX = ['zip', 'cfb', 'docm', 'dotx'];
 
-// file-type takes the byte-order mark of UTF-16 for the start of MPEG audio.
-const hasByteOrderMark = bytes => bytes[0] === 0xff && bytes[1] === 0xfe;
+// Some signatures are ordinary words: "BMW…" passes for a bitmap and "Our free…" for a film. Unlike
+// those, text has no zero bytes unless it starts with the byte-order mark of UTF-16.
+const mayBeText = bytes => !bytes.includes(0) || (bytes[0] === 0xff && bytes[1] === 0xfe);
+
+const realExtension = (bytes, named, found) => {
+    if (!found) {
+        return IMAGE_EXTENSIONS.includes(named) ? null : named;
+    }
+    const isAsNamed =
+        (named === 'docx' && FORMS_OF_DOCX.includes(found)) ||
+        (named === 'txt' && found !== 'pdf' && found !== 'rtf' && mayBeText(bytes));
+    return isAsNamed ? named : found.replace('apng', 'png');
+};
 
 /**
  * What a source really is, as `{ extension, type }`: by its content, or by its name for text and
@@ -12,14 +28,12 @@ const hasByteOrderMark = bytes => bytes[0] === 0xff && bytes[1] === 0xfe;
  */
 export const sourceTypeOf = async (bytes, fileName) => {
     const { fileTypeFromBuffer } = await import('file-type');
-    const named = uploadExtensionOf({ name: fileName }) ?? 'txt';
-    const found = hasByteOrderMark(bytes)
-        ? undefined
-        : (await fileTypeFromBuffer(bytes).catch(() => {}))?.ext.replace('apng', 'png');
-    if (!found && IMAGE_EXTENSIONS.includes(named)) {
-        return null;
-    }
-    const extension = !found || CONTAINERS[named]?.includes(found) ? named : found;
+    const found = await fileTypeFromBuffer(bytes).catch(() => null);
+    const extension = realExtension(
+        bytes,
+        uploadExtensionOf({ name: fileName }) ?? 'txt',
+        found?.ext,
+    );
     return SOURCE_EXTENSIONS.includes(extension)
         ? { extension, type: UPLOAD_TYPES[extension] }
         : null;

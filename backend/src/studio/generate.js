@@ -80,9 +80,6 @@ export const generateDocument = {
     input: generationSchema,
     run: async (context, choices) => {
         await loadSources(context, choices.sourceIds);
-        if (choices.personaId) {
-            await context.get('personas', choices.personaId);
-        }
         return { jobId: await startJob(context, 'generate', choices) };
     },
 };

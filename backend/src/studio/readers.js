@@ -11,6 +11,8 @@ const PLAIN_TEXT = {
     limits: { maxInputLength: Infinity },
     selectors: [
         { selector: 'a', options: { ignoreHref: true } },
+        // A footnote's text stays, without the links to and from it.
+        { selector: 'a[id*="note-ref-"]', format: 'skip' },
         { selector: 'a[href*="note-ref-"]', format: 'skip' },
         { selector: 'img', format: 'skip' },
         ...[1, 2, 3, 4, 5, 6].map(level => ({ selector: `h${level}`, options: AS_WRITTEN })),

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { clipText } from '@tackline/domain';
 import { Card, Chip, ChipRow, ChoiceField, FactRow, FormField, ScrollBody } from '../../components';
 import { usePersonas } from '../../src/api/targets';
@@ -6,11 +7,17 @@ import { useTeam } from '../../src/api/team';
 import FormatField from './FormatField';
 import SourcesField from './SourcesField';
 
-const ANGLES = ['The cost of doing nothing', 'A customer’s before and after', 'How it works', 'Return on investment'];
+const ANGLES = [
+    'The cost of doing nothing',
+    'A customer’s before and after',
+    'How it works',
+    'Return on investment',
+];
 
 const GenerateFields = ({ form }) => {
     const navigation = useNavigation();
     const personas = usePersonas().rows;
+    const personaId = useWatch({ control: form.control, name: 'personaId' });
     const brandVoice = useTeam().record?.brandVoice ?? '';
     const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
@@ -24,13 +31,20 @@ const GenerateFields = ({ form }) => {
                     name="personaId"
                     as={ChoiceField}
                     label="Persona (optional)"
+                    text={personas.find(({ id }) => id === personaId)?.title}
                     placeholder="Any reader"
                     icon="person"
                     options={Object.fromEntries(personas.map(({ id, title }) => [id, title]))}
                     onClear={() => set('personaId', null)}
                 />
             )}
-            <FormField form={form} name="angle" label="Angle (optional)" placeholder="What should it argue or focus on?" rows={2} />
+            <FormField
+                form={form}
+                name="angle"
+                label="Angle (optional)"
+                placeholder="What should it argue or focus on?"
+                rows={2}
+            />
             <ChipRow>
                 {ANGLES.map(angle => (
                     <Chip key={angle} text={angle} onPress={() => set('angle', angle)} />

@@ -9,7 +9,7 @@ const ImagePreview = ({ document }) => {
     const retry = () => refresh().then(() => setBrokenUrl(null));
 
     return (
-        <Card flush>
+        <Card flush style={styles.frame}>
             {url && url !== brokenUrl ? (
                 <Image
                     source={{ uri: url }}
@@ -21,12 +21,18 @@ const ImagePreview = ({ document }) => {
                     onError={() => setBrokenUrl(url)}
                 />
             ) : (
-                <LoadState status={url && status === 'loading' ? 'error' : status} onRetry={retry} />
+                <LoadState
+                    status={url && status === 'loading' ? 'error' : status}
+                    onRetry={retry}
+                />
             )}
         </Card>
     );
 };
 
-const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 4 / 3 } });
+const styles = StyleSheet.create({
+    frame: { minHeight: 260, justifyContent: 'center' },
+    image: { width: '100%', aspectRatio: 4 / 3 },
+});
 
 export default ImagePreview;

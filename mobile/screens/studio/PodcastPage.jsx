@@ -7,7 +7,7 @@ import DocumentPage from './DocumentPage';
 import { useReadAloud } from './useReadAloud';
 
 const SPEAKER_TONES = ['purple', 'blue'];
-const ROOM_ABOVE = 140;
+const ROOM_ABOVE = 220;
 
 const Player = ({ reader, share, title, caption }) => {
     const styles = useStyles(stylesFor);
@@ -29,7 +29,13 @@ const Player = ({ reader, share, title, caption }) => {
                 </Row>
                 <Meter label="Preview progress" tone="purple" share={share} />
             </View>
-            <IconButton icon="stop" label="Stop" disabled={reader.status === 'stopped'} onPress={reader.stop} />
+            <IconButton
+                icon="stop-circle"
+                size={32}
+                label="Stop"
+                disabled={reader.status === 'stopped'}
+                onPress={reader.stop}
+            />
         </Card>
     );
 };
@@ -42,7 +48,11 @@ const Turn = ({ turn, current, ...props }) => {
             stripe={current ? tone : undefined}
             aria-current={current}
             accessibilityHint="Plays from here"
-            style={[styles.turn, turn.speaker ? styles.second : styles.first, current && styles[tone]]}
+            style={[
+                styles.turn,
+                turn.speaker ? styles.second : styles.first,
+                current && styles[tone],
+            ]}
             {...props}
         >
             <Row gap={6} style={styles.speaker}>
@@ -80,7 +90,11 @@ const PodcastPage = ({ document }) => {
             reader={reader}
             share={reader.at / sentences.length}
             title={turns[current]?.name ?? 'Preview'}
-            caption={turns[current] ? `Line ${current + 1} of ${turns.length}` : countOf(turns.length, 'line')}
+            caption={
+                turns[current]
+                    ? `Line ${current + 1} of ${turns.length}`
+                    : countOf(turns.length, 'line')
+            }
         />
     );
 
@@ -93,7 +107,9 @@ const PodcastPage = ({ document }) => {
                         turn={turn}
                         current={index === current}
                         onLayout={noteTop(index)}
-                        onPress={() => reader.play(sentences.findIndex(each => each.turn === index))}
+                        onPress={() =>
+                            reader.play(sentences.findIndex(each => each.turn === index))
+                        }
                     />
                 ))}
             </View>

@@ -1,15 +1,37 @@
 import { useState } from 'react';
 import { countOf, MAX_GENERATION_SOURCES, sourceObstacle } from '@tackline/domain';
-import { ActionButton, Card, EmptyState, LoadState, Notice, OptionRow, Sheet } from '../../components';
+import {
+    ActionButton,
+    Card,
+    EmptyState,
+    LoadState,
+    Notice,
+    OptionRow,
+    SearchBox,
+    Sheet,
+} from '../../components';
+import SearchNotice from '../../components/SearchNotice';
 import { useDocuments } from '../../src/api/documents';
+import { useSearch } from '../../src/api/search';
 import { describeDocument, tileOf } from './documentLooks';
 import KindChips from './KindChips';
 
-/** Chooses the documents to draw on, and gives their ids to `onChoose`. */
-const SourcesSheet = ({ title, initialIds = [], onChoose, onClose }) => {
+const NONE_YET = {
+    icon: 'document-attach',
+    title: 'Nothing here yet',
+    hint: 'What you upload or generate in Studio shows up here.',
+};
+const NO_MATCH = { icon: 'search', title: 'No documents match', hint: 'Try fewer or other words.' };
+
+const SourceChoices = ({ initialIds, onChoose }) => {
     const [kind, setKind] = useState('source');
+    const [text, setText] = useState('');
     const [ids, setIds] = useState(initialIds);
-    const { rows, status, hasMore, loadMore, refresh } = useDocuments(kind);
+    const newest = useDocuments(kind);
+    const search = useSearch(text, { group: 'documents' });
+    const searching = search.status !== 'idle';
+    const { status, hasMore, loadMore, refresh } = searching ? search : newest;
+    const rows = searching ? search.groups.documents : newest.rows;
     const full = ids.length >= MAX_GENERATION_SOURCES;
 
     const renderRow = document => {
@@ -24,31 +46,53 @@ const SourcesSheet = ({ title, initialIds = [], onChoose, onClose }) => {
                 hint={obstacle ?? describeDocument(document)}
                 selected={selected}
                 disabled={!selected && (full || Boolean(obstacle))}
-                onPress={() => setIds(selected ? ids.filter(id => id !== document.id) : [...ids, document.id])}
+                onPress={() =>
+                    setIds(selected ? ids.filter(id => id !== document.id) : [...ids, document.id])
+                }
             />
         );
     };
 
+    const nothing =
+        status === 'ready' ? (
+            <EmptyState {...(searching ? NO_MATCH : NONE_YET)} />
+        ) : (
+            <LoadState status={status} onRetry={refresh} />
+        );
+
     return (
-        <Sheet title={title} tall onClose={onClose}>
+        <>
             <ActionButton
-                title={ids.length ? `Use ${countOf(ids.length, 'document')}` : 'Choose documents below'}
+                title={
+                    ids.length ? `Use ${countOf(ids.length, 'document')}` : 'Choose documents below'
+                }
                 disabled={ids.length === 0}
-                onPress={() => {
-                    onClose();
-                    onChoose(ids);
-                }}
+                onPress={() => onChoose(ids)}
             />
             {full && <Notice text={`You can use up to ${MAX_GENERATION_SOURCES} at once.`} />}
-            <KindChips value={kind} onChange={setKind} />
-            {rows.length > 0 && <Card flush>{rows.map(renderRow)}</Card>}
-            {status !== 'ready' && <LoadState status={status} onRetry={refresh} />}
-            {status === 'ready' && rows.length === 0 && (
-                <EmptyState icon="document-attach" title="Nothing here yet" hint="What you upload or generate in Studio shows up here." />
+            <SearchBox label="Search documents" value={text} onChange={setText} />
+            {searching ? (
+                <SearchNotice search={search} />
+            ) : (
+                <KindChips value={kind} onChange={setKind} />
             )}
+            {rows.length > 0 ? <Card flush>{rows.map(renderRow)}</Card> : nothing}
             {hasMore && <ActionButton look="quiet" compact title="Show more" onPress={loadMore} />}
-        </Sheet>
+        </>
     );
 };
+
+/** Chooses the documents to draw on, and gives their ids to `onChoose`. */
+const SourcesSheet = ({ title, initialIds, onChoose, onClose }) => (
+    <Sheet title={title} tall onClose={onClose}>
+        <SourceChoices
+            initialIds={initialIds}
+            onChoose={ids => {
+                onClose();
+                onChoose(ids);
+            }}
+        />
+    </Sheet>
+);
 
 export default SourcesSheet;
