@@ -16,7 +16,13 @@ export const UNSENT_STATES = ['draft', 'failed'];
 /** 'unknown' is a mail that the server took without confirming it. The seller decides. */
 export const SENT_LOG_STATES = ['sending', 'sent', 'unknown', 'failed'];
 
-export const REWRITE_STYLES = { shorter: 'Shorter', warmer: 'Warmer', direct: 'More direct' };
+export const MAX_INSTRUCTION_TO_REWRITE = 500;
+
+export const REWRITE_STYLES = {
+    Shorter: 'Make it shorter.',
+    Warmer: 'Make it warmer.',
+    'More direct': 'Make it more direct, and lead with the ask.',
+};
 
 const without = problemIn =>
     v.check(

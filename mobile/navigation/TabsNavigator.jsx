@@ -6,11 +6,13 @@ import CopilotScreen from '../screens/copilot/CopilotScreen';
 import EngageScreen from '../screens/engage/EngageScreen';
 import PipelineScreen from '../screens/pipeline/PipelineScreen';
 import ScoutScreen from '../screens/scout/ScoutScreen';
+import { useTodayItems } from '../src/api/today';
 import { usePalette } from '../src/theme';
 
 const Tabs = createBottomTabNavigator();
 
 const BAR_HEIGHT = 70;
+const MAX_BADGE = 99;
 
 const tab = (label, icon) => ({
     tabBarAccessibilityLabel: label,
@@ -20,6 +22,8 @@ const tab = (label, icon) => ({
 const TabsNavigator = () => {
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
+    const { count, hasMore } = useTodayItems();
+    const badge = hasMore || count > MAX_BADGE ? `${Math.min(count, MAX_BADGE)}+` : count || undefined;
     return (
         <Tabs.Navigator
             screenOptions={{
@@ -28,6 +32,7 @@ const TabsNavigator = () => {
                 tabBarLabelPosition: 'below-icon',
                 tabBarInactiveTintColor: palette.muted,
                 tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+                tabBarBadgeStyle: { color: palette.onFill, fontSize: 11, fontWeight: '700' },
                 tabBarStyle: {
                     height: BAR_HEIGHT + bottom,
                     paddingTop: 8,
@@ -45,7 +50,7 @@ const TabsNavigator = () => {
             <Tabs.Screen
                 name="Engage"
                 component={EngageScreen}
-                options={tab('Engage', 'paper-plane')}
+                options={{ ...tab('Engage', 'paper-plane'), tabBarBadge: badge }}
             />
             <Tabs.Screen
                 name="Copilot"

@@ -1,16 +1,75 @@
 import { UNSENT_STATES } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
-import { createMailer } from '../services/mail.js';
-import { sendDraft } from './sendDraft.js';
+import { createInbox } from '../services/inbox.js';
+import { createMailer, mailServerAt } from '../services/mail.js';
+import { enrolContacts } from './enrolContacts.js';
+import {
+    changeEnrollment,
+    endEnrollmentsBy,
+    liveEnrollments,
+    removeEnrollments,
+    replanCadence,
+    replanSlice,
+} from './enrollments.js';
+import { connectMailbox, disconnectMailbox, getMailbox, removeMailbox, testMailbox } from './mailboxes.js';
+import { mailTokens } from './mailTokens.js';
+import { checkReplies, readInboxes } from './readInboxes.js';
+import { closeReplies } from './replies.js';
+import { rewriteDraft } from './rewriteDraft.js';
+import { sendDraft, sendStep } from './sendDraft.js';
+import { settleDraft, sweepSends } from './sendOutcomes.js';
+import { skipStep, snoozeStep } from './steps.js';
+import { allowAddress, blockAddress } from './suppressions.js';
+import { unsubscribe } from './unsubscribe.js';
+
+/** Their mailbox goes, their cadences stop, and their address comes off the mail that stays. */
+const onMemberLeaving = async (context, { uid, heirId }) => {
+    await removeMailbox(context);
+    await removeEnrollments(context, await liveEnrollments(context, 'ownerId', uid));
+
+    const leftovers = heirId
+        ? context.collection('drafts').where('ownerId', '==', uid).where('fromOwnMailbox', '==', true)
+        : mailTokens(context).where('teamId', '==', context.teamId);
+    const writer = context.db.bulkWriter();
+    const writes = (await leftovers.select().get()).docs.map(({ ref }) =>
+        heirId ? writer.update(ref, context.serverPatch('drafts', {}, { from: '' })) : writer.delete(ref),
+    );
+    await Promise.all([...writes, writer.close()]);
+};
 
 export default {
-    callables: { sendDraft },
+    callables: {
+        sendDraft,
+        settleDraft,
+        rewriteDraft,
+        enrolContacts,
+        changeEnrollment,
+        replanCadence,
+        sendStep,
+        skipStep,
+        snoozeStep,
+        checkReplies,
+        closeReplies,
+        getMailbox,
+        testMailbox,
+        connectMailbox,
+        disconnectMailbox,
+        blockAddress,
+        allowAddress,
+    },
+    endpoints: { unsubscribe },
+    schedules: {
+        readInboxes: { minutes: 2, run: readInboxes },
+        sweepSends: { minutes: 1, run: sweepSends },
+    },
+    jobs: { replanCadence: replanSlice },
     services: {
         mailer: settings =>
             createMailer({
                 url: settings.required('SMTP_URL'),
                 from: settings.required('MAIL_FROM'),
             }),
+        inbox: (settings, { now }) => createInbox(mailServerAt(settings.required('IMAP_URL')), now),
     },
     beforeDelete: {
         drafts: (context, draft) => {
@@ -18,7 +77,16 @@ export default {
                 throw new Refusal('failed-precondition', 'Sent mail stays in the log.');
             }
         },
+        cadences: endEnrollmentsBy('cadenceId'),
+        contacts: endEnrollmentsBy('contactId'),
     },
-    secrets: ['SMTP_URL'],
-    unindexed: { drafts: ['body', 'fieldTimes'] },
+    onMemberLeaving,
+    secrets: ['SMTP_URL', 'IMAP_URL', 'MAILBOX_KEY'],
+    unindexed: {
+        drafts: ['body', 'fieldTimes', 'references', 'threadMessageIds'],
+        cadences: ['steps'],
+        enrollments: ['done'],
+        replies: ['text', 'ownText'],
+        mailboxes: ['cursor', 'sealedPassword'],
+    },
 };

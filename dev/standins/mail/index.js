@@ -1,44 +1,49 @@
-import { once } from 'node:events';
 import fs from 'node:fs';
-import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import express from 'express';
 import { HOST } from '../../stack/ports.js';
+import { bounce, outOfOffice, reply } from './answers.js';
+import { startMailServers } from './mailServers.js';
 
-// An SMTP server that keeps what it is given and passes nothing on.
+const MAIL_FROM = 'outreach@tackline.example';
+const ANSWERS = { reply, outOfOffice, bounce };
 
 export default {
     name: 'mail',
-    settings: ({ ports }) => ({
+    settings: ({ ports, webUrl, functionsUrl }) => ({
         SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
-        MAIL_FROM: 'outreach@tackline.example',
+        IMAP_URL: `imap://${encodeURIComponent(MAIL_FROM)}:local@${HOST}:${ports.imap}`,
+        MAIL_FROM,
+        MAILBOX_KEY: 'a key for the local stack and for nothing else',
+        UNSUBSCRIBE_URL: `${functionsUrl}/unsubscribe`,
         ACCOUNT_SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
         ACCOUNT_MAIL_FROM: 'accounts@tackline.example',
+        DEV_MAIL_URL: `${webUrl}/dev/mail`,
     }),
-    start: async ({ router, ports, dataFolder }) => {
-        const file = `${dataFolder}/sent-mail.json`;
-        const sent = fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : [];
-
-        const keep = async (stream, { envelope }) => {
-            const { from, subject, text } = await PostalMime.parse(await buffer(stream));
-            sent.unshift({
-                id: sent.length + 1,
-                from,
-                to: envelope.rcptTo[0].address,
-                subject,
-                text,
-            });
-            fs.writeFileSync(file, JSON.stringify(sent));
-        };
-        const smtp = new SMTPServer({
-            disabledCommands: ['AUTH', 'STARTTLS'],
-            disableReverseLookup: true,
-            closeTimeout: 100,
-            onData: (stream, session, done) => keep(stream, session).then(() => done(), done),
+    start: async ({ router, services, ports, dataFolder }) => {
+        const file = `${dataFolder}/mail.json`;
+        const { sent, deliver, stop } = await startMailServers({
+            ports,
+            state: fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {},
+            onChange: state => fs.writeFileSync(file, JSON.stringify(state)),
         });
-        await once(smtp.listen(ports.smtp, HOST), 'listening');
 
-        router.get('/sent', (request, response) => response.json(sent));
-        return () => new Promise(resolve => smtp.close(resolve));
+        router.get('/sent', (request, response) => response.json(sent.map(({ raw, ...mail }) => mail)));
+        router.post('/answer', express.json(), ({ body: { messageId, kind, text } }, response) => {
+            deliver(ANSWERS[kind](sent.find(mail => mail.messageId === messageId), { text }));
+            response.json({});
+        });
+        router.post('/read', async (request, response) => {
+            await services.registry.schedules.readInboxes.run(services);
+            response.json({});
+        });
+        return stop;
     },
 };
+
+/** Puts the prospect's answer to a sent mail into the running stack's inbox. */
+export const answerAsProspect = (messageId, kind, text) =>
+    fetch(`${process.env.DEV_MAIL_URL}/answer`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ messageId, kind, text }),
+    });

@@ -1,46 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ListCard, Pill, RecordList, Segments, TabPage, Toolbar } from '../../components';
+import { SENT_LOG_STATES, UNSENT_STATES } from '@tackline/domain';
+import { ActionButton, Notice, RecordList, Segments, TabPage, Toolbar } from '../../components';
+import { useCadences } from '../../src/api/cadences';
 import { useOwnMail } from '../../src/api/drafts';
+import { useMailbox, useMailboxActions } from '../../src/api/mailbox';
+import { useFeedback } from '../../src/context/FeedbackContext';
+import { useTask } from '../../src/hooks/useTask';
+import CadenceRow from './CadenceRow';
+import MailRow from './MailRow';
+import TodayList from './TodayList';
 
-const SEGMENTS = { drafts: 'Drafts', sent: 'Sent' };
+const SEGMENTS = { today: 'Today', cadences: 'Cadences', drafts: 'Drafts', sent: 'Sent' };
 
 const EMPTY_STATES = {
-    drafts: {
-        icon: 'create',
-        title: 'No drafts',
-        hint: 'Ask the copilot for an email and save it as a draft.',
+    today: {
+        icon: 'checkmark-done',
+        tone: 'success',
+        title: 'All caught up',
+        hint: 'Replies, due cadence steps and your deals’ next steps show up here.',
     },
-    sent: {
-        icon: 'paper-plane',
-        title: 'Nothing sent yet',
-        hint: 'Mail that you send is listed here.',
+    cadences: {
+        icon: 'layers',
+        title: 'No cadences yet',
+        hint: 'Write a series of mails once. Today tells you when each is due, until they reply.',
     },
+    drafts: { icon: 'create', title: 'No drafts', hint: 'What you start writing is kept here until you send it.' },
+    sent: { icon: 'paper-plane', title: 'Nothing sent yet', hint: 'Each mail you send is listed here with what came of it.' },
+};
+
+const drawMail = mail => <MailRow mail={mail} />;
+
+const MailList = ({ states, ...props }) => <RecordList list={useOwnMail(states)} renderRow={drawMail} {...props} />;
+
+const CadenceList = props => {
+    const navigation = useNavigation();
+    return (
+        <RecordList
+            list={useCadences()}
+            renderRow={cadence => (
+                <CadenceRow cadence={cadence} onPress={() => navigation.navigate('Cadence', { id: cadence.id })} />
+            )}
+            {...props}
+        />
+    );
+};
+
+/** Does what pulling the list does, for those who cannot pull it. */
+const CheckButton = () => {
+    const { notify } = useFeedback();
+    const { checkReplies } = useMailboxActions();
+    const [check, busy] = useTask(() => checkReplies().then(() => notify('Replies are up to date')));
+    return <ActionButton look="quiet" compact icon="refresh" title="Check for replies" busy={busy} needsConnection onPress={check} />;
 };
 
 const EngageScreen = ({ navigation }) => {
-    const [segment, setSegment] = useState('drafts');
-    const mail = useOwnMail(segment === 'sent' ? ['sent'] : ['draft']);
+    const [segment, setSegment] = useState('today');
+    const { checkReplies } = useMailboxActions();
+    const problem = useMailbox().record?.own?.problem;
+
+    const add =
+        segment === 'cadences'
+            ? { icon: 'add', label: 'New cadence', onPress: () => navigation.navigate('CadenceForm') }
+            : { icon: 'create', label: 'New draft', onPress: () => navigation.navigate('Draft') };
+    const action =
+        segment === 'today'
+            ? { title: 'Go to cadences', onPress: () => setSegment('cadences') }
+            : { title: add.label, onPress: add.onPress };
+    const empty = { ...EMPTY_STATES[segment], action };
 
     return (
-        <TabPage title="Engage">
+        <TabPage title="Engage" action={add}>
             <Toolbar>
                 <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
-            </Toolbar>
-            <RecordList
-                key={segment}
-                list={mail}
-                empty={EMPTY_STATES[segment]}
-                renderRow={draft => (
-                    <ListCard
-                        icon="mail"
-                        tone="purple"
-                        title={draft.subject || 'No subject'}
-                        subtitle={draft.to}
-                        pills={draft.state === 'failed' && <Pill text="Failed" tone="error" />}
-                        onPress={() => navigation.navigate('Draft', { id: draft.id })}
+                {Boolean(problem) && (
+                    <Notice
+                        tone="warning"
+                        text="Your mailbox can’t be read, so replies may be missing."
+                        action={{ title: 'Fix', onPress: () => navigation.navigate('Mailbox') }}
                     />
                 )}
-            />
+            </Toolbar>
+            {segment === 'today' && <TodayList empty={empty} onRefresh={checkReplies} ListFooterComponent={CheckButton} />}
+            {segment === 'cadences' && <CadenceList empty={empty} />}
+            {segment === 'drafts' && <MailList states={UNSENT_STATES} empty={empty} />}
+            {segment === 'sent' && <MailList states={SENT_LOG_STATES} empty={empty} onRefresh={checkReplies} />}
         </TabPage>
     );
 };

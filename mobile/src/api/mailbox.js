@@ -30,6 +30,7 @@ const actions = {
     disconnectMailbox: callAndShow('disconnectMailbox'),
     checkReplies: store =>
         store.call('checkReplies').finally(() => {
+            store.refresh();
             store.cache.queryClient.invalidateQueries({ queryKey: MAILBOX_KEY });
         }),
 };

@@ -4,17 +4,15 @@ import { useSession } from '../context/SessionContext';
 import { useList } from './live';
 import { useOwnDeals } from './ownDeals';
 
-const A_FULL_DAY = { pageSize: 100 };
-
 /**
  * What waits for the seller today: unanswered `replies`, the enrollments with `dueSteps` (oldest
  * first), and the deals whose `nextSteps` are due. The rest is as for a list.
  */
-export const useTodayItems = () => {
+export const useTodayItems = (pageSize = 40) => {
     const session = useSession();
     const { uid, today } = session;
-    const replies = useList(openRepliesQuery({ ownerId: uid, open: true }), A_FULL_DAY);
-    const steps = useList(stepsDueQuery(session), A_FULL_DAY);
+    const replies = useList(openRepliesQuery({ ownerId: uid, open: true }), { pageSize });
+    const steps = useList(stepsDueQuery(session), { pageSize });
     const deals = useOwnDeals();
 
     const nextSteps = useMemo(

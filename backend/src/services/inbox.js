@@ -1,0 +1,93 @@
+import { DAY_MS } from '@tackline/domain';
+import { isLoopback } from '../core/settings.js';
+import { MAIL_TIMEOUTS } from './mail.js';
+
+/** Text and delivery reports come first in a message, so large attachments are left unread. */
+const MESSAGE_BYTES = 512 * 1024;
+const FIRST_LOOK_BACK_MS = 30 * DAY_MS;
+const MAX_TRIES = 3;
+
+/** Opens INBOX read-only, so that no flag can change, and runs `work(client, mailbox)`. */
+const withInbox = async (server, work) => {
+    const { ImapFlow } = await import('imapflow');
+    const client = new ImapFlow({
+        ...server,
+        ...MAIL_TIMEOUTS,
+        port: server.port ?? (server.secure ? 993 : 143),
+        doSTARTTLS: server.secure ? undefined : !isLoopback(server.host),
+        disableAutoIdle: true,
+        logger: false,
+    });
+    // The command in flight fails with the same error.
+    client.on('error', () => {});
+    try {
+        await client.connect();
+        return await work(client, await client.mailboxOpen('INBOX', { readOnly: true }));
+    } finally {
+        await client.logout().catch(() => {});
+        client.close();
+    }
+};
+
+const searchUids = async (client, query) => {
+    const uids = await client.search(query, { uid: true });
+    if (!uids) {
+        throw new Error('The inbox could not be searched');
+    }
+    return uids.sort((a, b) => a - b);
+};
+
+/**
+ * Reads an IMAP inbox from a cursor: `{ uidValidity, lastUid, since, readAt, tries }`. When the
+ * server has renumbered its messages, reading starts over from the day before the last full read.
+ */
+export const createInbox = (server, now = Date.now) => ({
+    /** A cursor past everything that is there now. */
+    end: () =>
+        withInbox(server, (client, { uidValidity, uidNext }) => ({
+            uidValidity: String(uidValidity),
+            lastUid: uidNext ? uidNext - 1 : 0,
+            since: now() - DAY_MS,
+            readAt: now(),
+            tries: {},
+        })),
+
+    /**
+     * Hands each new message's bytes to `onMessage`, oldest first, until the `deadline`, and gives
+     * the next cursor. A message that fails is passed over, and tried on the next two reads.
+     */
+    read: (stored, onMessage, deadline = Infinity) =>
+        withInbox(server, async (client, mailbox) => {
+            const startedAt = now();
+            const uidValidity = String(mailbox.uidValidity);
+            const readAt = stored?.readAt ?? startedAt - FIRST_LOOK_BACK_MS;
+            const cursor =
+                stored?.uidValidity === uidValidity
+                    ? structuredClone(stored)
+                    : { uidValidity, lastUid: 0, since: readAt - DAY_MS, readAt, tries: {} };
+
+            // "n:*" also matches the last message when its uid is below n.
+            const query = cursor.lastUid
+                ? { uid: `${cursor.lastUid + 1}:*` }
+                : { since: new Date(cursor.since) };
+            const found = mailbox.exists ? await searchUids(client, query) : [];
+            const fresh = found.filter(uid => uid > cursor.lastUid);
+
+            for (const uid of [...Object.keys(cursor.tries).map(Number), ...fresh]) {
+                if (now() > deadline || !client.usable) {
+                    return cursor;
+                }
+                const tried = (cursor.tries[uid] ?? 0) + 1;
+                delete cursor.tries[uid];
+                cursor.lastUid = Math.max(cursor.lastUid, uid);
+                try {
+                    const wanted = { source: { maxLength: MESSAGE_BYTES } };
+                    const { source } = await client.fetchOne(String(uid), wanted, { uid: true });
+                    await onMessage(source);
+                } catch {
+                    Object.assign(cursor.tries, tried < MAX_TRIES && { [uid]: tried });
+                }
+            }
+            return { ...cursor, readAt: startedAt };
+        }),
+});
