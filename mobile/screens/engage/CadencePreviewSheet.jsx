@@ -21,24 +21,43 @@ export const StepCard = ({ index, dayOffset, subject, body, children }) => (
 const CadencePreviewSheet = ({ cadence, onClose }) => {
     const { user: sender } = useSession();
     const { record: team } = useTeam();
-    const [recent] = useRecordChoices('contacts', '').rows;
+    const [recent] = useRecordChoices('contact', '').rows;
     const [chosenId, setChosenId] = useState(null);
     const { record: contact } = useContact(chosenId ?? recent?.id);
     const fill = (step, firstSubject) =>
         contact ? fillCadenceStep(step, cadence, { contact, sender, team }, firstSubject) : step;
     const first = fill(cadence.steps[0]);
-    const footer = [sender.signature, team?.postalAddress && `${team.name}, ${team.postalAddress}`, 'Unsubscribe'];
+    const footer = [
+        sender.signature,
+        team?.postalAddress && `${team.name}, ${team.postalAddress}`,
+        'Unsubscribe',
+    ];
 
     return (
         <Sheet title="Preview" tall onClose={onClose}>
-            <RecordField type="contact" label="As sent to" value={contact?.id} onChange={setChosenId} />
+            <RecordField
+                type="contact"
+                label="As sent to"
+                value={contact?.id}
+                onChange={setChosenId}
+            />
             {cadence.steps.map((step, index) => {
                 const mail = fill(step, first.subject);
                 const held = contact && unfilledTagProblem(`${mail.subject} ${mail.body}`);
                 return (
-                    <StepCard key={step.id} index={index} dayOffset={step.dayOffset} subject={mail.subject} body={mail.body}>
-                        <AppText kind="small" tone="muted">{footer.filter(Boolean).join('\n')}</AppText>
-                        {held && <Notice tone="warning" text={`This step would be held. ${held}`} />}
+                    <StepCard
+                        key={step.id}
+                        index={index}
+                        dayOffset={step.dayOffset}
+                        subject={mail.subject}
+                        body={mail.body}
+                    >
+                        <AppText kind="small" tone="muted">
+                            {footer.filter(Boolean).join('\n')}
+                        </AppText>
+                        {held && (
+                            <Notice tone="warning" text={`This step would be held. ${held}`} />
+                        )}
                     </StepCard>
                 );
             })}

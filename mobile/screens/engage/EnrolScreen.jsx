@@ -1,15 +1,38 @@
 import { useState } from 'react';
 import { countOf, joinFacts, MAX_ENROL_AT_ONCE } from '@tackline/domain';
 import {
-    ActionButton, AppText, Card, FactRow, Glyph, ListCard, Page, Pill, RecordList, Row, ScrollBody, SearchBox, Section, StatTile, Toolbar,
+    ActionButton,
+    AppText,
+    Card,
+    FactRow,
+    Glyph,
+    ListCard,
+    Page,
+    Pill,
+    RecordList,
+    Row,
+    ScrollBody,
+    SearchBox,
+    Section,
+    StatTile,
+    Toolbar,
 } from '../../components';
+import SearchNotice from '../../components/SearchNotice';
 import { useCadenceActions } from '../../src/api/cadences';
 import { useRecordChoices } from '../../src/api/search';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard';
 import { useTask } from '../../src/hooks/useTask';
 
-const NO_CONTACTS = { icon: 'people', title: 'No contacts yet', hint: 'Save people in Scout, or import them, and they show up here.' };
-const NO_RESULTS = { icon: 'search', title: 'No one matches', hint: 'Try a name, a job title or a company.' };
+const NO_CONTACTS = {
+    icon: 'people',
+    title: 'No contacts yet',
+    hint: 'Save people in Scout, or import them, and they show up here.',
+};
+const NO_RESULTS = {
+    icon: 'search',
+    title: 'No one matches',
+    hint: 'Try a name, a job title or a company.',
+};
 
 const ResultPage = ({ enrolled, skipped, onDone }) => (
     <Page title="Enrol contacts" footer={<ActionButton title="Done" onPress={onDone} />}>
@@ -27,7 +50,13 @@ const ResultPage = ({ enrolled, skipped, onDone }) => (
                 <Section title="Skipped" small>
                     <Card>
                         {skipped.map(({ id, name, reason }) => (
-                            <FactRow key={id} icon="person-remove" tone="warning" label={name} value={reason} />
+                            <FactRow
+                                key={id}
+                                icon="person-remove"
+                                tone="warning"
+                                label={name}
+                                value={reason}
+                            />
                         ))}
                     </Card>
                 </Section>
@@ -42,7 +71,7 @@ const EnrolScreen = ({ navigation, route }) => {
     const [text, setText] = useState('');
     const [chosen, setChosen] = useState([]);
     const [result, setResult] = useState(null);
-    const contacts = useRecordChoices('contacts', text);
+    const contacts = useRecordChoices('contact', text);
     const [submit, busy] = useTask(async () => setResult(await enrol(route.params.id, chosen)));
     useLeaveGuard(chosen.length > 0 && !result);
 
@@ -52,7 +81,8 @@ const EnrolScreen = ({ navigation, route }) => {
 
     const shown = contacts.rows.map(({ id }) => id);
     const allChosen = shown.every(id => chosen.includes(id));
-    const set = (ids, on) => setChosen([...chosen.filter(id => !ids.includes(id)), ...(on ? ids : [])]);
+    const set = (ids, on) =>
+        setChosen([...chosen.filter(id => !ids.includes(id)), ...(on ? ids : [])]);
 
     return (
         <Page
@@ -69,6 +99,7 @@ const EnrolScreen = ({ navigation, route }) => {
         >
             <Toolbar>
                 <SearchBox label="Search people" value={text} onChange={setText} />
+                <SearchNotice search={contacts.search} />
             </Toolbar>
             <RecordList
                 list={contacts}
@@ -78,7 +109,10 @@ const EnrolScreen = ({ navigation, route }) => {
                         <Section
                             title={`Up to ${MAX_ENROL_AT_ONCE} at a time`}
                             small
-                            action={{ title: allChosen ? 'Select none' : 'Select all', onPress: () => set(shown, !allChosen) }}
+                            action={{
+                                title: allChosen ? 'Select none' : 'Select all',
+                                onPress: () => set(shown, !allChosen),
+                            }}
                         />
                     )
                 }
@@ -91,7 +125,13 @@ const EnrolScreen = ({ navigation, route }) => {
                             title={contact.name}
                             subtitle={joinFacts(contact.title, contact.companyName)}
                             pills={!contact.email && <Pill text="No email" tone="warning" />}
-                            trailing={<Glyph name={on ? 'checkmark-circle' : 'ellipse'} size={26} tone={on ? 'blue' : 'muted'} />}
+                            trailing={
+                                <Glyph
+                                    name={on ? 'checkmark-circle' : 'ellipse'}
+                                    size={26}
+                                    tone={on ? 'blue' : 'muted'}
+                                />
+                            }
                             stripe={on ? 'blue' : undefined}
                             onPress={() => set([contact.id], !on)}
                         />
