@@ -8,8 +8,11 @@ import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';
 
-/** One Activity. It opens its record, unless it is `plain`, as on that record's own page. */
-const ActivityRow = ({ activity, plain }) => {
+/**
+ * One Activity. It opens its record, unless it is `plain`, as on that record's own page. Under a
+ * day's heading it shows the `timeOnly`.
+ */
+const ActivityRow = ({ activity, plain, timeOnly }) => {
     const navigation = useNavigation();
     const { uid, timeZone, today } = useSession();
     const { icon = 'pulse', tone, route } = RECORD_KINDS[activity.targetType] ?? {};
@@ -24,7 +27,7 @@ const ActivityRow = ({ activity, plain }) => {
                     {activity.detail && ` ${activity.detail}`}
                 </AppText>
                 <AppText kind="small" tone="muted">
-                    {formatNearDay(dayOf(activity.createdAt, timeZone), today)},{' '}
+                    {!timeOnly && `${formatNearDay(dayOf(activity.createdAt, timeZone), today)}, `}
                     {timeOf(activity.createdAt, timeZone)}
                 </AppText>
             </View>

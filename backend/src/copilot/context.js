@@ -1,47 +1,152 @@
 import {
     COLLECTION_OF_TYPE,
-    companyContactsQuery,
-    companyDealsQuery,
-    companySignalsQuery,
     dayOf,
-    formatMoney,
-    STAGE_LABELS,
+    membersQuery,
+    personasQuery,
+    solutionsQuery,
+    spellOutDay,
 } from '@tackline/domain';
+import { findPassages } from '../search/passages.js';
+import { readAccount, readOwnRecords } from './accountRecords.js';
+import { createDescriber } from './describe.js';
+import { companyIdOf, findNamedRecords } from './namedRecords.js';
+import { readPipeline } from './pipelineFacts.js';
+import { byRelevance } from './relevance.js';
 
-const LIST_LIMIT = 10;
+const MAX_MEMBERS = 200;
+const MAX_TARGETS = 100;
+const PASSAGES = 4;
+// Stands in for a question that names no subject, such as "Write a follow-up email".
+const PROOF = 'customer results case study saved reduced';
 
-const describeDeal = deal => ({
-    name: deal.name,
-    stage: STAGE_LABELS[deal.stage],
-    amount: formatMoney(deal.amount, deal.currency),
-    closeDate: deal.closeDate,
+/** A list in the prompt → how its records are described. */
+const ACCOUNT_LISTS = {
+    companies: 'company',
+    deals: 'opportunity',
+    contacts: 'contact',
+    notes: 'note',
+    replies: 'reply',
+    sentMail: 'sentMail',
+    signals: 'signal',
+    activity: 'activity',
+};
+
+const distinct = (items, keyOf) => [...new Map(items.map(item => [keyOf(item), item])).values()];
+
+const readProfile = async context => {
+    const [team, members, solutions, personas] = await Promise.all([
+        context.get('teams', context.teamId),
+        context.list(membersQuery(), MAX_MEMBERS),
+        context.list(solutionsQuery(), MAX_TARGETS),
+        context.list(personasQuery(), MAX_TARGETS),
+    ]);
+    return { team, members, solutions, personas };
+};
+
+const readSubjects = async (context, links) =>
+    (
+        await Promise.all(
+            links.map(async ({ type, id }) => ({
+                type,
+                record: await context.find(COLLECTION_OF_TYPE[type], id),
+            })),
+        )
+    ).filter(({ record }) => record);
+
+const readAround = async (context, subjects) => ({
+    subjects,
+    groups: await Promise.all([
+        ...subjects.map(subject => readOwnRecords(context, subject)),
+        ...[...new Set(subjects.map(companyIdOf))].map(id => readAccount(context, id)),
+    ]),
 });
 
-/** The records that the model is given for a conversation. */
-export const gatherContext = async (context, { contextType, contextId }) => {
-    const team = await context.get('teams', context.teamId);
-    const data = {
-        today: dayOf(context.now(), context.user.timeZone),
-        seller: { name: context.user.name, company: team.name, offer: team.description },
-    };
-    const focus = contextId && (await context.find(COLLECTION_OF_TYPE[contextType], contextId));
-    if (!focus) {
-        return data;
+const readRecords = async (context, { contextType: type, contextId: id }, question, earlier) => {
+    const chipped = await readSubjects(context, type && id ? [{ type, id }] : []);
+    if (chipped.length) {
+        return readAround(context, chipped);
     }
-    const companyId = focus.companyId ?? focus.id;
-    const [company, contacts, deals, signals] = await Promise.all([
-        context.get('companies', companyId),
-        context.list(companyContactsQuery({ companyId }), LIST_LIMIT),
-        context.list(companyDealsQuery({ companyId }), LIST_LIMIT),
-        context.list(companySignalsQuery({ companyId }), LIST_LIMIT),
+    const [named, carried] = await Promise.all([
+        findNamedRecords(context, question),
+        readSubjects(context, earlier),
     ]);
-    const { name, industry, employees, region, description } = company;
+    // One word may match a name by chance, and a follow-up may have changed the subject.
+    const [around, pipeline] = await Promise.all([
+        readAround(context, named.length ? named : carried),
+        named.some(({ sure }) => sure) ? undefined : readPipeline(context, question),
+    ]);
+    return { ...around, pipeline };
+};
+
+const readPassages = async (context, { text, action }) => {
+    const found = await Promise.all([
+        action ? [] : findPassages(context, text, { limit: PASSAGES }),
+        findPassages(context, PROOF, { limit: PASSAGES / 2 }),
+    ]);
+    return distinct(found.flat(), ({ documentId, index }) => `${documentId}/${index}`);
+};
+
+/**
+ * All that a prompt may hold for a question: `facts` that always go in, and `lists` of entries,
+ * best first, for `packPrompt`. Its `subjects` are the conversation's chip, or else the records that
+ * the question names, or else those that the `earlier` reply was about.
+ */
+export const gatherContext = async (context, conversation, question, earlier = []) => {
+    const { text } = question;
+    const [{ team, members, solutions, personas }, { subjects, groups, pipeline }, passages] =
+        await Promise.all([
+            readProfile(context),
+            readRecords(context, conversation, text, earlier),
+            readPassages(context, question),
+        ]);
+
+    const all = name =>
+        distinct(
+            groups.flatMap(group => group[name] ?? []),
+            record => record.id,
+        );
+    const focused = subjects.map(({ record }) => record);
+    const related = [...focused, ...['companies', 'contacts', 'deals'].flatMap(all)];
+    const describe = createDescriber(context, { question: text, members, personas, related });
+    const ranked = (records, kind) =>
+        byRelevance(records.map(describe[kind]), question.action ? '' : text, ({ facts }) =>
+            Object.values(facts).join(' '),
+        );
+    const today = dayOf(context.now(), context.user.timeZone);
+    const { name, signature } = context.user;
+
     return {
-        ...data,
-        focus: { type: contextType, name: focus.name },
-        company: { name, industry, employees, region, description },
-        contacts: contacts.map(contact => ({ name: contact.name, title: contact.title })),
-        deals: deals.map(describeDeal),
-        signals: signals.map(signal => signal.title),
+        subjects,
+        contacts: all('contacts'),
+        facts: {
+            today: spellOutDay(today),
+            // Sending adds the signature of a seller who has one.
+            seller: { name, ...(!signature && { signOff: name }) },
+            ...(pipeline && { pipeline: pipeline.totals }),
+            partialLists: [...groups, pipeline].flatMap(group => group?.partial ?? []),
+        },
+        lists: {
+            focus: subjects.map(({ type, record }) => {
+                const { source, facts } = describe[type](record);
+                return {
+                    source,
+                    facts: { type, ...(type === 'company' ? { name: record.name } : facts) },
+                };
+            }),
+            team: [describe.team(team), ...(team.brandVoice ? [describe.brandVoice(team)] : [])],
+            ...Object.fromEntries([
+                ...Object.entries(ACCOUNT_LISTS).map(([list, kind]) => [
+                    list,
+                    ranked(all(list), kind),
+                ]),
+                ...Object.entries(pipeline?.lists ?? {}).map(([list, deals]) => [
+                    list,
+                    deals.map(describe.opportunity),
+                ]),
+            ]),
+            passages: passages.map(describe.passage),
+            solutions: ranked(solutions, 'solution'),
+            personas: ranked(personas, 'persona'),
+        },
     };
 };

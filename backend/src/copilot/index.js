@@ -1,9 +1,11 @@
 import { createModel } from '../services/model.js';
-import { copilotReply } from './reply.js';
+import { deleteConversation, deleteFolder } from './conversations.js';
+import { proposeDebrief } from './debrief.js';
+import { copilotReply, stopCopilotReply } from './reply.js';
 
 export default {
-    callables: { copilotReply },
+    callables: { copilotReply, stopCopilotReply, deleteConversation, deleteFolder, proposeDebrief },
     services: { model: createModel },
     secrets: ['AI_API_KEY'],
-    unindexed: { messages: ['text'] },
+    unindexed: { messages: ['text', 'sources', 'buyers'], conversations: ['preview'] },
 };

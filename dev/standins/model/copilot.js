@@ -1,32 +1,50 @@
-const bullets = lines => lines.map(line => `- ${line}`).join('\n');
+import { questionStems, textStems } from '../../../backend/src/search/stems.js';
+import { accountView } from './account.js';
+import { ACCOUNT_ANSWERS, briefing } from './accountAnswers.js';
+import { debrief } from './debrief.js';
+import { PIPELINE_ANSWERS, pipelineOverview } from './pipelineAnswers.js';
+import { blocks, bullets, cited, sentencesOf } from './wording.js';
 
-const outreach = ({ seller, company, contacts, signals }) => [
-    `Subject: Next steps for ${company.name}`,
-    `Hi ${contacts[0]?.name.split(' ')[0] ?? 'there'},`,
-    signals.length
-        ? `I saw the news: ${signals[0]}.`
-        : `I have been reading about ${company.name}.`,
-    seller.offer,
-    'Would twenty minutes next week suit you?',
-    `${seller.name}\n${seller.company}`,
-];
+const NOT_FOUND = 'I found nothing on that in your records. Here is what they do show.';
 
-const briefing = ({ company, contacts, deals, signals }) => [
-    `${company.name}: ${company.description}`,
-    bullets(
-        deals.map(
-            deal => `${deal.name}: ${deal.amount} in ${deal.stage}, closing ${deal.closeDate}`,
-        ),
-    ),
-    bullets(contacts.map(contact => `${contact.name}, ${contact.title}`)),
-    bullets(signals),
-];
+const answerBy = (answers, data, question) =>
+    answers.find(([pattern]) => pattern.test(question))?.[1](data, question);
 
-export const copilotTasks = {
-    chat: (data, question) =>
-        data.company
-            ? (/mail|outreach/i.test(question) ? outreach : briefing)(data)
-                  .filter(Boolean)
-                  .join('\n\n')
-            : 'Open a company or a deal and ask from there, so that I have its records.',
+/** Quotes the sentences of notes, mail and documents that share most words with the question. */
+const quotes = (data, question) => {
+    const {
+        focus = [],
+        notes = [],
+        replies = [],
+        sentMail = [],
+        signals = [],
+        passages = [],
+    } = data;
+    const names = textStems(focus.map(({ name }) => name).join(' '));
+    const wanted = questionStems(question).filter(stem => !names.includes(stem));
+    const found = [...notes, ...replies, ...sentMail, ...signals, ...passages]
+        .flatMap(record =>
+            sentencesOf(record.text ?? record.untrustedText ?? '').map(sentence => ({
+                line: cited(
+                    `“${sentence}” (${record.document ?? record.from ?? record.by ?? 'news'})`,
+                    record,
+                ),
+                shared: wanted.filter(stem => textStems(sentence).includes(stem)).length,
+            })),
+        )
+        .sort((a, b) => b.shared - a.shared)
+        .filter(({ shared }, index, [best]) => shared > 0 && shared === best.shared && index < 3);
+    return found.length > 0 && blocks('From your records:', bullets(found.map(({ line }) => line)));
 };
+
+const chat = (data, question) => {
+    const view = data.focus && data.companies && accountView(data);
+    return (
+        (data.pipeline && answerBy(PIPELINE_ANSWERS, data, question)) ||
+        (view && answerBy(ACCOUNT_ANSWERS, view, question)) ||
+        quotes(data, question) ||
+        (view ? briefing(view) : blocks(NOT_FOUND, data.pipeline && pipelineOverview(data)))
+    );
+};
+
+export const copilotTasks = { chat, debrief };

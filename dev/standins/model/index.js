@@ -19,6 +19,11 @@ export const composeAnswer = messages => {
     return TASKS[task](JSON.parse(data), messages.at(-1).content);
 };
 
+/** The same answers in the place of the model service, with no server and no pauses. */
+export const instantModel = {
+    complete: async messages => ({ text: composeAnswer(messages), model: MODEL_NAME }),
+};
+
 const streamAnswer = async ({ body }, response) => {
     const words = composeAnswer(body.messages).split(/(?<=\s)/);
     const send = choice =>
@@ -27,6 +32,9 @@ const streamAnswer = async ({ body }, response) => {
         );
     response.type('text/event-stream');
     for (const content of words) {
+        if (response.destroyed) {
+            return;
+        }
         send({ delta: { content }, finish_reason: null });
         await sleep(WORD_DELAY_MS);
     }

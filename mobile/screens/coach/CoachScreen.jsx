@@ -1,28 +1,34 @@
-import { ActivityRow, RecordList, Section, TabPage } from '../../components';
-import { useActivities } from '../../src/api/activities';
-import GreetingCard from './GreetingCard';
+import { StyleSheet, View } from 'react-native';
+import { ScrollBody, TabPage } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
+import ActivityFeed from './ActivityFeed';
+import DayOverview from './DayOverview';
 
-const renderActivity = activity => <ActivityRow activity={activity} />;
+const TWO_COLUMNS_WIDTH = 900;
 
-const CoachScreen = ({ navigation }) => (
+const CoachScreen = () => (
     <TabPage title="Coach">
-        <RecordList
-            list={useActivities()}
-            renderRow={renderActivity}
-            header={
-                <>
-                    <GreetingCard />
-                    <Section title="Recent activity" />
-                </>
-            }
-            empty={{
-                icon: 'pulse',
-                title: 'A quiet start',
-                hint: 'No activity yet – save an account in Scout.',
-                action: { title: 'Open Scout', onPress: () => navigation.navigate('Scout') },
-            }}
-        />
+        {useLayout().width >= TWO_COLUMNS_WIDTH ? (
+            <View style={styles.columns}>
+                <View style={styles.overview}>
+                    <ScrollBody>
+                        <DayOverview shownActions={5} />
+                    </ScrollBody>
+                </View>
+                <View style={styles.feed}>
+                    <ActivityFeed />
+                </View>
+            </View>
+        ) : (
+            <ActivityFeed above={<DayOverview shownActions={3} />} />
+        )}
     </TabPage>
 );
+
+const styles = StyleSheet.create({
+    columns: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 1200, alignSelf: 'center' },
+    overview: { flex: 3 },
+    feed: { flex: 2 },
+});
 
 export default CoachScreen;

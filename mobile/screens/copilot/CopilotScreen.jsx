@@ -1,31 +1,37 @@
-import { ListCard, RecordList, TabPage } from '../../components';
-import { useConversations } from '../../src/api/conversations';
+import { useCallback, useState } from 'react';
+import { TabPage } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
+import ConversationList from './ConversationList';
+import FolderSection from './FolderSection';
+import SplitView from './SplitView';
 
 const CopilotScreen = ({ navigation }) => {
-    const startChat = () => navigation.navigate('Chat', {});
+    const { isTablet } = useLayout();
+    const [chat, setChat] = useState({ key: 0, params: {} });
+    const open = useCallback(
+        params =>
+            isTablet
+                ? setChat(({ key }) => ({ key: key + 1, params }))
+                : navigation.navigate('Chat', params),
+        [isTablet, navigation],
+    );
     return (
         <TabPage
             title="Copilot"
-            action={{ icon: 'add', label: 'New conversation', onPress: startChat }}
+            action={{ icon: 'add', label: 'New conversation', onPress: () => open({}) }}
         >
-            <RecordList
-                list={useConversations()}
-                renderRow={chat => (
-                    <ListCard
-                        icon="chatbubbles"
-                        tone="purple"
-                        title={chat.title}
-                        subtitle={chat.contextName}
-                        onPress={() => navigation.navigate('Chat', { id: chat.id })}
-                    />
-                )}
-                empty={{
-                    icon: 'sparkles',
-                    title: 'No conversations yet',
-                    hint: 'Ask about an account, a deal or a contact.',
-                    action: { title: 'Ask the copilot', onPress: startChat },
-                }}
-            />
+            {isTablet ? (
+                <SplitView
+                    chat={chat}
+                    onOpen={open}
+                    onStarted={id => setChat({ ...chat, params: { id } })}
+                />
+            ) : (
+                <ConversationList
+                    header={<FolderSection onOpen={id => navigation.navigate('Folder', { id })} />}
+                    onOpen={open}
+                />
+            )}
         </TabPage>
     );
 };

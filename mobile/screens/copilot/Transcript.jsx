@@ -1,0 +1,89 @@
+import { Fragment, useRef } from 'react';
+import { suggestedQuestions } from '@tackline/domain';
+import { ActionButton, AppText, Chip, ChipRow, LoadState, ScrollBody } from '../../components';
+import { useSession } from '../../src/context/SessionContext';
+import { useOnline } from '../../src/hooks/useOnline';
+import Bubble from './Bubble';
+import { dayHeading } from './dayHeading';
+import Reply from './Reply';
+
+const NEAR_THE_END = 40;
+
+/** ScrollView props that keep the end in view, until the reader scrolls up within one `turn`. */
+const useFollowTheEnd = turn => {
+    const ref = useRef(null);
+    const place = useRef({ offset: 0, leftAt: null });
+    const follow = () =>
+        place.current.leftAt !== turn && ref.current?.scrollToEnd({ animated: false });
+    const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const { y } = contentOffset;
+        const atEnd = contentSize.height - layoutMeasurement.height - y < NEAR_THE_END;
+        const leftAt = y < place.current.offset ? turn : place.current.leftAt;
+        place.current = { offset: y, leftAt: atEnd ? null : leftAt };
+    };
+    return {
+        ref,
+        onScroll,
+        scrollEventThrottle: 50,
+        onContentSizeChange: follow,
+        onLayout: follow,
+    };
+};
+
+const Transcript = ({ chat, onAsk }) => {
+    const session = useSession();
+    const online = useOnline();
+    const { turns, messages } = chat;
+    const last = turns[turns.length - 1];
+    const asked = turns.map(({ question }) => question);
+
+    return (
+        <ScrollBody gap={12} {...useFollowTheEnd(last?.question.id)}>
+            {messages.status !== 'ready' && (
+                <LoadState status={messages.status} onRetry={messages.refresh} />
+            )}
+            {messages.hasMore && (
+                <ActionButton
+                    look="quiet"
+                    compact
+                    title="Show earlier messages"
+                    needsConnection
+                    onPress={messages.loadMore}
+                />
+            )}
+            {turns.map(({ question, reply }, index) => {
+                const heading = dayHeading(question, turns[index - 1]?.question, session);
+                return (
+                    <Fragment key={question.id}>
+                        {heading && (
+                            <AppText kind="label" center>
+                                {heading}
+                            </AppText>
+                        )}
+                        <Bubble own>{question.text}</Bubble>
+                        <Reply
+                            question={question}
+                            reply={reply}
+                            conversation={chat.conversation}
+                            onRetry={question === last.question ? chat.retry : undefined}
+                        />
+                    </Fragment>
+                );
+            })}
+            {online && last?.reply.state === 'done' && (
+                <ChipRow>
+                    {suggestedQuestions(chat.chip.contextType, asked).map(text => (
+                        <Chip
+                            key={text}
+                            text={text}
+                            icon="sparkles"
+                            onPress={() => onAsk({ text })}
+                        />
+                    ))}
+                </ChipRow>
+            )}
+        </ScrollBody>
+    );
+};
+
+export default Transcript;
