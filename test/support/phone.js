@@ -9,7 +9,7 @@ const followAirplaneMode = () =>
         get: () => localStorage.getItem('airplane') !== 'true',
     });
 
-const storedText = async () => {
+export const storedText = async () => {
     const finished = request =>
         new Promise(resolve => request.addEventListener('success', () => resolve(request.result)));
     const database = await finished(indexedDB.open('tackline'));
