@@ -35,6 +35,7 @@ export const WORLD_REGIONS = {
     'Baltics|Baltic states': 'EE LT LV',
     Iberia: 'AD ES GI PT',
     'Western Europe': 'AT BE CH DE ES FR GB IE IT LI LU MC NL PT',
+    'Central Europe': 'AT CH CZ DE HU LI PL SI SK',
     'Northern Europe': `${NORDICS} EE GB IE LT LV`,
     'Southern Europe': 'AD AL BA CY ES GR HR IT ME MK MT PT RS SI SM VA',
     'Eastern Europe|CEE|Central and Eastern Europe':
@@ -59,6 +60,7 @@ export const COUNTRY_SPELLINGS = {
     CH: 'Suisse|Svizzera',
     CN: 'PRC|Mainland China',
     GB: 'UK|Great Britain|Britain',
+    HK: 'Hong Kong SAR',
     KR: 'Korea|Korea, Republic of|Korea, South',
     NL: 'Holland',
 };

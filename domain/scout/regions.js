@@ -52,7 +52,7 @@ const readAddress = parts => {
     return [{ place: home?.within.includes(place.within[0]) ? home : place, towns }];
 };
 
-/** "Austin TX" and "Berlin Germany" end in a place, though no comma says so. */
+/** "Austin TX" and "Berlin Germany" end in a place, though no comma says so. "New England" does not. */
 const splitEnding = part => {
     const words = part.trim().split(/\s+/);
     const at = words.findIndex((word, index) => {
@@ -60,7 +60,10 @@ const splitEnding = part => {
         const key = placeKey(ending);
         return placesCalled(key).length && (key.length > 3 || ending === ending.toUpperCase());
     });
-    return at > 0 && !placesCalled(placeKey(part)).length && !homeOfCity(placeKey(part))
+    return at > 0 &&
+        !/^new$/i.test(words[at - 1]) &&
+        !placesCalled(placeKey(part)).length &&
+        !homeOfCity(placeKey(part))
         ? [words.slice(0, at).join(' '), words.slice(at).join(' ')]
         : [part];
 };
@@ -123,7 +126,8 @@ export const regionNamesOf = region => [
     ),
 ];
 
-export const isWorldRegion = name => placesCalled(placeKey(name))[0]?.kind === 'region';
+/** 'region', 'country' or 'state'. */
+export const placeKindOf = name => placesCalled(placeKey(name))[0]?.kind;
 
 /** A location for display: a bare code becomes its country's or state's name. */
 export const formatRegion = region => {

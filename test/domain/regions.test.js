@@ -20,6 +20,7 @@ const CASES = [
     ['Atlanta, Georgia', 'US|Georgia', 'Asia|EMEA'],
     ['Tbilisi, Georgia', 'Georgia|GE|EMEA', 'US|Georgia, US'],
     ['Santa Fe, New Mexico', 'US', 'Mexico|LATAM'],
+    ['New England', 'New England', 'UK'],
     ['Lebanon, PA', 'Pennsylvania', 'Lebanon|Panama'],
     ['Lagos, LA, Nigeria; LA, Nigeria', 'Africa|EMEA', 'Laos|US'],
     ['San Mateo, CA, USA; Helsinki, Finland', 'US|Nordics', 'APAC'],

@@ -159,7 +159,9 @@ e2e(
         await app.fill({ Employees: '250' });
         await app.tap('Save');
         await app.sees('30 of 100 for Yards');
-        await app.sees('Score 30');
+        await eventually(async () =>
+            assert.equal((await owner.get('companies', domain)).matchScore, 30),
+        );
 
         await app.tap('Follow a feed');
         await app.fill({ 'Feed address': `${webUrl}/dev/feeds/${domain}` });

@@ -125,6 +125,23 @@ test('a company added by hand is named, and takes what the directory knows', asy
     assert.deepEqual([contacts[0].companyName, signals[0].kind], ['My Loft', 'funding']);
 });
 
+test('an edited company is rescored, and its records take its new name', async () => {
+    const owner = await scoutingTeam(lofts(1));
+    await owner.ref('companies', id).update({ name: 'Luff', region: 'Peru' });
+    await owner.call('refreshCompany', { id });
+    const { contacts, opportunities, signals } = await snapshotOf(owner);
+    assert.deepEqual(
+        [...contacts, ...opportunities, ...signals].map(each =>
+            pick(each, 'companyName', 'matchScore'),
+        ),
+        [
+            ['Luff', 70],
+            ['Luff', 70],
+            ['Luff', undefined],
+        ],
+    );
+});
+
 test('two sellers who add one domain at once get one record', async () => {
     const owner = await scoutingTeam([], { icp: null });
     const sellers = [owner, await newSeller(owner)];

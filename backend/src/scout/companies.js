@@ -18,6 +18,7 @@ export const newCompany = (context, fields, icps) =>
         source: 'manual',
         named: false,
         status: 'saved',
+        copiedName: fields.name,
         ...fields,
         ...bestMatch(fields, icps),
     });

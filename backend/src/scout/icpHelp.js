@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { HOUR_MS, isWorldRegion, tagsField } from '@tackline/domain';
+import { HOUR_MS, placeKindOf, tagsField } from '@tackline/domain';
 import { spendAllowance } from '../core/rateLimit.js';
 import { countCandidates } from './candidates.js';
 import { createTally, readDirectorySummary } from './directorySummary.js';
@@ -7,12 +7,16 @@ import { createTally, readDirectorySummary } from './directorySummary.js';
 const OWN_SAMPLE = 200;
 const MAX_CHOICES = 500;
 
-/** World regions always outnumber their countries, so they get every third place. */
+// World regions always outnumber their countries, so each kind gets its own share of the list.
+const SPACING = { country: 1, region: 2, state: 6 };
+
 const mixRegions = names =>
-    [
-        ...names.filter(name => !isWorldRegion(name)).map((name, index) => [index, name]),
-        ...names.filter(isWorldRegion).map((name, index) => [2 * index + 1.5, name]),
-    ]
+    Object.entries(SPACING)
+        .flatMap(([kind, spacing]) =>
+            names
+                .filter(name => placeKindOf(name) === kind)
+                .map((name, index) => [(index + 1) * spacing, name]),
+        )
         .sort(([a], [b]) => a - b)
         .map(([, name]) => name);
 

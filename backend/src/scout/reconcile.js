@@ -13,11 +13,13 @@ import {
 import { stableId } from '../core/ids.js';
 import { newCompany, newContact, UNCLAIMED } from './companies.js';
 import { createPeopleIndex } from './directory.js';
-import { buyingSignalOf, signalIdAt, unseenSignals } from './signals.js';
+import { buyingSignalOf, possibleSignalIds, signalIdAt, unseenSignals } from './signals.js';
 import { dropSuggestion, suggestionFor } from './suggestions.js';
 
 /** An `in` filter takes this many values. */
 export const COMPANIES_PER_WRITE = 30;
+
+const idsOf = items => items.map(({ id }) => id);
 
 /** What a team's companies and people are measured against. */
 export const readTargets = async (context, transaction) => {
@@ -81,7 +83,8 @@ const writeCompany = (work, { id, stored, entry, fields, signals }) => {
     }
     const edited = { ...stored, ...fields };
     const facts = entry && supplied(stored, entry, COMPANY_FACTS);
-    const changes = { ...facts, ...sourced, ...targets.match({ ...edited, ...facts }) };
+    const current = { ...edited, ...facts };
+    const changes = { ...facts, ...sourced, ...targets.match(current), copiedName: current.name };
     updateIfChanged(work, 'companies', edited, changes);
     return { ...edited, ...changes };
 };
@@ -141,6 +144,7 @@ const writeDeals = (work, company, deals) => {
             updateIfChanged(work, 'opportunities', deal, {
                 ...companyCopies(company),
                 ...visibility(deal, company),
+                ...(isSuggestedDeal(deal) && deal.id === id && { name: suggestion.name }),
             });
         }
     }
@@ -164,6 +168,20 @@ const readChildren = async ({ context, transaction }, collection, ids) => {
     return id => records.filter(record => record.companyId === id);
 };
 
+/** All the signals of a company whose name they no longer carry; of others, those that come again. */
+const readSignals = async (work, items) => {
+    const isRenamed = ({ stored, entry }) =>
+        stored.copiedName !== { ...stored, ...supplied(stored, entry ?? {}, ['name']) }.name;
+    const ids = items
+        .filter(item => !isRenamed(item))
+        .flatMap(item => item.signals.flatMap(signal => possibleSignalIds(item, signal)));
+    const [allAt, repeats] = await Promise.all([
+        readChildren(work, 'signals', idsOf(items.filter(isRenamed))),
+        work.context.findAll('signals', [...new Set(ids)], work.transaction),
+    ]);
+    return id => [...allAt(id), ...repeats.filter(signal => signal?.companyId === id)];
+};
+
 /**
  * Brings up to 30 companies in line with the team's targets, with their people, signals and
  * suggestions, and writes only what differs. It reads first, so the transaction must not have
@@ -172,11 +190,9 @@ const readChildren = async ({ context, transaction }, collection, ids) => {
  * - `entry`: its directory entry, from which a company that the team lacks is created
  * - `fields`: an edit that a seller asked for
  * - `signals`: what its feed holds now
- * - `renamed`: its name may have changed, which its signals carry too
  */
 export const reconcileCompanies = async (context, transaction, targets, changes) => {
     const work = { context, transaction, targets };
-    const idsOf = items => items.map(({ id }) => id);
     const held = await context.findAll('companies', idsOf(changes), transaction);
     const items = changes.map((change, index) => {
         const stored = held[index];
@@ -185,11 +201,10 @@ export const reconcileCompanies = async (context, transaction, targets, changes)
         return { ...change, stored, entry, signals };
     });
     const existing = items.filter(item => item.stored);
-    const withNews = existing.filter(item => item.renamed || item.entry || item.signals.length);
     const [contactsAt, dealsAt, signalsAt] = await Promise.all([
         readChildren(work, 'contacts', idsOf(existing)),
         readChildren(work, 'opportunities', idsOf(existing)),
-        readChildren(work, 'signals', idsOf(withNews)),
+        readSignals(work, existing),
     ]);
 
     let newSignals = 0;
@@ -212,7 +227,7 @@ export const reconcileNow = async (context, transaction, changes) =>
 /** After companies' facts or deals changed: rescores them and updates all that follows from it. */
 export const refreshCompanies = async (context, ids) => {
     for (const group of chunk([...new Set(ids)], COMPANIES_PER_WRITE)) {
-        const changes = group.map(id => ({ id, renamed: true }));
+        const changes = group.map(id => ({ id }));
         await context.db.runTransaction(transaction => reconcileNow(context, transaction, changes));
     }
 };

@@ -21,6 +21,10 @@ const pageKey = address => {
     ].join();
 };
 
+/** A signal's key by its page alone, and by its page and headline. */
+const keysOf = ({ url, title }) =>
+    ['', textKey(title)].map(text => stableId(url && pageKey(url), text));
+
 /**
  * Feed items or file rows as one company's signals. A signal's `key` is its page, so a corrected
  * headline is no new signal, unless several share that page or it has none.
@@ -41,12 +45,16 @@ export const signalsFrom = (items, now) => {
     const keyed = signals.map((signal, index) => {
         const page = pages[index];
         const alone = page && headlines.get(page).size === 1;
-        return { ...signal, key: stableId(page, alone ? '' : textKey(signal.title)) };
+        return { ...signal, key: keysOf(signal)[alone ? 0 : 1] };
     });
     return [...new Map(keyed.map(signal => [signal.key, signal])).values()];
 };
 
 export const signalIdAt = (company, signal) => stableId(company.id, signal.key);
+
+/** The ids under which a company may hold this signal already. */
+export const possibleSignalIds = (company, signal) =>
+    keysOf(signal).map(key => signalIdAt(company, { key }));
 
 export const unseenSignals = (held, signals) => {
     const seen = new Set(held.flatMap(({ key, url, title }) => [key, `${url} ${title}`]));

@@ -6,6 +6,7 @@ import {
     dayOf,
     idField,
     isSuggestedDeal,
+    MATCH_THRESHOLD,
 } from '@tackline/domain';
 import { stableId } from '../core/ids.js';
 import { Refusal } from '../core/Refusal.js';
@@ -91,7 +92,10 @@ export const setScoutStatus = {
                     isSuggestedDeal(record) &&
                     (await openSuggestion(context, record, transaction))),
             };
-            if (type === 'company' && [status, record.status].includes('hidden')) {
+            // Hiding reaches a company's people, and matching keeps no unsaved low score current.
+            const reachesFurther =
+                [status, record.status].includes('hidden') || record.matchScore < MATCH_THRESHOLD;
+            if (type === 'company' && reachesFurther) {
                 await reconcileNow(context, transaction, [{ id, fields }]);
             } else {
                 transaction.update(

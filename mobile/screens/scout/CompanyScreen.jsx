@@ -1,5 +1,5 @@
 import { RefreshControl } from 'react-native';
-import { countOf, formatCount, formatRegion } from '@tackline/domain';
+import { bestMatch, countOf, formatCount, formatRegion } from '@tackline/domain';
 import {
     ActionButton,
     ActionTiles,
@@ -12,6 +12,7 @@ import {
     ScrollBody,
 } from '../../components';
 import { useCompany, useCompanyActions } from '../../src/api/companies';
+import { useIcps } from '../../src/api/targets';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useShareLink } from '../../src/hooks/useShareLink';
@@ -57,6 +58,8 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
     const { refreshFeed } = useCompanyActions();
     const moves = useStatusMoves('company')(company);
     const { name, unname } = useNaming();
+    const icps = useIcps();
+    const { matchScore } = icps.status === 'ready' ? bestMatch(company, icps.rows) : company;
 
     const [refresh, refreshing] = useTask(async () => {
         onRefresh();
@@ -84,7 +87,7 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
                 refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
                 hero={
                     <DetailHero name={company.name} subtitle={company.domain}>
-                        <ScorePill score={company.matchScore} />
+                        <ScorePill score={matchScore} />
                         <StatusPills record={company} />
                     </DetailHero>
                 }

@@ -119,6 +119,11 @@ const WhyThisScore = ({ company }) => {
     }
     const { icp, score, parts } = results.find(each => each.icp.id === icpId) ?? results[0];
     const { tone, verdict } = scoreLook(score);
+    // A description is long enough to deserve a page, which asks before it is discarded.
+    const fill = name =>
+        name === 'description'
+            ? navigation.navigate('CompanyForm', { id: company.id })
+            : setFact(name);
 
     return (
         <Section title="Why this score">
@@ -151,7 +156,7 @@ const WhyThisScore = ({ company }) => {
                         outcome={outcome}
                         company={company}
                         icp={icp}
-                        onFill={mine && setFact}
+                        onFill={mine && fill}
                     />
                 ))}
                 {!company.ownerId && Object.values(parts).includes('unknown') && (
