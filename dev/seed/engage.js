@@ -20,23 +20,45 @@ const CADENCES = [
     {
         name: 'Late deliveries',
         steps: stepsOf(
-            [0, 'Late deliveries at {{company}}', 'Most operations teams hear of a late load when the customer calls. Shipment Radar shows live arrival times across every carrier, and our customers cut late deliveries by 31%.\n\nWorth twenty minutes next week?'],
-            [3, '', 'One more figure: planners who use it make about half as many status calls.\n\nWho at {{company}} chases the carriers today?'],
+            [
+                0,
+                'Late deliveries at {{company}}',
+                'Most operations teams hear of a late load when the customer calls. Shipment Radar shows live arrival times across every carrier, and our customers cut late deliveries by 31%.\n\nWorth twenty minutes next week?',
+            ],
+            [
+                3,
+                '',
+                'One more figure: planners who use it make about half as many status calls.\n\nWho at {{company}} chases the carriers today?',
+            ],
             [8, '', 'I’ll leave it here for now. Shall I check back before peak season?'],
         ),
     },
     {
         name: 'Dock waiting fees',
         steps: stepsOf(
-            [0, 'Trucks waiting at {{company}}', 'Dock Planner books slots from real arrival times, which halves waiting fees.\n\nMay I show you with a week of your own loads?'],
-            [4, '', 'A pilot takes one site and two weeks. Is there a site where the queue hurts most?'],
+            [
+                0,
+                'Trucks waiting at {{company}}',
+                'Dock Planner books slots from real arrival times, which halves waiting fees.\n\nMay I show you with a week of your own loads?',
+            ],
+            [
+                4,
+                '',
+                'A pilot takes one site and two weeks. Is there a site where the queue hurts most?',
+            ],
         ),
     },
 ];
 
 /** Per contact: how many days ago they were enrolled, and what came of a first mail. */
 const STORIES = [
-    { daysAgo: 1, answer: ['reply', 'Good timing: we lost a retail account over late loads in December. Could you do Thursday at ten? I’d bring our transport manager.'] },
+    {
+        daysAgo: 1,
+        answer: [
+            'reply',
+            'Good timing: we lost a retail account over late loads in December. Could you do Thursday at ten? I’d bring our transport manager.',
+        ],
+    },
     { daysAgo: 5, sent: true },
     { daysAgo: 0 },
     { daysAgo: 0 },
@@ -80,7 +102,13 @@ const seedSeller = async (person, template, stories, { accounts, today }) => {
     await person.call('enrolContacts', { cadenceId: cadence.id, contactIds });
     const enrollments = await person.list(cadenceEnrollmentsQuery({ cadenceId: cadence.id }));
     for (const enrollment of enrollments) {
-        await play(person, cadence, enrollment, stories[contactIds.indexOf(enrollment.contactId)], today);
+        await play(
+            person,
+            cadence,
+            enrollment,
+            stories[contactIds.indexOf(enrollment.contactId)],
+            today,
+        );
     }
 };
 

@@ -13,6 +13,9 @@ export const DAILY_SEND_LIMIT = 300;
 /** A mail can be changed or sent only in these states. */
 export const UNSENT_STATES = ['draft', 'failed'];
 
+/** Only such a mail can be deleted, since an answer may yet come to any other. */
+export const neverWentOut = mail => UNSENT_STATES.includes(mail.state) && !mail.mayHaveGone;
+
 /** 'unknown' is a mail that the server took without confirming it. The seller decides. */
 export const SENT_LOG_STATES = ['sending', 'sent', 'unknown', 'failed'];
 

@@ -23,7 +23,8 @@ const TabsNavigator = () => {
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
     const { count, hasMore } = useTodayItems();
-    const badge = hasMore || count > MAX_BADGE ? `${Math.min(count, MAX_BADGE)}+` : count || undefined;
+    const badge =
+        hasMore || count > MAX_BADGE ? `${Math.min(count, MAX_BADGE)}+` : count || undefined;
     return (
         <Tabs.Navigator
             screenOptions={{

@@ -2,13 +2,26 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { addDays, cadenceSchema, fillMergeTags, nextCadenceStep, unfilledTagProblem } from '@tackline/domain';
+import {
+    addDays,
+    cadenceSchema,
+    fillMergeTags,
+    nextCadenceStep,
+    unfilledTagProblem,
+} from '@tackline/domain';
 
 const stepsAt = (...offsets) =>
-    offsets.map((dayOffset, index) => ({ id: `s${index}`, dayOffset, subject: 'Hello', body: 'Hi' }));
+    offsets.map((dayOffset, index) => ({
+        id: `s${index}`,
+        dayOffset,
+        subject: 'Hello',
+        body: 'Hi',
+    }));
 
 const problemsOf = steps =>
-    v.safeParse(cadenceSchema, { name: 'Harbours', steps }).issues?.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
+    v
+        .safeParse(cadenceSchema, { name: 'Harbours', steps })
+        .issues?.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
 
 const fill = (text, contact) =>
     fillMergeTags(text, { contact, sender: { name: 'Ada Keel' }, team: { name: 'Keelworks' } });
@@ -55,7 +68,10 @@ test('a greeting uses the first name as a person would, or else the default', ()
 
 test('values go in as they are, and a tag with no value holds the mail', () => {
     const contact = { name: '-', companyName: "St Mary's & Sons $& <b>" };
-    assert.equal(fill('{{company}}, from {{senderCompany}}', contact), "St Mary's & Sons $& <b>, from Keelworks");
+    assert.equal(
+        fill('{{company}}, from {{senderCompany}}', contact),
+        "St Mary's & Sons $& <b>, from Keelworks",
+    );
     assert.match(unfilledTagProblem(fill('Hi {{firstName}}', contact)), /no first name/);
     assert.equal(fill('Hi{{firstName|}}', contact), 'Hi');
     assert.equal(unfilledTagProblem('Our templates use {{order.id}}'), null);

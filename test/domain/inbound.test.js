@@ -9,7 +9,11 @@ const FOOTER = `Keelworks, Bergen\nUnsubscribe: https://mail.example/unsubscribe
 const DAEMON = { From: 'MAILER-DAEMON@mx.example', Subject: 'failure notice' };
 
 const classify = (text, headers) => {
-    const usual = { From: 'ines@tidewater.example', Subject: 'Re: Port calls', 'In-Reply-To': '<a@b.example>' };
+    const usual = {
+        From: 'ines@tidewater.example',
+        Subject: 'Re: Port calls',
+        'In-Reply-To': '<a@b.example>',
+    };
     return classifyInbound(Buffer.from(messageOf({ ...usual, ...headers }, text).raw));
 };
 
@@ -22,16 +26,26 @@ test('a person’s mail is a reply, whatever it talks about', async () => {
     const mails = [
         ['I’m out of the office until Monday, but yes, let’s talk.'],
         ['Back now. Go ahead.', { Subject: 'RE: Automatic reply: Port calls' }],
-        ['Your mail to Olu was undeliverable: 550 5.1.1 user unknown.', { Subject: 'Delivery failure' }],
+        [
+            'Your mail to Olu was undeliverable: 550 5.1.1 user unknown.',
+            { Subject: 'Delivery failure' },
+        ],
         ['We see delivery failures daily.', { Subject: 'Re: Undeliverable parcels' }],
-        ['I am on vacation then. Could we move it?', { Subject: 'Vacation next week', 'In-Reply-To': null }],
+        [
+            'I am on vacation then. Could we move it?',
+            { Subject: 'Vacation next week', 'In-Reply-To': null },
+        ],
         ['Tell me more.', { Subject: 'Re: Faster support (auto-reply tools)' }],
         ['Tell me more.', { From: 'postmaster@tidewater.example' }],
         ['Tell me more.', { 'Auto-Submitted': 'no', 'X-Auto-Response-Suppress': 'All' }],
         ['Tell me more.', { Precedence: 'bulk', 'List-Id': '<buyers.tidewater.example>' }],
     ];
     for (const [text, headers] of mails) {
-        assert.equal((await classify(text, headers)).kind, 'reply', JSON.stringify([text, headers]));
+        assert.equal(
+            (await classify(text, headers)).kind,
+            'reply',
+            JSON.stringify([text, headers]),
+        );
     }
 });
 
@@ -39,24 +53,50 @@ test('an automatic reply is known by its headers, its subject or its form', asyn
     const mails = [
         ['Thanks.', { 'Auto-Submitted': 'auto-replied' }],
         ['Thanks.', { 'X-Autoreply': 'yes' }],
-        ...['Réponse automatique : Port calls', 'Automatisk svar: Port calls', '自動応答: Port calls', 'Автоответ: Port calls', 'Fuera de la oficina: Port calls', 'Re: Port calls [Auto-Reply]'].map(Subject => ['…', { Subject }]),
+        ...[
+            'Réponse automatique : Port calls',
+            'Automatisk svar: Port calls',
+            '自動応答: Port calls',
+            'Автоответ: Port calls',
+            'Fuera de la oficina: Port calls',
+            'Re: Port calls [Auto-Reply]',
+        ].map(Subject => ['…', { Subject }]),
         ['Ich bin nicht im Büro. In dringenden Fällen hilft Olu.', { 'In-Reply-To': null }],
         ['This is an automated response to your message.'],
     ];
     for (const [text, headers] of mails) {
-        assert.equal((await classify(text, headers)).kind, 'auto_reply', JSON.stringify([text, headers]));
+        assert.equal(
+            (await classify(text, headers)).kind,
+            'auto_reply',
+            JSON.stringify([text, headers]),
+        );
     }
 });
 
 test('receipts and feedback reports go by their standards', async () => {
-    assert.equal((await report('disposition-notification', 'Disposition: automatic-action; displayed')).receipt, true);
-    assert.equal((await report('delivery-status', 'Action: delivered\nStatus: 2.0.0')).receipt, true);
-    assert.deepEqual(await report('feedback-report', 'Feedback-Type: abuse'), { kind: 'complaint', permanent: false, optOut: true });
+    assert.equal(
+        (await report('disposition-notification', 'Disposition: automatic-action; displayed'))
+            .receipt,
+        true,
+    );
+    assert.equal(
+        (await report('delivery-status', 'Action: delivered\nStatus: 2.0.0')).receipt,
+        true,
+    );
+    assert.deepEqual(await report('feedback-report', 'Feedback-Type: abuse'), {
+        kind: 'complaint',
+        permanent: false,
+        optOut: true,
+    });
     assert.equal((await report('feedback-report', 'Feedback-Type: auth-failure')).optOut, false);
 });
 
 test('a bounce that carries Auto-Submitted is a bounce', async () => {
-    const { raw } = bounce({ to: 'Ines@tidewater.example', from: { address: 'ada@keel.example' }, raw: 'Subject: Version 4.2.1' });
+    const { raw } = bounce({
+        to: 'Ines@tidewater.example',
+        from: { address: 'ada@keel.example' },
+        raw: 'Subject: Version 4.2.1',
+    });
     assert.match(raw, /^Auto-Submitted: auto-replied/m);
     const { kind, permanent, recipients } = await classifyInbound(Buffer.from(raw));
     assert.deepEqual([kind, permanent, recipients], ['bounce', true, ['ines@tidewater.example']]);

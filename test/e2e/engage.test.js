@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { addDays, dayOf } from '@tackline/domain';
 import { WRONG_PASSWORD } from '../../dev/standins/mail/mailServers.js';
 import { e2e, sentMail, services, TABLET } from '../support/e2e.js';
-import { addCadence, addProspect, enrol, mailboxAt, setPostalAddress } from '../support/outreach.js';
+import {
+    addCadence,
+    addProspect,
+    enrol,
+    mailboxAt,
+    setPostalAddress,
+} from '../support/outreach.js';
 import { ports } from '../support/ports.js';
 import { addCompany, addDeal, allRecords, eventually, newOwner, unique } from '../support/world.js';
 
@@ -24,7 +30,12 @@ e2e('acceptance 6: steps on days 0, 3 and 2 are blocked with an ordering error',
     await app.tap('Insert first name in step 1');
     await app.tap('Add step');
     await app.tap('Add step');
-    await app.fill({ 'Step 2 day': '3', 'Step 2 message': 'Any thoughts?', 'Step 3 day': '2', 'Step 3 message': 'Goodbye' });
+    await app.fill({
+        'Step 2 day': '3',
+        'Step 2 message': 'Any thoughts?',
+        'Step 3 day': '2',
+        'Step 3 message': 'Goodbye',
+    });
     await app.tap('Save');
     await app.sees('Steps must be in increasing order: choose a day after day 3');
     assert.deepEqual(await allRecords(ada, 'cadences'), []);
@@ -38,13 +49,20 @@ e2e('acceptance 6: steps on days 0, 3 and 2 are blocked with an ordering error',
     await app.sees('3 steps over 8 days · 0 enrolled');
     await eventually(async () => {
         const [{ steps }] = await allRecords(ada, 'cadences');
-        assert.deepEqual(steps.map(step => step.dayOffset), [0, 3, 7]);
+        assert.deepEqual(
+            steps.map(step => step.dayOffset),
+            [0, 3, 7],
+        );
     });
 });
 
 e2e('enrol, send, the prospect replies, and the reply is answered from Today', async open => {
     const ada = await newOwner(services);
-    const [contact] = await Promise.all([addProspect(ada), addProspect(ada, { name: 'Olu Ade', email: null }), addCadence(ada)]);
+    const [contact] = await Promise.all([
+        addProspect(ada),
+        addProspect(ada, { name: 'Olu Ade', email: null }),
+        addCadence(ada),
+    ]);
     const app = await openEngage(open, ada);
     await app.tap('Cadences');
     await app.tapText('Harbours');
@@ -70,7 +88,10 @@ e2e('enrol, send, the prospect replies, and the reply is answered from Today', a
     const dev = await open({ path: '/dev/', viewport: TABLET });
     const mail = dev.page.locator('#mail article', { hasText: contact.email });
     assert.match(await mail.innerText(), /on Friday[^]*1 Quay Street[^]*Unsubscribe/);
-    assert.match(await (await fetch(await mail.getByRole('link').getAttribute('href'))).text(), /Stop these emails/);
+    assert.match(
+        await (await fetch(await mail.getByRole('link').getAttribute('href'))).text(),
+        /Stop these emails/,
+    );
     await mail.getByRole('button', { name: 'Reply' }).click();
     await app.sees('Replied');
     assert.equal((await allRecords(ada, 'enrollments'))[0].state, 'replied');
@@ -79,7 +100,7 @@ e2e('enrol, send, the prospect replies, and the reply is answered from Today', a
     await app.tap('Reply');
     await app.fill({ Message: 'Thursday it is.' });
     await app.tap('Send');
-    await app.sees('Sent mail');
+    await app.sees('Thread');
     await app.sees('Thursday it is.');
     await app.tap('Back');
     await app.sees('All caught up');
@@ -88,10 +109,18 @@ e2e('enrol, send, the prospect replies, and the reply is answered from Today', a
 
 e2e('Today’s steps are snoozed, skipped or all sent, with a result for each', async open => {
     const ada = await newOwner(services);
-    const [cadence, company] = await Promise.all([addCadence(ada), addCompany(ada, { name: 'Fjord' }), setPostalAddress(ada)]);
+    const [cadence, company] = await Promise.all([
+        addCadence(ada),
+        addCompany(ada, { name: 'Fjord' }),
+        setPostalAddress(ada),
+    ]);
     const today = dayOf(Date.now(), 'UTC');
     await addDeal(ada, company, { name: 'Fleet', nextStep: 'Send the quote', nextStepDate: today });
-    await addDeal(ada, company, { name: 'Pilot', nextStep: 'Call back', nextStepDate: addDays(today, 2) });
+    await addDeal(ada, company, {
+        name: 'Pilot',
+        nextStep: 'Call back',
+        nextStepDate: addDays(today, 2),
+    });
     for (const name of ['Ines', 'Refused', 'Dropped', 'Sol', 'Skye']) {
         const email = `${name.toLowerCase()}.${unique()}@tidewater.example`;
         await enrol(ada, cadence, await addProspect(ada, { name: `${name} Berg`, email }));
@@ -114,55 +143,60 @@ e2e('Today’s steps are snoozed, skipped or all sent, with a result for each', 
     await app.sees(/554 5\.7\.1/);
     await app.tapText('Not confirmed');
     await app.tap('Count it as sent');
-    await app.sees('Sent mail');
+    await app.sees('Thread');
     await app.tap('Back');
     await app.sees('Cadence steps · 1');
 });
 
-e2e('a draft is kept as it is typed, rewritten, and sent from the seller’s own mailbox', async open => {
-    const ada = await newOwner(services);
-    const to = `ines.${unique()}@tidewater.example`;
-    const typed = 'Hi Ines,\n\nWe plan port calls. We have done so for years. Shall we talk?';
-    const { address, password } = mailboxAt(ports);
-    const app = await openEngage(open, ada);
-    await app.sees('All caught up');
-    await app.setAirplaneMode(true);
-    await app.tap('New draft');
-    await app.fill({ To: to, Subject: 'Port calls', Message: typed });
-    await app.sees('Needs connection');
-    await app.tap('Back');
-    await app.setAirplaneMode(false);
-    await eventually(async () => assert.equal((await allRecords(ada, 'drafts'))[0].body, typed));
+e2e(
+    'a draft is kept as it is typed, rewritten, and sent from the seller’s own mailbox',
+    async open => {
+        const ada = await newOwner(services);
+        const to = `ines.${unique()}@tidewater.example`;
+        const typed = 'Hi Ines,\n\nWe plan port calls. We have done so for years. Shall we talk?';
+        const { address, password } = mailboxAt(ports);
+        const app = await openEngage(open, ada);
+        await app.sees('All caught up');
+        await app.setAirplaneMode(true);
+        await app.tap('New draft');
+        await app.fill({ To: to, Subject: 'Port calls', Message: typed });
+        await app.sees('Needs connection');
+        await app.tap('Back');
+        await app.setAirplaneMode(false);
+        await eventually(async () =>
+            assert.equal((await allRecords(ada, 'drafts'))[0].body, typed),
+        );
 
-    await app.tap('Menu');
-    await app.tap('Settings');
-    await app.tap('Mailbox');
-    await app.tap('Connect your mailbox');
-    await app.fill({
-        'Email address': address,
-        'Mailbox password': WRONG_PASSWORD,
-        'SMTP server': '127.0.0.1',
-        'SMTP port': String(ports.smtp),
-        'IMAP server': '127.0.0.1',
-        'IMAP port': String(ports.imap),
-    });
-    await app.tap('Test connection');
-    await app.sees('The mail server didn’t accept the username and password.');
-    await app.fill({ 'Mailbox password': password });
-    await app.tap('Connect');
-    await app.sees('Your own mailbox');
+        await app.tap('Menu');
+        await app.tap('Settings');
+        await app.tap('Mailbox');
+        await app.tap('Connect your mailbox');
+        await app.fill({
+            'Email address': address,
+            'Mailbox password': WRONG_PASSWORD,
+            'SMTP server': '127.0.0.1',
+            'SMTP port': String(ports.smtp),
+            'IMAP server': '127.0.0.1',
+            'IMAP port': String(ports.imap),
+        });
+        await app.tap('Test connection');
+        await app.sees('The mail server didn’t accept the username and password.');
+        await app.fill({ 'Mailbox password': password });
+        await app.tap('Connect');
+        await app.sees('Your own mailbox');
 
-    await app.page.goto('/');
-    await app.tap('Engage');
-    await app.tap('Drafts');
-    await app.tapText('Port calls');
-    await app.tap('Rewrite with copilot');
-    await app.tap('Shorter');
-    await app.sees(/^Rewritten by/);
-    assert.ok((await app.field('Message').inputValue()).length < typed.length);
-    await app.tap('Undo');
-    await app.tap('Send');
-    await app.sees('No drafts');
-    const [{ from, text }] = await mailTo(to);
-    assert.deepEqual([from.address, text.trim()], [address, typed]);
-});
+        await app.page.goto('/');
+        await app.tap('Engage');
+        await app.tap('Drafts');
+        await app.tapText('Port calls');
+        await app.tap('Rewrite with copilot');
+        await app.tap('Shorter');
+        await app.sees(/^Rewritten by/);
+        assert.ok((await app.field('Message').inputValue()).length < typed.length);
+        await app.tap('Undo');
+        await app.tap('Send');
+        await app.sees('No drafts');
+        const [{ from, text }] = await mailTo(to);
+        assert.deepEqual([from.address, text.trim()], [address, typed]);
+    },
+);

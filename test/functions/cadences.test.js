@@ -11,7 +11,13 @@ describe('cadences', { concurrency: 4 }, () => {
         const { cadence, contact } = await enrolled();
         const ben = await newSeller(ada);
         await ada.call('blockAddress', { email: 'no@tidewater.example' });
-        const emails = ['new@tidewater.example', 'NEW@tidewater.example', null, 'no@tidewater.example', contact.email];
+        const emails = [
+            'new@tidewater.example',
+            'NEW@tidewater.example',
+            null,
+            'no@tidewater.example',
+            contact.email,
+        ];
         const contacts = await Promise.all(emails.map(email => addProspect(ben, { email })));
 
         const result = await ben.call('enrolContacts', {
@@ -19,18 +25,25 @@ describe('cadences', { concurrency: 4 }, () => {
             contactIds: [...contacts.map(({ id }) => id), 'gone'],
         });
         assert.equal(result.enrolled, 1);
-        assert.deepEqual(result.skipped.map(({ reason }) => reason), [
-            'Already in Harbours, enrolled by you.',
-            'No email address.',
-            'no@tidewater.example is on your team’s do-not-email list.',
-            'Already in Harbours, enrolled by Ada Keel.',
-            'This contact has been deleted.',
-        ]);
+        assert.deepEqual(
+            result.skipped.map(({ reason }) => reason),
+            [
+                'Already in Harbours, enrolled by you.',
+                'No email address.',
+                'no@tidewater.example is on your team’s do-not-email list.',
+                'Already in Harbours, enrolled by Ada Keel.',
+                'This contact has been deleted.',
+            ],
+        );
     });
 
     test('two sellers who enrol one address at the same moment make one enrollment', async t => {
         const { ada } = await mailWorld(t);
-        const [ben, cadence, contact] = await Promise.all([newSeller(ada), addCadence(ada), addProspect(ada)]);
+        const [ben, cadence, contact] = await Promise.all([
+            newSeller(ada),
+            addCadence(ada),
+            addProspect(ada),
+        ]);
         await Promise.all([ada, ben].map(person => enrol(person, cadence, contact)));
         assert.equal((await allRecords(ada, 'enrollments')).length, 1);
     });
@@ -76,7 +89,11 @@ describe('cadences', { concurrency: 4 }, () => {
             await runJobs(ada);
             return current(enrollment);
         };
-        const moved = await edit([{ ...STEPS[0], id: 'teaser' }, { ...STEPS[0], dayOffset: 2 }, STEPS[2]]);
+        const moved = await edit([
+            { ...STEPS[0], id: 'teaser' },
+            { ...STEPS[0], dayOffset: 2 },
+            STEPS[2],
+        ]);
         assert.deepEqual([moved.stepId, stepDueDay(moved, 'UTC')], ['leave', '2027-01-09']);
         assert.equal((await edit([STEPS[0]])).state, 'finished');
     });
@@ -92,13 +109,17 @@ describe('cadences', { concurrency: 4 }, () => {
         assert.equal(stepDueDay(await current(enrollment), 'UTC'), '2027-01-15');
         passDays(8);
         await sendStep(enrollment);
-        assert.deepEqual(sent.map(mail => mail.subject), ['Port calls at Tidewater']);
+        assert.deepEqual(
+            sent.map(mail => mail.subject),
+            ['Port calls at Tidewater'],
+        );
     });
 
     test('pause, resume, mark as replied and remove', async t => {
         const { ada, enrolled, sendStep } = await mailWorld(t);
         const { enrollment, cadence, contact } = await enrolled();
-        const apply = (change, { id } = enrollment) => ada.call('changeEnrollment', { enrollmentId: id, change });
+        const apply = (change, { id } = enrollment) =>
+            ada.call('changeEnrollment', { enrollmentId: id, change });
         await apply('pause');
         await assert.rejects(sendStep(enrollment), /paused/);
         await apply('resume');
@@ -110,7 +131,11 @@ describe('cadences', { concurrency: 4 }, () => {
         const second = await enrol(ada, cadence, contact);
         await apply('remove', second);
         await assert.rejects(sendStep(second), /has ended/);
-        assert.deepEqual((await ada.get('cadences', cadence.id)).counts, { enrolled: 2, sent: 1, replied: 1 });
+        assert.deepEqual((await ada.get('cadences', cadence.id)).counts, {
+            enrolled: 2,
+            sent: 1,
+            replied: 1,
+        });
     });
 
     test('deleting a cadence ends its enrollments, but not a teammate’s', async t => {
@@ -124,6 +149,9 @@ describe('cadences', { concurrency: 4 }, () => {
         await assert.rejects(remove(), /while Ben Sheet has Olu Ade in Harbours/);
         await ben.call('deleteRecord', { collection: 'contacts', id: contact.id });
         await remove();
-        assert.deepEqual([(await current(theirs)).state, (await current(enrollment)).state], ['finished', 'finished']);
+        assert.deepEqual(
+            [(await current(theirs)).state, (await current(enrollment)).state],
+            ['finished', 'finished'],
+        );
     });
 });

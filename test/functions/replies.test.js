@@ -10,16 +10,25 @@ import { mailWorld } from '../support/mailWorld.js';
 import { mailboxAt, STEPS } from '../support/outreach.js';
 import { allRecords, newOwner } from '../support/world.js';
 
-const causesOf = async person => (await allRecords(person, 'suppressions')).map(({ cause }) => cause);
+const causesOf = async person =>
+    (await allRecords(person, 'suppressions')).map(({ cause }) => cause);
 
 describe('the shared inbox', { concurrency: 4 }, () => {
     test('a reply stops the cadence, and the seller’s answer joins its thread', async t => {
         const { ada, sent, send, contacted, receive, sendStep, passDays } = await mailWorld(t);
         const { enrollment, cadence, mail } = await contacted();
-        await receive(reply(mail, { text: 'Yes, Thursday.', headers: { 'Message-ID': '<yes@tidewater.example>' } }));
+        await receive(
+            reply(mail, {
+                text: 'Yes, Thursday.',
+                headers: { 'Message-ID': '<yes@tidewater.example>' },
+            }),
+        );
 
         const [kept] = await allRecords(ada, 'replies');
-        assert.deepEqual([kept.ownText, kept.open, kept.ownerId], ['Yes, Thursday.', true, ada.uid]);
+        assert.deepEqual(
+            [kept.ownText, kept.open, kept.ownerId],
+            ['Yes, Thursday.', true, ada.uid],
+        );
         assert.match(kept.text, /> Unsubscribe/);
         assert.deepEqual(await causesOf(ada), []);
         assert.equal((await ada.get('cadences', cadence.id)).counts.replied, 1);
@@ -44,7 +53,10 @@ describe('the shared inbox', { concurrency: 4 }, () => {
         const { enrollment, mail } = await contacted();
         const rival = await newOwner(services);
         await send({ to: mail.to }, rival);
-        await receive(reply(sent[0]), messageOf({ From: mail.to, To: mail.from.address, Subject: 'Hello' }, 'For whom?'));
+        await receive(
+            reply(sent[0]),
+            messageOf({ From: mail.to, To: mail.from.address, Subject: 'Hello' }, 'For whom?'),
+        );
         assert.deepEqual(await allRecords(ada, 'replies'), []);
         assert.equal((await allRecords(rival, 'replies')).length, 1);
         assert.equal((await current(enrollment)).state, 'active');
@@ -62,7 +74,9 @@ describe('the shared inbox', { concurrency: 4 }, () => {
         const { contacted, receive, current, clock } = await mailWorld(t);
         const { enrollment, mail } = await contacted();
         const after = async text => {
-            await receive(outOfOffice(mail, { text, headers: { Date: new Date(clock.now).toUTCString() } }));
+            await receive(
+                outOfOffice(mail, { text, headers: { Date: new Date(clock.now).toUTCString() } }),
+            );
             const held = await current(enrollment);
             return [held.state, stepDueDay(held, 'UTC')];
         };
@@ -81,7 +95,10 @@ describe('the shared inbox', { concurrency: 4 }, () => {
         assert.deepEqual([await causesOf(ada), (await current(enrollment)).state], [[], 'active']);
 
         await receive(bounce(mail));
-        assert.deepEqual([await causesOf(ada), (await current(enrollment)).ending], [['bounced'], 'bounced']);
+        assert.deepEqual(
+            [await causesOf(ada), (await current(enrollment)).ending],
+            [['bounced'], 'bounced'],
+        );
         assert.equal((await ada.get('cadences', cadence.id)).counts.bounced, 1);
     });
 
@@ -105,7 +122,11 @@ describe('the shared inbox', { concurrency: 4 }, () => {
         const { ada, services, contacted, receive, inboxOf } = await mailWorld(t);
         const { mail } = await contacted();
         const to = mail.answerTo;
-        const nested = Array.from({ length: 300 }, (unused, depth) => `Content-Type: multipart/mixed; boundary=b${depth}x\r\n\r\n--b${depth}x\r\n`);
+        const nested = Array.from(
+            { length: 300 },
+            (unused, depth) =>
+                `Content-Type: multipart/mixed; boundary=b${depth}x\r\n\r\n--b${depth}x\r\n`,
+        );
         await receive({ to, raw: nested.join('') }, { to, raw: '\u0000\u00ff' }, reply(mail));
         assert.equal((await allRecords(ada, 'replies')).length, 1);
 
@@ -126,10 +147,20 @@ describe('a seller’s own mailbox', { concurrency: 4 }, () => {
 
         await receive(
             { to: To, raw: mail.raw },
+            messageOf(
+                { From: mail.to, To, Subject: 'Card', Date: '24 Dec 2026 10:00 +0000' },
+                'Older',
+            ),
             messageOf({ From: 'doctor@clinic.example', To, Subject: 'Results' }, 'Private'),
-            messageOf({ From: mail.to.toUpperCase(), To, Subject: 'A question' }, 'What does it cost?'),
+            messageOf(
+                { From: mail.to.toUpperCase(), To, Subject: 'A question', Date: null },
+                'What does it cost?',
+            ),
         );
-        assert.deepEqual((await allRecords(ada, 'replies')).map(({ text }) => text), ['What does it cost?']);
+        assert.deepEqual(
+            (await allRecords(ada, 'replies')).map(({ text }) => text),
+            ['What does it cost?'],
+        );
         assert.equal((await current(enrollment)).state, 'replied');
     });
 
@@ -144,13 +175,18 @@ describe('a seller’s own mailbox', { concurrency: 4 }, () => {
 
         const { enrollment } = await enrolled();
         await engage.onMemberLeaving(ada, { uid: ada.uid, heirId: null });
-        assert.deepEqual([(await ref.get()).exists, (await current(enrollment)).state], [false, 'finished']);
+        assert.deepEqual(
+            [(await ref.get()).exists, (await current(enrollment)).state],
+            [false, 'finished'],
+        );
     });
 
     test('a wrong password or server is named, and nothing is saved', async t => {
         const { ada, ports } = await mailWorld(t);
         const fieldAtFault = changes =>
-            ada.call('connectMailbox', { ...mailboxAt(ports), ...changes }).catch(error => error.details.field);
+            ada
+                .call('connectMailbox', { ...mailboxAt(ports), ...changes })
+                .catch(error => error.details.field);
         assert.equal(await fieldAtFault({ password: WRONG_PASSWORD }), 'password');
         assert.equal(await fieldAtFault({ smtpPort: ports.imap }), 'smtpHost');
         assert.equal((await ada.call('getMailbox')).own, null);
@@ -158,7 +194,10 @@ describe('a seller’s own mailbox', { concurrency: 4 }, () => {
 
     test('a private address is refused as a host', async t => {
         const { ada, ports } = await mailWorld(t, { hosts: publicHosts });
-        await assert.rejects(ada.call('testMailbox', mailboxAt(ports)), /127\.0\.0\.1 is a private address/);
+        await assert.rejects(
+            ada.call('testMailbox', mailboxAt(ports)),
+            /127\.0\.0\.1 is a private address/,
+        );
     });
 
     test('a mailbox that stops working says so', async t => {

@@ -6,7 +6,9 @@ import { DAILY_SEND_LIMIT, DAY_MS, MINUTE_MS } from '@tackline/domain';
 import { sweepSends } from '../../backend/src/engage/sendOutcomes.js';
 import { suppressAddress } from '../../backend/src/engage/suppressions.js';
 import { unsubscribe } from '../../backend/src/engage/unsubscribe.js';
+import { createMailer } from '../../backend/src/services/mail.js';
 import { reply } from '../../dev/standins/mail/answers.js';
+import { startMailServers } from '../../dev/standins/mail/mailServers.js';
 import { mailWorld } from '../support/mailWorld.js';
 import { addDraft, addProspect, MAIL, setPostalAddress, stepOf } from '../support/outreach.js';
 import { addDeal, allRecords, newSeller, setPlan } from '../support/world.js';
@@ -28,14 +30,19 @@ describe('sending', { concurrency: 4 }, () => {
         const send = () => ada.call('sendDraft', { draftId: id, ...MAIL });
         await Promise.all(Array.from({ length: 20 }, send));
         assert.equal((await send()).state, 'sent');
-        assert.deepEqual(sent.map(mail => mail.text.trim()), [MAIL.body]);
+        assert.deepEqual(
+            sent.map(mail => mail.text.trim()),
+            [MAIL.body],
+        );
         assert.equal((await allRecords(ada, 'activities')).length, 1);
     });
 
     test('a step sent from several devices at once goes out once', async t => {
         const { ada, sent, enrolled, current } = await mailWorld(t);
         const { enrollment, cadence } = await enrolled();
-        await Promise.allSettled(Array.from({ length: 8 }, () => ada.call('sendStep', stepOf(enrollment))));
+        await Promise.allSettled(
+            Array.from({ length: 8 }, () => ada.call('sendStep', stepOf(enrollment))),
+        );
         assert.equal(sent.length, 1);
         assert.equal((await current(enrollment)).currentStep, 1);
         assert.equal((await ada.get('cadences', cadence.id)).counts.sent, 1);
@@ -44,7 +51,8 @@ describe('sending', { concurrency: 4 }, () => {
     test('of two steps one is refused with 554: a retry sends neither again', async t => {
         const { ada, sent, enrolled, current } = await mailWorld(t);
         const both = [await enrolled(), await enrolled({ email: 'refused@tidewater.example' })];
-        const sendAll = () => Promise.all(both.map(each => ada.call('sendStep', stepOf(each.enrollment))));
+        const sendAll = () =>
+            Promise.all(both.map(each => ada.call('sendStep', stepOf(each.enrollment))));
         await sendAll();
         const [first, second] = await sendAll();
         assert.deepEqual([first.state, second.state, sent.length], ['sent', 'failed', 1]);
@@ -64,7 +72,26 @@ describe('sending', { concurrency: 4 }, () => {
         const { send, stop } = await mailWorld(t);
         await stop();
         const { state, error, body } = await send();
-        assert.deepEqual([state, error, body], ['failed', 'The mail server can’t be reached.', MAIL.body]);
+        assert.deepEqual(
+            [state, error, body],
+            ['failed', 'The mail server can’t be reached.', MAIL.body],
+        );
+    });
+
+    test('no mail goes in the clear to a host that is not known as loopback', async t => {
+        const { ports, sent, stop } = await startMailServers();
+        t.after(stop);
+        // The IPv6 spelling reaches this test's own server without earning loopback's exemption.
+        const mailer = createMailer({
+            url: `smtp://[::ffff:127.0.0.1]:${ports.smtp}`,
+            from: MAIL.to,
+        });
+        const { code } = await mailer.send({ to: MAIL.to, text: MAIL.body }).catch(error => error);
+        if (code === 'ESOCKET') {
+            t.skip('This machine has no IPv6');
+        } else {
+            assert.deepEqual([code, sent], ['ETLS', []]);
+        }
     });
 
     test('after a drop that follows the data, only the seller’s decision sends again', async t => {
@@ -80,9 +107,10 @@ describe('sending', { concurrency: 4 }, () => {
         assert.equal((await ada.get('drafts', draftId)).state, 'sent');
     });
 
-    test('a reply settles an unconfirmed step', async t => {
+    test('a reply settles an unconfirmed step, even one that was reopened', async t => {
         const { ada, contacted, receive, current } = await mailWorld(t);
         const { enrollment, mail } = await contacted({ email: 'dropped@tidewater.example' });
+        await ada.call('settleDraft', { draftId: stepOf(enrollment).draftId, wasSent: false });
         await assert.rejects(ada.call('skipStep', stepOf(enrollment)), /may have gone out/);
         await receive(reply(mail));
         assert.equal((await ada.get('drafts', stepOf(enrollment).draftId)).state, 'sent');
@@ -129,10 +157,16 @@ describe('sending', { concurrency: 4 }, () => {
         const { ada, sent, send, clock } = await mailWorld(t);
         await ada.ref('users', ada.uid).update({ signature: 'Ada\nKeelworks' });
         const contact = await addProspect(ada);
-        const deal = await addDeal(ada, await ada.get('companies', contact.companyId), { name: 'Fleet', contactIds: [contact.id] });
+        const deal = await addDeal(ada, await ada.get('companies', contact.companyId), {
+            name: 'Fleet',
+            contactIds: [contact.id],
+        });
         await send({ contactId: contact.id });
         await send({ body: `${MAIL.body}\n\nAda\nKeelworks` });
-        assert.deepEqual(new Set(sent.map(mail => mail.text.trim())), new Set([`${MAIL.body}\n\nAda\nKeelworks`]));
+        assert.deepEqual(
+            new Set(sent.map(mail => mail.text.trim())),
+            new Set([`${MAIL.body}\n\nAda\nKeelworks`]),
+        );
         assert.equal((await ada.get('opportunities', deal.id)).lastActivityAt, clock.now);
     });
 
@@ -172,7 +206,8 @@ describe('sending', { concurrency: 4 }, () => {
         const { ada, services, contacted, current } = await mailWorld(t);
         const { enrollment, cadence, contact, mail } = await contacted();
         const link = await unsubscribeLinkOf(t, services, mail);
-        const post = url => fetch(url, { method: 'POST', body: new URLSearchParams('List-Unsubscribe=One-Click') });
+        const post = url =>
+            fetch(url, { method: 'POST', body: new URLSearchParams('List-Unsubscribe=One-Click') });
         await setPlan(services, ada.teamId, 'expired');
 
         assert.match(await (await fetch(link)).text(), /<form method="post">/);
@@ -187,7 +222,10 @@ describe('sending', { concurrency: 4 }, () => {
         await setPlan(services, ada.teamId, 'active');
         await ada.call('deleteRecord', { collection: 'contacts', id: contact.id });
         const again = await addProspect(ada, { email: contact.email.toUpperCase() });
-        const { skipped } = await ada.call('enrolContacts', { cadenceId: cadence.id, contactIds: [again.id] });
+        const { skipped } = await ada.call('enrolContacts', {
+            cadenceId: cadence.id,
+            contactIds: [again.id],
+        });
         assert.match(skipped[0].reason, /has unsubscribed/);
         await ada.call('blockAddress', { email: contact.email });
         await assert.rejects(ada.call('allowAddress', { email: contact.email }), /can’t be undone/);

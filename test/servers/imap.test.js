@@ -35,34 +35,48 @@ const imapTest = (name, body, url = TEST_IMAP_URL) =>
         const inbox = createInbox(server);
         const read = async cursor => {
             const texts = [];
-            return { texts, cursor: await inbox.read(cursor, bytes => texts.push(bytes.toString())) };
+            return {
+                texts,
+                cursor: await inbox.read(cursor, bytes => texts.push(bytes.toString())),
+            };
         };
         const add = (raw, date) => client.append('INBOX', raw, [], date);
         await body({ server, client, inbox, read, add });
     });
 
-imapTest('each message is read once, byte for byte, and stays unread', async ({ client, read, add }) => {
-    const empty = await read(null);
-    const answers = [reply(SENT, { text: 'Grüße, 商业' }), outOfOffice(SENT), bounce(SENT)].map(({ raw }) => raw);
-    for (const raw of answers) {
-        await add(raw);
-    }
-    const { texts, cursor } = await read(empty.cursor);
-    assert.deepEqual([empty.texts, texts, (await read(cursor)).texts], [[], answers, []]);
+imapTest(
+    'each message is read once, byte for byte, and stays unread',
+    async ({ client, read, add }) => {
+        const empty = await read(null);
+        const answers = [reply(SENT, { text: 'Grüße, 商业' }), outOfOffice(SENT), bounce(SENT)].map(
+            ({ raw }) => raw,
+        );
+        for (const raw of answers) {
+            await add(raw);
+        }
+        const { texts, cursor } = await read(empty.cursor);
+        assert.deepEqual([empty.texts, texts, (await read(cursor)).texts], [[], answers, []]);
 
-    const verdicts = await Promise.all(texts.map(text => classifyInbound(Buffer.from(text))));
-    assert.deepEqual(verdicts.map(({ kind }) => kind), ['reply', 'auto_reply', 'bounce']);
-    assert.equal((await client.status('INBOX', { unseen: true })).unseen, 3);
-});
+        const verdicts = await Promise.all(texts.map(text => classifyInbound(Buffer.from(text))));
+        assert.deepEqual(
+            verdicts.map(({ kind }) => kind),
+            ['reply', 'auto_reply', 'bounce'],
+        );
+        assert.equal((await client.status('INBOX', { unseen: true })).unseen, 3);
+    },
+);
 
-imapTest('a new mailbox starts after its present mail, and deletions shift nothing', async ({ client, inbox, read, add }) => {
-    await add(note('old'));
-    const cursor = await inbox.end();
-    await add(note('new'));
-    await client.mailboxOpen('INBOX');
-    await client.messageDelete('1');
-    assert.deepEqual((await read(cursor)).texts, [note('new')]);
-});
+imapTest(
+    'a new mailbox starts after its present mail, and deletions shift nothing',
+    async ({ client, inbox, read, add }) => {
+        await add(note('old'));
+        const cursor = await inbox.end();
+        await add(note('new'));
+        await client.mailboxOpen('INBOX');
+        await client.messageDelete('1');
+        assert.deepEqual((await read(cursor)).texts, [note('new')]);
+    },
+);
 
 imapTest('under another UIDVALIDITY, recent mail is read again', async ({ inbox, read, add }) => {
     await add(note('last year'), new Date(Date.now() - 300 * DAY_MS));
@@ -71,25 +85,34 @@ imapTest('under another UIDVALIDITY, recent mail is read again', async ({ inbox,
     assert.deepEqual((await read(stale)).texts, [note('today')]);
 });
 
-imapTest('a failing message holds up no other, and is given up after three tries', async ({ inbox, add }) => {
-    await add(note('broken'));
-    await add(note('fine'));
-    const seen = [];
-    let cursor = null;
-    for (let round = 0; round < 4; round += 1) {
-        cursor = await inbox.read(cursor, bytes => {
-            seen.push(bytes.toString());
-            assert.equal(seen.at(-1), note('fine'));
-        });
-    }
-    assert.deepEqual(seen, ['broken', 'fine', 'broken', 'broken'].map(note));
-});
+imapTest(
+    'a failing message holds up no other, and is given up after three tries',
+    async ({ inbox, add }) => {
+        await add(note('broken'));
+        await add(note('fine'));
+        const seen = [];
+        let cursor = null;
+        for (let round = 0; round < 4; round += 1) {
+            cursor = await inbox.read(cursor, bytes => {
+                seen.push(bytes.toString());
+                assert.equal(seen.at(-1), note('fine'));
+            });
+        }
+        assert.deepEqual(seen, ['broken', 'fine', 'broken', 'broken'].map(note));
+    },
+);
 
-imapTest('a read that runs out of time loses nothing, and a large message is cut', async ({ inbox, read, add }) => {
-    await add(note('attachment\r\n'.repeat(200_000)));
-    const { texts } = await read(await inbox.read(null, assert.fail, 0));
-    assert.deepEqual(texts.map(text => text.length), [512 * 1024]);
-});
+imapTest(
+    'a read that runs out of time loses nothing, and a large message is cut',
+    async ({ inbox, read, add }) => {
+        await add(note('attachment\r\n'.repeat(200_000)));
+        const { texts } = await read(await inbox.read(null, assert.fail, 0));
+        assert.deepEqual(
+            texts.map(text => text.length),
+            [512 * 1024],
+        );
+    },
+);
 
 imapTest('a wrong password is told as such', async ({ server }) => {
     const inbox = createInbox({ ...server, auth: { ...server.auth, pass: 'wrong' } });
@@ -99,7 +122,8 @@ imapTest('a wrong password is told as such', async ({ server }) => {
 imapTest(
     'over TLS the certificate must be for the name that the seller gave',
     async () => {
-        const open = servername => createInbox({ ...mailServerAt(TEST_IMAPS_URL), servername }).end();
+        const open = servername =>
+            createInbox({ ...mailServerAt(TEST_IMAPS_URL), servername }).end();
         assert.equal((await open('mail.test')).lastUid, 0);
         assert.match(await open('other.test').catch(describeMailProblem), /trusted, encrypted/);
     },

@@ -1,6 +1,14 @@
 import { DAY_MS } from '@tackline/domain';
 import { startMailServers } from '../../dev/standins/mail/mailServers.js';
-import { addCadence, addDraft, addProspect, enrol, MAIL, setPostalAddress, stepOf } from './outreach.js';
+import {
+    addCadence,
+    addDraft,
+    addProspect,
+    enrol,
+    MAIL,
+    setPostalAddress,
+    stepOf,
+} from './outreach.js';
 import { isolatedServices, newOwner } from './world.js';
 
 /** A team with a database, mail servers and a clock of its own, which starts on 7 January 2027. */
@@ -23,7 +31,10 @@ export const mailWorld = async (testContext, { timeZone = 'UTC', settings, ...ha
     const current = ({ id }) => ada.get('enrollments', id);
     const sendStep = async enrollment => ada.call('sendStep', stepOf(await current(enrollment)));
     const enrolled = async (fields, steps) => {
-        const [cadence, contact] = await Promise.all([addCadence(ada, steps), addProspect(ada, fields)]);
+        const [cadence, contact] = await Promise.all([
+            addCadence(ada, steps),
+            addProspect(ada, fields),
+        ]);
         return { cadence, contact, enrollment: await enrol(ada, cadence, contact) };
     };
 

@@ -2,7 +2,12 @@ import { cadenceEnrollmentsQuery, stepDraftId } from '@tackline/domain';
 import { addCompany, addContact, addRecord, unique } from './world.js';
 
 export const STEPS = [
-    { id: 'intro', dayOffset: 0, subject: 'Port calls at {{company}}', body: 'Hi {{firstName}}, shall we talk?' },
+    {
+        id: 'intro',
+        dayOffset: 0,
+        subject: 'Port calls at {{company}}',
+        body: 'Hi {{firstName}}, shall we talk?',
+    },
     { id: 'nudge', dayOffset: 3, subject: '', body: 'Any thoughts, {{firstName|friend}}?' },
     { id: 'leave', dayOffset: 4, subject: 'Closing the loop', body: 'I’ll stop here.' },
 ];
@@ -22,7 +27,8 @@ export const addDraft = (person, fields) =>
         ...fields,
     });
 
-export const addCadence = (person, steps = STEPS) => addRecord(person, 'cadences', { name: 'Harbours', steps });
+export const addCadence = (person, steps = STEPS) =>
+    addRecord(person, 'cadences', { name: 'Harbours', steps });
 
 export const addProspect = async (person, { companyName = 'Tidewater', ...fields } = {}) =>
     addContact(person, await addCompany(person, { name: companyName }), {
@@ -36,7 +42,9 @@ export const addProspect = async (person, { companyName = 'Tidewater', ...fields
 /** Enrols a contact, and gives the enrollment. */
 export const enrol = async (person, cadence, contact) => {
     await person.call('enrolContacts', { cadenceId: cadence.id, contactIds: [contact.id] });
-    const enrollments = await person.list(cadenceEnrollmentsQuery({ cadenceId: cadence.id, states: ['active'] }));
+    const enrollments = await person.list(
+        cadenceEnrollmentsQuery({ cadenceId: cadence.id, states: ['active'] }),
+    );
     return enrollments.find(({ contactId }) => contactId === contact.id);
 };
 

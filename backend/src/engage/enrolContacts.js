@@ -90,7 +90,11 @@ export const enrolContacts = {
             for (const [index, contact] of contacts.entries()) {
                 const reason = whySkipped(contact, obstacles, nameOf);
                 if (reason) {
-                    skipped.push({ id: contactIds[index], name: contact?.name ?? 'Unknown', reason });
+                    skipped.push({
+                        id: contactIds[index],
+                        name: contact?.name ?? 'Unknown',
+                        reason,
+                    });
                     continue;
                 }
                 const ref = context.collection('enrollments').doc();

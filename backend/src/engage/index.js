@@ -1,4 +1,4 @@
-import { UNSENT_STATES } from '@tackline/domain';
+import { neverWentOut } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { createInbox } from '../services/inbox.js';
 import { createMailer, mailServerAt } from '../services/mail.js';
@@ -11,7 +11,13 @@ import {
     replanCadence,
     replanSlice,
 } from './enrollments.js';
-import { connectMailbox, disconnectMailbox, getMailbox, removeMailbox, testMailbox } from './mailboxes.js';
+import {
+    connectMailbox,
+    disconnectMailbox,
+    getMailbox,
+    removeMailbox,
+    testMailbox,
+} from './mailboxes.js';
 import { mailTokens } from './mailTokens.js';
 import { checkReplies, readInboxes } from './readInboxes.js';
 import { closeReplies } from './replies.js';
@@ -28,11 +34,16 @@ const onMemberLeaving = async (context, { uid, heirId }) => {
     await removeEnrollments(context, await liveEnrollments(context, 'ownerId', uid));
 
     const leftovers = heirId
-        ? context.collection('drafts').where('ownerId', '==', uid).where('fromOwnMailbox', '==', true)
+        ? context
+              .collection('drafts')
+              .where('ownerId', '==', uid)
+              .where('fromOwnMailbox', '==', true)
         : mailTokens(context).where('teamId', '==', context.teamId);
     const writer = context.db.bulkWriter();
     const writes = (await leftovers.select().get()).docs.map(({ ref }) =>
-        heirId ? writer.update(ref, context.serverPatch('drafts', {}, { from: '' })) : writer.delete(ref),
+        heirId
+            ? writer.update(ref, context.serverPatch('drafts', {}, { from: '' }))
+            : writer.delete(ref),
     );
     await Promise.all([...writes, writer.close()]);
 };
@@ -73,7 +84,7 @@ export default {
     },
     beforeDelete: {
         drafts: (context, draft) => {
-            if (!UNSENT_STATES.includes(draft.state)) {
+            if (!neverWentOut(draft)) {
                 throw new Refusal('failed-precondition', 'Sent mail stays in the log.');
             }
         },

@@ -14,7 +14,8 @@ export const messageIdFor = (token, from) => `<tl-${token}@${from.split('@')[1]}
 
 export const replyAddressFor = (token, from) => from.replace('@', `+tl-${token}@`);
 
-export const tokensIn = text => Array.from(text.toLowerCase().matchAll(TOKEN), ([, token]) => token);
+export const tokensIn = text =>
+    Array.from(text.toLowerCase().matchAll(TOKEN), ([, token]) => token);
 
 /** The address that a token's mail went `to`, its `draft` if that is left, and the sender's context. */
 export const mailOfToken = async (services, token) => {

@@ -17,8 +17,7 @@ export const mailboxes = ({ db }) => db.collection('mailboxes');
 
 export const removeMailbox = context => mailboxes(context).doc(context.uid).delete();
 
-const ownMailboxOf = async context =>
-    recordOf(await mailboxes(context).doc(context.uid).get());
+const ownMailboxOf = async context => recordOf(await mailboxes(context).doc(context.uid).get());
 
 /** The host is checked on every connection, since its name may point elsewhere by then. */
 const serverOf = async (services, mailbox, protocol) => {

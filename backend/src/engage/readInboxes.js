@@ -17,6 +17,9 @@ const READERS = 20;
 const WAITS_FOR_LEASE = 20;
 const WAIT_MS = 500;
 
+/** Providers lock an account whose old password is tried every few minutes. */
+const REST_MS = 30 * MINUTE_MS;
+
 const CHECK_ALLOWANCE = {
     limit: 30,
     windowMs: MINUTE_MS,
@@ -73,8 +76,15 @@ const readInbox = async (services, id) => {
 /** Reads the deployment's inbox, then sellers' own, starting with those that have waited longest. */
 export const readInboxes = async services => {
     const deadline = services.now() + ROUND_BUDGET_MS;
-    const { docs } = await mailboxes(services).orderBy('checkedAt').limit(ROUND_SIZE).select().get();
-    const waiting = [...new Set([SHARED, ...docs.map(({ id }) => id)])];
+    const { docs } = await mailboxes(services)
+        .orderBy('checkedAt')
+        .limit(ROUND_SIZE)
+        .select('checkedAt', 'problem')
+        .get();
+    const due = docs
+        .map(recordOf)
+        .filter(({ problem, checkedAt }) => !problem || checkedAt < services.now() - REST_MS);
+    const waiting = [...new Set([SHARED, ...due.map(({ id }) => id)])];
     const keepReading = async () => {
         while (waiting.length && services.now() < deadline) {
             await readInbox(services, waiting.shift()).catch(services.logger.error);

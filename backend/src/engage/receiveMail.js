@@ -1,4 +1,4 @@
-import { DAY_MS, emailKey, isEmail, isLiveEnrollment } from '@tackline/domain';
+import { DAY_MS, emailKey, HOUR_MS, isEmail, isLiveEnrollment } from '@tackline/domain';
 import { contextFor } from '../core/context.js';
 import { classifyMessage } from './classifyInbound.js';
 import { latestEnrollmentOf } from './enrollments.js';
@@ -34,14 +34,16 @@ const matchByToken = async (services, tokens, mailbox) => {
     return null;
 };
 
-const matchBySender = async (services, from, mailbox) => {
+const matchBySender = async (services, { from, date }, mailbox) => {
     const context = await contextFor(services, mailbox.teamId, mailbox.id);
     const enrollment = await latestEnrollmentOf(context, from);
     const draft =
         enrollment?.ownerId === mailbox.id &&
+        !(date < enrollment.createdAt - HOUR_MS) &&
         enrollment.lastMailId &&
         (await context.find('drafts', enrollment.lastMailId));
-    return draft && (isLiveEnrollment(enrollment) || draft.sentAt > services.now() - ANSWER_WINDOW_MS)
+    return draft &&
+        (isLiveEnrollment(enrollment) || draft.sentAt > services.now() - ANSWER_WINDOW_MS)
         ? { context, draft, to: draft.to }
         : null;
 };
@@ -54,13 +56,14 @@ export const receiveMail = async (services, bytes, mailbox) => {
     const message = await parseMessage(bytes);
     const verdict = classifyMessage(message);
     const from = emailKey(message.from);
-    const isOurOwn = tokensIn(message.messageId).length > 0 || from === emailKey(mailbox?.address ?? '-');
+    const isOurOwn =
+        tokensIn(message.messageId).length > 0 || from === emailKey(mailbox?.address ?? '-');
     if (verdict.kind === 'reply' && isOurOwn) {
         return;
     }
     const match =
         (await matchByToken(services, answeredTokens(message, verdict.kind), mailbox)) ??
-        (mailbox && isEmail(from) && (await matchBySender(services, from, mailbox)));
+        (mailbox && isEmail(from) && (await matchBySender(services, message, mailbox)));
     if (match) {
         await recordAnswer(match, message, verdict);
     }

@@ -1,4 +1,13 @@
-import { addDays, clipText, dayOf, emailKey, isEmail, isLiveEnrollment, MAX_NAME_LENGTH, MAX_SUBJECT_LENGTH } from '@tackline/domain';
+import {
+    addDays,
+    clipText,
+    dayOf,
+    emailKey,
+    isEmail,
+    isLiveEnrollment,
+    MAX_NAME_LENGTH,
+    MAX_SUBJECT_LENGTH,
+} from '@tackline/domain';
 import { stableId } from '../core/ids.js';
 import {
     awaitsReply,
@@ -17,7 +26,16 @@ const KEPT_LENGTH = 20_000;
 const DAYS_AWAY_IF_UNSAID = 7;
 
 /** A mail shows the last of these that has happened to it. */
-const OUTCOMES = ['delayed', 'away', 'undelivered', 'bounced', 'replied', 'opted_out', 'unsubscribed', 'complained'];
+const OUTCOMES = [
+    'delayed',
+    'away',
+    'undelivered',
+    'bounced',
+    'replied',
+    'opted_out',
+    'unsubscribed',
+    'complained',
+];
 const SUPPRESSING = ['bounced', 'opted_out', 'complained'];
 const BOUNCES = ['undelivered', 'bounced'];
 
@@ -63,7 +81,12 @@ const replyRecord = (context, draft, message, verdict, details) =>
 const prepareHold = async (context, transaction, enrollment, until) => {
     const cadence = await context.get('cadences', enrollment.cadenceId, transaction);
     return () =>
-        patchEnrollment(context, transaction, enrollment, heldUntil(enrollment, cadence, until, 'away'));
+        patchEnrollment(
+            context,
+            transaction,
+            enrollment,
+            heldUntil(enrollment, cadence, until, 'away'),
+        );
 };
 
 /** Reads what an answer bears on, and gives the functions that write its effects. */
@@ -71,7 +94,8 @@ const prepareEffects = async (context, transaction, draft, { outcome, returnDay 
     const { enrollment: ofMail, cadence } = await stepRecordsOf(context, draft, transaction);
     // An answer to a one-off mail also bears on the cadence that this seller has the prospect in.
     const latest = await latestEnrollmentOf(context, draft.to, transaction);
-    const other = isLiveEnrollment(latest) && latest.ownerId === draft.ownerId && latest.id !== ofMail?.id;
+    const other =
+        isLiveEnrollment(latest) && latest.ownerId === draft.ownerId && latest.id !== ofMail?.id;
     const enrollments = [ofMail, other ? latest : null];
 
     if (BOUNCES.includes(outcome) && !BOUNCES.includes(draft.outcome)) {
@@ -116,7 +140,10 @@ export const recordAnswer = async ({ context, draft: matched, to }, message, ver
     if (!outcome) {
         return;
     }
-    const details = { outcome, returnDay: outcome === 'away' ? await returnDayOf(context, message) : null };
+    const details = {
+        outcome,
+        returnDay: outcome === 'away' ? await returnDayOf(context, message) : null,
+    };
     const ref = context.ref('replies', stableId(message.from, message.messageId || message.raw));
 
     await context.db.runTransaction(async transaction => {

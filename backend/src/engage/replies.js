@@ -13,7 +13,9 @@ export const closeRepliesIn = async (context, threadId) => {
         .limit(ONE_BATCH)
         .get();
     const batch = context.db.batch();
-    docs.forEach(({ ref }) => batch.update(ref, context.serverPatch('replies', {}, { open: false })));
+    docs.forEach(({ ref }) =>
+        batch.update(ref, context.serverPatch('replies', {}, { open: false })),
+    );
     await batch.commit();
 };
 

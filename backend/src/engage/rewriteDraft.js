@@ -35,7 +35,11 @@ export const rewriteDraft = {
                 draft,
                 brandVoice: team.brandVoice,
                 seller: { name: context.user.name, company: team.name },
-                recipient: contact && { name: contact.name, title: contact.title, company: contact.companyName },
+                recipient: contact && {
+                    name: contact.name,
+                    title: contact.title,
+                    company: contact.companyName,
+                },
             },
             messages: [{ role: 'user', content: instruction }],
         });

@@ -64,7 +64,8 @@ const sendingFields = async (context, draft, mail, sender, token) => {
         state: 'sending',
         error: null,
         outcome: null,
-        contactName: contact && emailKey(contact.email ?? '') === emailKey(mail.to) ? contact.name : '',
+        contactName:
+            contact && emailKey(contact.email ?? '') === emailKey(mail.to) ? contact.name : '',
         from: sender.address,
         fromOwnMailbox: sender.own,
         messageId: messageIdFor(token, sender.address),
@@ -130,7 +131,11 @@ const createStepDraft = async (context, input) => {
         context.get('contacts', enrollment.contactId),
         context.find('teams', context.teamId),
     ]);
-    const fields = stepDraftFields(enrollment, cadence, step, { contact, team, sender: context.user });
+    const fields = stepDraftFields(enrollment, cadence, step, {
+        contact,
+        team,
+        sender: context.user,
+    });
     parseInput(outgoingMailSchema, fields);
     const draft = context.newRecord('drafts', { ...fields, state: 'draft' });
     await wonRace(context.ref('drafts', input.draftId).create(draft));
@@ -142,7 +147,8 @@ export const sendStep = {
     input: stepInput,
     run: async (context, input) => {
         const draft =
-            (await context.find('drafts', input.draftId)) ?? (await createStepDraft(context, input));
+            (await context.find('drafts', input.draftId)) ??
+            (await createStepDraft(context, input));
         return sendOnce(context, input.draftId, parseInput(outgoingMailSchema, draft));
     },
 };

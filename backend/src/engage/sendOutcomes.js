@@ -1,6 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { activityAbout, clipText, idField, MAX_NAME_LENGTH, MINUTE_MS, recordOf } from '@tackline/domain';
+import {
+    activityAbout,
+    clipText,
+    idField,
+    MAX_NAME_LENGTH,
+    MINUTE_MS,
+    recordOf,
+} from '@tackline/domain';
 import { countInCadence, patchEnrollment } from './enrollments.js';
 import { readFailure } from './inbound/failures.js';
 import { describeMailProblem } from './mailProblems.js';
@@ -12,10 +19,13 @@ import { addToThread } from './threads.js';
 /** Longer than a Function may run, so a mail that is still "sending" after it has no sender. */
 export const SEND_LEASE_MS = 3 * MINUTE_MS;
 
-const UNSETTLED_STATES = ['sending', 'unknown'];
-const UNCONFIRMED = 'The mail server never confirmed this mail, so it may or may not have gone out.';
+const UNCONFIRMED =
+    'The mail server never confirmed this mail, so it may or may not have gone out.';
 const DEALS_PER_CONTACT = 20;
 const SWEEP_SIZE = 100;
+
+/** A reopened draft `mayHaveGone` on its earlier try, until an answer or the seller settles it. */
+const isInDoubt = ({ state, mayHaveGone }) => state === 'unknown' || Boolean(mayHaveGone);
 
 export const patchMail = (context, writer, draft, fields) =>
     writer.update(context.ref('drafts', draft.id), context.serverPatch('drafts', draft, fields));
@@ -63,7 +73,7 @@ export const prepareMailActivity = async (context, transaction, draft, verb, det
 export const recordSent = (context, draftId) =>
     context.db.runTransaction(async transaction => {
         const draft = await context.get('drafts', draftId, transaction);
-        if (!UNSETTLED_STATES.includes(draft.state)) {
+        if (draft.state !== 'sending' && !isInDoubt(draft)) {
             return { state: draft.state, error: draft.error ?? null };
         }
         const { enrollment, cadence } = await stepRecordsOf(context, draft, transaction);
@@ -72,7 +82,11 @@ export const recordSent = (context, draftId) =>
         const logActivity = await prepareMailActivity(context, transaction, draft, 'sent', to);
 
         const result = { state: 'sent', error: null };
-        patchMail(context, transaction, draft, { ...result, sentAt: draft.updatedAt });
+        patchMail(context, transaction, draft, {
+            ...result,
+            sentAt: draft.updatedAt,
+            mayHaveGone: false,
+        });
         endLease(context, transaction, tokensIn(draft.messageId)[0]);
         addToThread(context, transaction, first, draft.messageId);
         logActivity();
@@ -122,12 +136,16 @@ export const settleDraft = {
             const draft = await context.getOwned('drafts', draftId, transaction);
             const { enrollment } = await stepRecordsOf(context, draft, transaction);
             if (draft.state === 'unknown' && !wasSent) {
-                patchMail(context, transaction, draft, { state: 'draft', error: null });
+                patchMail(context, transaction, draft, {
+                    state: 'draft',
+                    error: null,
+                    mayHaveGone: true,
+                });
                 if (enrollment) {
                     patchEnrollment(context, transaction, enrollment, { problem: null });
                 }
             }
-            return draft.state === 'unknown';
+            return isInDoubt(draft);
         });
         if (undecided && wasSent) {
             await recordSent(context, draftId);

@@ -8,9 +8,9 @@ import {
     idField,
     isLiveEnrollment,
     MAX_DAY_OFFSET,
+    neverWentOut,
     nextCadenceStep,
     stepDraftId,
-    UNSENT_STATES,
 } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { writeTombstone } from '../records/tombstones.js';
@@ -57,8 +57,11 @@ export const skipStep = {
             const { enrollment, cadence, step } = await dueStep(context, input, transaction);
             const draft = await context.find('drafts', input.draftId, transaction);
             if (draft?.ownerId === context.uid) {
-                if (!UNSENT_STATES.includes(draft.state)) {
-                    throw new Refusal('failed-precondition', 'This step may have gone out already.');
+                if (!neverWentOut(draft)) {
+                    throw new Refusal(
+                        'failed-precondition',
+                        'This step may have gone out already.',
+                    );
                 }
                 transaction.delete(context.ref('drafts', draft.id));
                 writeTombstone(context, transaction, 'drafts', draft);
@@ -83,7 +86,10 @@ export const snoozeStep = {
                 throw endedRefusal(enrollment);
             }
             if (until <= todayOf(context) || until > addDays(todayOf(context), MAX_DAY_OFFSET)) {
-                throw new Refusal('invalid-argument', 'Choose a day from tomorrow to a year ahead.');
+                throw new Refusal(
+                    'invalid-argument',
+                    'Choose a day from tomorrow to a year ahead.',
+                );
             }
             const cadence = await context.get('cadences', enrollment.cadenceId, transaction);
             const held = heldUntil(enrollment, cadence, until, 'snoozed');

@@ -18,7 +18,9 @@ const suppressionOf = (context, email, transaction) =>
 export const refuseIfSuppressed = async (context, email) => {
     const suppression = await suppressionOf(context, email);
     if (suppression) {
-        throw new Refusal('failed-precondition', describeSuppression(suppression), { suppressed: suppression.cause });
+        throw new Refusal('failed-precondition', describeSuppression(suppression), {
+            suppressed: suppression.cause,
+        });
     }
 };
 

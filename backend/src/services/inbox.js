@@ -1,9 +1,10 @@
 import { DAY_MS } from '@tackline/domain';
 import { isLoopback } from '../core/settings.js';
-import { MAIL_TIMEOUTS } from './mail.js';
+import { MAIL_SESSION_MS, MAIL_TIMEOUTS } from './mail.js';
 
 /** Text and delivery reports come first in a message, so large attachments are left unread. */
 const MESSAGE_BYTES = 512 * 1024;
+const MAX_RESPONSE_BYTES = 8 * 1024 * 1024;
 const FIRST_LOOK_BACK_MS = 30 * DAY_MS;
 const MAX_TRIES = 3;
 
@@ -15,17 +16,20 @@ const withInbox = async (server, work) => {
         ...MAIL_TIMEOUTS,
         port: server.port ?? (server.secure ? 993 : 143),
         doSTARTTLS: server.secure ? undefined : !isLoopback(server.host),
+        maxResponseSize: MAX_RESPONSE_BYTES,
         disableAutoIdle: true,
         logger: false,
     });
     // The command in flight fails with the same error.
     client.on('error', () => {});
+    const timer = setTimeout(() => client.close(), MAIL_SESSION_MS);
     try {
         await client.connect();
         return await work(client, await client.mailboxOpen('INBOX', { readOnly: true }));
     } finally {
         await client.logout().catch(() => {});
         client.close();
+        clearTimeout(timer);
     }
 };
 

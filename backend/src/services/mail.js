@@ -8,6 +8,9 @@ export const MAIL_TIMEOUTS = {
     socketTimeout: 30_000,
 };
 
+/** A server that answers a byte at a time never trips the timeouts above. */
+export const MAIL_SESSION_MS = 75_000;
+
 /** The server that an smtp, smtps, imap or imaps address names. */
 export const mailServerAt = url => {
     const { protocol, hostname, port, username, password } = new URL(url);
@@ -40,6 +43,7 @@ const withSmtp = async ({ auth, ...server }, work) => {
         requireTLS: !local,
         ignoreTLS: local,
     });
+    const timer = setTimeout(() => connection.close(), MAIL_SESSION_MS);
     try {
         const result = await new Promise((resolve, reject) => {
             const then = next => (error, value) => (error ? reject(error) : next(value));
@@ -53,6 +57,8 @@ const withSmtp = async ({ auth, ...server }, work) => {
     } catch (error) {
         connection.close();
         throw error;
+    } finally {
+        clearTimeout(timer);
     }
 };
 

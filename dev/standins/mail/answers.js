@@ -23,7 +23,10 @@ export const messageOf = (headers, text) => ({
 
 const answering = mail => ({ From: mail.to, To: mail.answerTo, 'In-Reply-To': mail.messageId });
 
-export const reply = (mail, { text = 'Good timing. Could you do Thursday at ten?', headers } = {}) =>
+export const reply = (
+    mail,
+    { text = 'Good timing. Could you do Thursday at ten?', headers } = {},
+) =>
     messageOf(
         { ...answering(mail), Subject: `Re: ${mail.subject.replace(/^Re: /, '')}`, ...headers },
         [
@@ -35,7 +38,10 @@ export const reply = (mail, { text = 'Good timing. Could you do Thursday at ten?
 
 export const outOfOffice = (
     mail,
-    { text = `I am away and back on ${formatDay(addDays(dayOf(Date.now(), 'UTC'), 10))}.`, headers } = {},
+    {
+        text = `I am away and back on ${formatDay(addDays(dayOf(Date.now(), 'UTC'), 10))}.`,
+        headers,
+    } = {},
 ) =>
     messageOf(
         {
@@ -47,7 +53,10 @@ export const outOfOffice = (
         text,
     );
 
-export const bounce = (mail, { diagnosis = '550 5.1.1 No such user here', recipient = mail.to } = {}) => {
+export const bounce = (
+    mail,
+    { diagnosis = '550 5.1.1 No such user here', recipient = mail.to } = {},
+) => {
     const parts = {
         'text/plain': `Your message to ${recipient} could not be delivered.`,
         'message/delivery-status': [

@@ -27,9 +27,16 @@ export default {
             onChange: state => fs.writeFileSync(file, JSON.stringify(state)),
         });
 
-        router.get('/sent', (request, response) => response.json(sent.map(({ raw, ...mail }) => mail)));
+        router.get('/sent', (request, response) =>
+            response.json(sent.map(({ raw, ...mail }) => mail)),
+        );
         router.post('/answer', express.json(), ({ body: { messageId, kind, text } }, response) => {
-            deliver(ANSWERS[kind](sent.find(mail => mail.messageId === messageId), { text }));
+            deliver(
+                ANSWERS[kind](
+                    sent.find(mail => mail.messageId === messageId),
+                    { text },
+                ),
+            );
             response.json({});
         });
         router.post('/read', async (request, response) => {

@@ -39,7 +39,17 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
         const recipients = envelope.rcptTo.map(({ address }) => address);
         const [to] = recipients;
         const answerTo = (replyTo?.[0] ?? from).address;
-        sent.unshift({ id: sent.length + 1, from, to, recipients, answerTo, subject, text, messageId, raw });
+        sent.unshift({
+            id: sent.length + 1,
+            from,
+            to,
+            recipients,
+            answerTo,
+            subject,
+            text,
+            messageId,
+            raw,
+        });
         onChange?.({ sent, inboxes });
         if (firstWordOf(to) === DROPPED) {
             sockets.get(remotePort).destroy();
@@ -53,7 +63,9 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
         disableReverseLookup: true,
         closeTimeout: 100,
         onAuth: ({ username, password }, session, done) =>
-            password === WRONG_PASSWORD ? done(new Error('Wrong password')) : done(null, { user: username }),
+            password === WRONG_PASSWORD
+                ? done(new Error('Wrong password'))
+                : done(null, { user: username }),
         onRcptTo: ({ address }, session, done) => {
             const [responseCode, text] = REFUSALS[firstWordOf(address)] ?? [];
             done(text && Object.assign(new Error(text), { responseCode }));
@@ -64,9 +76,14 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
     smtp.on('error', () => {});
     smtp.server.on('connection', socket => {
         const { remotePort } = socket;
-        sockets.set(remotePort, socket.on('close', () => sockets.delete(remotePort)));
+        sockets.set(
+            remotePort,
+            socket.on('close', () => sockets.delete(remotePort)),
+        );
     });
-    const imap = createImapServer((user, password) => (password === WRONG_PASSWORD ? null : inboxOf(user)));
+    const imap = createImapServer((user, password) =>
+        password === WRONG_PASSWORD ? null : inboxOf(user),
+    );
     await once(smtp.listen(ports.smtp ?? 0, HOST), 'listening');
     await once(imap.listen(ports.imap ?? 0, HOST), 'listening');
 

@@ -10,7 +10,11 @@ const partsOf = body => {
 };
 
 const rewrite = ({ draft, recipient }, instruction) => {
-    const { greeting, ask = 'Can we talk for twenty minutes this week?', points } = partsOf(draft.body);
+    const {
+        greeting,
+        ask = 'Can we talk for twenty minutes this week?',
+        points,
+    } = partsOf(draft.body);
     const plain = sentences => sentences.join(' ').replace(HEDGES, '');
     const styles = {
         'short|brief|concise': [plain(points.slice(0, Math.floor(points.length / 2) || 1)), ask],
@@ -21,8 +25,14 @@ const rewrite = ({ draft, recipient }, instruction) => {
         ],
         direct: [ask, plain(points)],
     };
-    const [, paragraphs = [points.join(' '), ask, `P.S. ${instruction.replace(/^(add|mention|say)( that)? /i, '')}`]] =
-        Object.entries(styles).find(([words]) => new RegExp(words, 'i').test(instruction)) ?? [];
+    const [
+        ,
+        paragraphs = [
+            points.join(' '),
+            ask,
+            `P.S. ${instruction.replace(/^(add|mention|say)( that)? /i, '')}`,
+        ],
+    ] = Object.entries(styles).find(([words]) => new RegExp(words, 'i').test(instruction)) ?? [];
     return [greeting, ...paragraphs].filter(Boolean).join('\n\n');
 };
 

@@ -20,12 +20,18 @@ const CadenceForm = ({ cadence }) => {
         steps: (cadence?.steps ?? [newStep(0)]).map(asTyped),
     }));
     const form = useSchemaForm(cadenceSchema, start);
-    const { fields, append, remove } = useFieldArray({ control: form.control, name: 'steps', keyName: 'key' });
+    const { fields, append, remove } = useFieldArray({
+        control: form.control,
+        name: 'steps',
+        keyName: 'key',
+    });
     const [previewed, setPreviewed] = useState(null);
 
     const addStep = () => {
         const last = Number(form.getValues(`steps.${fields.length - 1}.dayOffset`)) || 0;
-        append(asTyped(newStep(last + USUAL_GAP_DAYS)), { focusName: `steps.${fields.length}.body` });
+        append(asTyped(newStep(last + USUAL_GAP_DAYS)), {
+            focusName: `steps.${fields.length}.body`,
+        });
     };
 
     const save = async values => {
@@ -40,7 +46,9 @@ const CadenceForm = ({ cadence }) => {
     return (
         <FormPage
             title={cadence ? 'Edit cadence' : 'New cadence'}
-            actions={[{ icon: 'eye', label: 'Preview', onPress: () => setPreviewed(form.getValues()) }]}
+            actions={[
+                { icon: 'eye', label: 'Preview', onPress: () => setPreviewed(form.getValues()) },
+            ]}
             form={form}
             onSubmit={save}
         >
@@ -49,14 +57,21 @@ const CadenceForm = ({ cadence }) => {
             )}
             <FormField form={form} name="name" label="Name" icon="layers" />
             {fields.map(({ key }, index) => (
-                <StepFields key={key} form={form} index={index} onRemove={fields.length > 1 ? () => remove(index) : undefined} />
+                <StepFields
+                    key={key}
+                    form={form}
+                    index={index}
+                    onRemove={fields.length > 1 ? () => remove(index) : undefined}
+                />
             ))}
             {fields.length < MAX_CADENCE_STEPS ? (
                 <ActionButton look="dashed" icon="add" title="Add step" onPress={addStep} />
             ) : (
                 <Notice text={`A cadence has at most ${MAX_CADENCE_STEPS} steps.`} />
             )}
-            {previewed && <CadencePreviewSheet cadence={previewed} onClose={() => setPreviewed(null)} />}
+            {previewed && (
+                <CadencePreviewSheet cadence={previewed} onClose={() => setPreviewed(null)} />
+            )}
         </FormPage>
     );
 };

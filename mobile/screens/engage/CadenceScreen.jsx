@@ -2,7 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatCount } from '@tackline/domain';
 import {
-    ActionButton, Card, Chip, ChipRow, DeleteButton, DetailHero, ListSection, Page, RecordGate, Row, ScrollBody, Section, Segments, StatTile,
+    ActionButton,
+    Card,
+    Chip,
+    ChipRow,
+    DeleteButton,
+    DetailHero,
+    ListSection,
+    Page,
+    RecordGate,
+    Row,
+    ScrollBody,
+    Section,
+    Segments,
+    StatTile,
 } from '../../components';
 import { useCadence, useCadenceEnrollments } from '../../src/api/cadences';
 import { useMemberNames } from '../../src/api/team';
@@ -26,7 +39,12 @@ const People = ({ cadence }) => {
         <>
             <ChipRow>
                 {Object.entries(STATES).map(([key, label]) => (
-                    <Chip key={key} text={label} selected={key === state} onPress={() => setState(key === state ? undefined : key)} />
+                    <Chip
+                        key={key}
+                        text={label}
+                        selected={key === state}
+                        onPress={() => setState(key === state ? undefined : key)}
+                    />
                 ))}
             </ChipRow>
             <ListSection
@@ -35,10 +53,20 @@ const People = ({ cadence }) => {
                 list={enrollments}
                 empty={state ? 'No one matches this filter.' : 'No one is enrolled yet.'}
                 renderRow={enrollment => (
-                    <EnrollmentRow enrollment={enrollment} ownerName={nameOf(enrollment.ownerId)} onPress={setChosen} />
+                    <EnrollmentRow
+                        enrollment={enrollment}
+                        ownerName={nameOf(enrollment.ownerId)}
+                        onPress={setChosen}
+                    />
                 )}
             />
-            {chosen && <EnrollmentSheet enrollment={chosen} from="Cadence" onClose={() => setChosen(null)} />}
+            {chosen && (
+                <EnrollmentSheet
+                    enrollment={chosen}
+                    from="Cadence"
+                    onClose={() => setChosen(null)}
+                />
+            )}
         </>
     );
 };
@@ -74,21 +102,42 @@ const CadencePage = ({ cadence }) => {
             title="Cadence"
             actions={[
                 { icon: 'eye', label: 'Preview', onPress: () => setPreviewing(true) },
-                cadence.ownerId === uid && { icon: 'create', label: 'Edit cadence', onPress: open('CadenceForm') },
+                cadence.ownerId === uid && {
+                    icon: 'create',
+                    label: 'Edit cadence',
+                    onPress: open('CadenceForm'),
+                },
             ]}
-            footer={<ActionButton icon="person-add" title="Enrol contacts" needsConnection onPress={open('Enrol')} />}
+            footer={
+                <ActionButton
+                    icon="person-add"
+                    title="Enrol contacts"
+                    needsConnection
+                    onPress={open('Enrol')}
+                />
+            }
         >
-            <ScrollBody gap={12} hero={<DetailHero name={cadence.name} subtitle={describeCadence(cadence)} />}>
+            <ScrollBody
+                gap={12}
+                hero={<DetailHero name={cadence.name} subtitle={describeCadence(cadence)} />}
+            >
                 <PostalAddressCard />
                 <Row>
                     {Object.entries(COUNT_TONES).map(([name, tone]) => (
-                        <StatTile key={name} figure={formatCount(cadence.counts?.[name] ?? 0)} caption={name} tone={tone} />
+                        <StatTile
+                            key={name}
+                            figure={formatCount(cadence.counts?.[name] ?? 0)}
+                            caption={name}
+                            tone={tone}
+                        />
                     ))}
                 </Row>
                 <Segments options={PARTS} value={part} onChange={setPart} />
                 {part === 'people' ? <People cadence={cadence} /> : <Steps cadence={cadence} />}
             </ScrollBody>
-            {previewing && <CadencePreviewSheet cadence={cadence} onClose={() => setPreviewing(false)} />}
+            {previewing && (
+                <CadencePreviewSheet cadence={cadence} onClose={() => setPreviewing(false)} />
+            )}
         </Page>
     );
 };

@@ -1,6 +1,23 @@
 import { useState } from 'react';
-import { blockedAddressSchema, dayOf, emailKey, formatDay, SUPPRESSION_CAUSES } from '@tackline/domain';
-import { FormField, IconButton, ListCard, Page, Pill, RecordList, SearchBox, Sheet, SubmitButton, Toolbar } from '../../components';
+import {
+    blockedAddressSchema,
+    dayOf,
+    emailKey,
+    formatDay,
+    SUPPRESSION_CAUSES,
+} from '@tackline/domain';
+import {
+    FormField,
+    IconButton,
+    ListCard,
+    Page,
+    Pill,
+    RecordList,
+    SearchBox,
+    Sheet,
+    SubmitButton,
+    Toolbar,
+} from '../../components';
 import { useSuppression, useSuppressionActions, useSuppressions } from '../../src/api/suppressions';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
@@ -12,7 +29,11 @@ const EMPTY = {
     title: 'No one is on the list',
     hint: 'Opt-outs, spam complaints and dead addresses land here, and no one on your team can email them.',
 };
-const NO_RESULTS = { icon: 'search', title: 'No match', hint: 'Type the whole address to check it against the full list.' };
+const NO_RESULTS = {
+    icon: 'search',
+    title: 'No match',
+    hint: 'Type the whole address to check it against the full list.',
+};
 
 const AddSheet = ({ onClose }) => {
     const { blockAddress } = useSuppressionActions();
@@ -20,7 +41,12 @@ const AddSheet = ({ onClose }) => {
     return (
         <Sheet title="Add an address" tall onClose={onClose}>
             <FormField form={form} name="email" label="Email address" icon="at" kind="email" />
-            <SubmitButton form={form} title="Add to the list" needsConnection onSubmit={({ email }) => blockAddress(email).then(onClose)} />
+            <SubmitButton
+                form={form}
+                title="Add to the list"
+                needsConnection
+                onSubmit={({ email }) => blockAddress(email).then(onClose)}
+            />
         </Sheet>
     );
 };
@@ -44,7 +70,10 @@ const DoNotEmailScreen = () => {
         })) && attempt(() => allowAddress(email));
 
     return (
-        <Page title="Do not email" actions={[{ icon: 'add', label: 'Add an address', onPress: () => setAdding(true) }]}>
+        <Page
+            title="Do not email"
+            actions={[{ icon: 'add', label: 'Add an address', onPress: () => setAdding(true) }]}
+        >
             <Toolbar>
                 <SearchBox label="Check an address" value={text} onChange={setText} />
             </Toolbar>
@@ -59,8 +88,14 @@ const DoNotEmailScreen = () => {
                         subtitle={`Since ${formatDay(dayOf(createdAt, timeZone))}`}
                         pills={<Pill text={SUPPRESSION_CAUSES[cause].label} tone="error" />}
                         accessory={
-                            user.role === 'owner' && SUPPRESSION_CAUSES[cause].liftable && (
-                                <IconButton icon="close-circle" tone="muted" label={`Allow ${email}`} onPress={() => allow(email)} />
+                            user.role === 'owner' &&
+                            SUPPRESSION_CAUSES[cause].liftable && (
+                                <IconButton
+                                    icon="close-circle"
+                                    tone="muted"
+                                    label={`Allow ${email}`}
+                                    onPress={() => allow(email)}
+                                />
                             )
                         }
                     />

@@ -4,9 +4,18 @@ import {
     describeSuppression,
     MAX_BODY_LENGTH,
     MAX_SUBJECT_LENGTH,
+    neverWentOut,
     outgoingMailSchema,
 } from '@tackline/domain';
-import { FormField, Notice, Page, RecordField, ScrollBody, Section, SubmitButton } from '../../components';
+import {
+    FormField,
+    Notice,
+    Page,
+    RecordField,
+    ScrollBody,
+    Section,
+    SubmitButton,
+} from '../../components';
 import { BLANK_DRAFT, useDraftActions, useThread } from '../../src/api/drafts';
 import { useSuppression } from '../../src/api/suppressions';
 import { useFeedback } from '../../src/context/FeedbackContext';
@@ -18,10 +27,15 @@ import StepPanel from './StepPanel';
 import { useAutosave } from './useAutosave';
 
 const editableOf = mail =>
-    Object.fromEntries(Object.entries(BLANK_DRAFT).map(([name, blank]) => [name, mail[name] ?? blank]));
+    Object.fromEntries(
+        Object.entries(BLANK_DRAFT).map(([name, blank]) => [name, mail[name] ?? blank]),
+    );
 
 const LinkFields = ({ form }) => {
-    const [contactId, companyId] = useWatch({ control: form.control, name: ['contactId', 'companyId'] });
+    const [contactId, companyId] = useWatch({
+        control: form.control,
+        name: ['contactId', 'companyId'],
+    });
     const linkContact = contact => {
         form.setValue('companyId', contact.companyId);
         if (contact.email) {
@@ -30,7 +44,15 @@ const LinkFields = ({ form }) => {
     };
     return (
         <Section title="Linked to" small>
-            <FormField form={form} as={RecordField} name="contactId" type="contact" label="Contact" optional onPick={linkContact} />
+            <FormField
+                form={form}
+                as={RecordField}
+                name="contactId"
+                type="contact"
+                label="Contact"
+                optional
+                onPick={linkContact}
+            />
             <FormField
                 form={form}
                 as={RecordField}
@@ -46,11 +68,11 @@ const LinkFields = ({ form }) => {
 };
 
 /** Edits the draft `id`, or one that begins as `start`. `onSending` is told while a send runs. */
-const DraftEditor = ({ id, draft, start, onSending }) => {
+const DraftEditor = ({ id, draft, start, sending, onSending }) => {
     const navigation = useNavigation();
     const { user } = useSession();
     const { attempt, confirm, notify } = useFeedback();
-    const { sendDraft, removeDraft } = useDraftActions();
+    const { sendDraft, settleDraft, removeDraft } = useDraftActions();
     const mail = draft ?? start;
     const form = useSchemaForm(outgoingMailSchema, editableOf(mail));
     const save = useAutosave(form, { id, draft, start });
@@ -63,7 +85,11 @@ const DraftEditor = ({ id, draft, start, onSending }) => {
         onSending(true);
         try {
             await save();
-            sent = (await sendDraft(id, values)).state === 'sent';
+            const { state } = await sendDraft(id, values);
+            sent = state === 'sent';
+            if (state === 'failed') {
+                notify('The mail wasn’t sent. Your draft is kept.', { tone: 'error' });
+            }
         } finally {
             onSending(sent && navigation.isFocused());
         }
@@ -86,30 +112,75 @@ const DraftEditor = ({ id, draft, start, onSending }) => {
     return (
         <Page
             title={isStep ? 'Cadence step' : 'Draft'}
-            actions={[draft && { icon: 'trash', label: 'Delete draft', onPress: discard }]}
+            actions={[
+                draft &&
+                    neverWentOut(draft) && {
+                        icon: 'trash',
+                        label: 'Delete draft',
+                        onPress: discard,
+                    },
+            ]}
             footer={
-                <>
-                    {draft?.state === 'failed' && <Notice tone="error" text={`Not sent. ${draft.error}`} />}
-                    <SubmitButton form={form} onSubmit={send} title="Send" icon="paper-plane" needsConnection />
-                </>
+                <SubmitButton
+                    form={form}
+                    onSubmit={send}
+                    title="Send"
+                    icon="paper-plane"
+                    needsConnection
+                />
             }
         >
             <ScrollBody gap={14}>
-                {isStep && <StepPanel enrollmentId={mail.enrollmentId} draftId={id} beforeSkip={save} />}
-                {suppression && <Notice tone="warning" icon="ban" text={describeSuppression(suppression)} />}
-                <FormField form={form} name="to" label="To" icon={isStep ? 'lock-closed' : 'at'} kind="email" maxLength={254} readOnly={isStep} />
-                <FormField form={form} name="subject" label="Subject" icon="text" maxLength={MAX_SUBJECT_LENGTH} />
+                {mail.state === 'failed' && (
+                    <Notice tone="error" text={`Not sent. ${mail.error}`} />
+                )}
+                {mail.mayHaveGone && (
+                    <Notice
+                        tone="warning"
+                        text="An earlier try may have reached them."
+                        action={{
+                            title: 'Count as sent',
+                            onPress: () => attempt(() => save().then(() => settleDraft(id, true))),
+                        }}
+                    />
+                )}
+                {isStep && (
+                    <StepPanel enrollmentId={mail.enrollmentId} draftId={id} beforeSkip={save} />
+                )}
+                {suppression && (
+                    <Notice tone="warning" icon="ban" text={describeSuppression(suppression)} />
+                )}
+                <FormField
+                    form={form}
+                    name="to"
+                    label="To"
+                    icon={isStep ? 'lock-closed' : 'at'}
+                    kind="email"
+                    maxLength={254}
+                    readOnly={isStep || sending}
+                />
+                <FormField
+                    form={form}
+                    name="subject"
+                    label="Subject"
+                    icon="text"
+                    maxLength={MAX_SUBJECT_LENGTH}
+                    readOnly={sending}
+                />
                 <FormField
                     form={form}
                     name="body"
                     label="Message"
-                    rows={9}
+                    rows={isStep ? 7 : 9}
                     maxLength={MAX_BODY_LENGTH}
+                    readOnly={sending}
                     hint={[
                         'Saved as you type.',
                         user.signature && 'Your signature is added.',
                         isStep && 'It ends with an unsubscribe link.',
-                    ].filter(Boolean).join(' ')}
+                    ]
+                        .filter(Boolean)
+                        .join(' ')}
                 />
                 <RewritePanel form={form} />
                 {answered && (

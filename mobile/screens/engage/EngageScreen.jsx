@@ -25,13 +25,23 @@ const EMPTY_STATES = {
         title: 'No cadences yet',
         hint: 'Write a series of mails once. Today tells you when each is due, until they reply.',
     },
-    drafts: { icon: 'create', title: 'No drafts', hint: 'What you start writing is kept here until you send it.' },
-    sent: { icon: 'paper-plane', title: 'Nothing sent yet', hint: 'Each mail you send is listed here with what came of it.' },
+    drafts: {
+        icon: 'create',
+        title: 'No drafts',
+        hint: 'What you start writing is kept here until you send it.',
+    },
+    sent: {
+        icon: 'paper-plane',
+        title: 'Nothing sent yet',
+        hint: 'Each mail you send is listed here with what came of it.',
+    },
 };
 
 const drawMail = mail => <MailRow mail={mail} />;
 
-const MailList = ({ states, ...props }) => <RecordList list={useOwnMail(states)} renderRow={drawMail} {...props} />;
+const MailList = ({ states, ...props }) => (
+    <RecordList list={useOwnMail(states)} renderRow={drawMail} {...props} />
+);
 
 const CadenceList = props => {
     const navigation = useNavigation();
@@ -39,7 +49,10 @@ const CadenceList = props => {
         <RecordList
             list={useCadences()}
             renderRow={cadence => (
-                <CadenceRow cadence={cadence} onPress={() => navigation.navigate('Cadence', { id: cadence.id })} />
+                <CadenceRow
+                    cadence={cadence}
+                    onPress={() => navigation.navigate('Cadence', { id: cadence.id })}
+                />
             )}
             {...props}
         />
@@ -50,8 +63,20 @@ const CadenceList = props => {
 const CheckButton = () => {
     const { notify } = useFeedback();
     const { checkReplies } = useMailboxActions();
-    const [check, busy] = useTask(() => checkReplies().then(() => notify('Replies are up to date')));
-    return <ActionButton look="quiet" compact icon="refresh" title="Check for replies" busy={busy} needsConnection onPress={check} />;
+    const [check, busy] = useTask(() =>
+        checkReplies().then(() => notify('Replies are up to date')),
+    );
+    return (
+        <ActionButton
+            look="quiet"
+            compact
+            icon="refresh"
+            title="Check for replies"
+            busy={busy}
+            needsConnection
+            onPress={check}
+        />
+    );
 };
 
 const EngageScreen = ({ navigation }) => {
@@ -61,7 +86,11 @@ const EngageScreen = ({ navigation }) => {
 
     const add =
         segment === 'cadences'
-            ? { icon: 'add', label: 'New cadence', onPress: () => navigation.navigate('CadenceForm') }
+            ? {
+                  icon: 'add',
+                  label: 'New cadence',
+                  onPress: () => navigation.navigate('CadenceForm'),
+              }
             : { icon: 'create', label: 'New draft', onPress: () => navigation.navigate('Draft') };
     const action =
         segment === 'today'
@@ -81,10 +110,18 @@ const EngageScreen = ({ navigation }) => {
                     />
                 )}
             </Toolbar>
-            {segment === 'today' && <TodayList empty={empty} onRefresh={checkReplies} ListFooterComponent={CheckButton} />}
+            {segment === 'today' && (
+                <TodayList
+                    empty={empty}
+                    onRefresh={checkReplies}
+                    ListFooterComponent={CheckButton}
+                />
+            )}
             {segment === 'cadences' && <CadenceList empty={empty} />}
             {segment === 'drafts' && <MailList states={UNSENT_STATES} empty={empty} />}
-            {segment === 'sent' && <MailList states={SENT_LOG_STATES} empty={empty} onRefresh={checkReplies} />}
+            {segment === 'sent' && (
+                <MailList states={SENT_LOG_STATES} empty={empty} onRefresh={checkReplies} />
+            )}
         </TabPage>
     );
 };

@@ -20,10 +20,12 @@ const MailPage = ({ id, start, isNew }) => {
     if (start && !begun && ['missing', 'offline'].includes(result.status)) {
         setBegun(true);
     }
-    const editable = draft ? draft.ownerId === uid && (sending || UNSENT_STATES.includes(draft.state)) : begun;
+    const editable = draft
+        ? draft.ownerId === uid && (sending || UNSENT_STATES.includes(draft.state))
+        : begun;
 
     return editable ? (
-        <DraftEditor id={id} draft={draft} start={start} onSending={setSending} />
+        <DraftEditor id={id} draft={draft} start={start} sending={sending} onSending={setSending} />
     ) : (
         <RecordGate title="Mail" result={result}>
             {mail => <ThreadPage mail={mail} />}

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { mailboxSchema } from '@tackline/domain';
-import { ActionButton, Chip, ChipRow, FormField, FormPage, Notice, RecordGate, Row, Section } from '../../components';
+import {
+    ActionButton,
+    Chip,
+    ChipRow,
+    FormField,
+    FormPage,
+    Notice,
+    RecordGate,
+    Row,
+    Section,
+} from '../../components';
 import { useMailbox, useMailboxActions } from '../../src/api/mailbox';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
@@ -17,8 +27,21 @@ const PROVIDERS = {
 
 const ServerFields = ({ form, protocol, name }) => (
     <Row style={styles.pair}>
-        <FormField form={form} name={`${protocol}Host`} label={`${name} server`} kind="url" placeholder={`${protocol}.acme.com`} style={styles.host} />
-        <FormField form={form} name={`${protocol}Port`} label={`${name} port`} kind="count" style={styles.port} />
+        <FormField
+            form={form}
+            name={`${protocol}Host`}
+            label={`${name} server`}
+            kind="url"
+            placeholder={`${protocol}.acme.com`}
+            style={styles.host}
+        />
+        <FormField
+            form={form}
+            name={`${protocol}Port`}
+            label={`${name} port`}
+            kind="count"
+            style={styles.port}
+        />
     </Row>
 );
 
@@ -30,7 +53,9 @@ const MailboxForm = ({ mailbox }) => {
     const known = { address: user.email, ...TLS_PORTS, ...mailbox };
     const form = useSchemaForm(
         mailboxSchema,
-        Object.fromEntries(Object.keys(mailboxSchema.entries).map(name => [name, String(known[name] ?? '')])),
+        Object.fromEntries(
+            Object.keys(mailboxSchema.entries).map(name => [name, String(known[name] ?? '')]),
+        ),
     );
 
     const fillIn = servers =>
@@ -48,10 +73,30 @@ const MailboxForm = ({ mailbox }) => {
     };
 
     return (
-        <FormPage title="Connect mailbox" form={form} onSubmit={connect} submitTitle="Connect" needsConnection>
+        <FormPage
+            title="Connect mailbox"
+            form={form}
+            onSubmit={connect}
+            submitTitle="Connect"
+            needsConnection
+        >
             <FormField form={form} name="address" label="Email address" icon="at" kind="email" />
-            <FormField form={form} name="password" label="Mailbox password" icon="key" kind="password" hint="With two-step sign-in, make an app password at your provider." />
-            <FormField form={form} name="username" label="Username" icon="person" kind="email" placeholder="Same as the address" />
+            <FormField
+                form={form}
+                name="password"
+                label="Mailbox password"
+                icon="key"
+                kind="password"
+                hint="With two-step sign-in, make an app password at your provider."
+            />
+            <FormField
+                form={form}
+                name="username"
+                label="Username"
+                icon="person"
+                kind="email"
+                placeholder="Same as the address"
+            />
             <Section title="Servers" small>
                 <ChipRow>
                     {Object.entries(PROVIDERS).map(([name, servers]) => (
@@ -61,8 +106,17 @@ const MailboxForm = ({ mailbox }) => {
                 <ServerFields form={form} protocol="smtp" name="SMTP" />
                 <ServerFields form={form} protocol="imap" name="IMAP" />
             </Section>
-            <ActionButton look="soft" icon="pulse" title="Test connection" needsConnection onPress={form.submitWith(test)} />
-            <Notice icon="lock-closed" text="The password is encrypted on the server. Only answers to your outreach are kept, and nothing is marked as read." />
+            <ActionButton
+                look="soft"
+                icon="pulse"
+                title="Test connection"
+                needsConnection
+                onPress={form.submitWith(test)}
+            />
+            <Notice
+                icon="lock-closed"
+                text="The password is encrypted on the server. Only answers to your outreach are kept, and nothing is marked as read."
+            />
         </FormPage>
     );
 };

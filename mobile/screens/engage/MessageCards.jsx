@@ -22,13 +22,19 @@ const MessageCard = ({ name, address, at, look, text, stripe, children }) => (
         <Row gap={10}>
             <InitialsBadge name={name} size={36} />
             <View style={styles.names}>
-                <AppText bold lines={1}>{name}</AppText>
-                <AppText kind="small" lines={1}>{address}</AppText>
+                <AppText bold lines={1}>
+                    {name}
+                </AppText>
+                <AppText kind="small" lines={1}>
+                    {address}
+                </AppText>
             </View>
         </Row>
         <AppText selectable>{text || 'This mail has no text.'}</AppText>
         <Row>
-            <AppText kind="small" tone="muted" grow>{formatMoment(at, useSession())}</AppText>
+            <AppText kind="small" tone="muted" grow>
+                {formatMoment(at, useSession())}
+            </AppText>
             <Pill {...look} />
         </Row>
         {children}

@@ -18,14 +18,31 @@ const PostalAddressCard = () => {
         return null;
     }
     if (user.role !== 'owner') {
-        return <Notice tone="warning" text={`${WHY} Steps wait until ${nameOf(team.ownerId)} adds it in Settings.`} />;
+        return (
+            <Notice
+                tone="warning"
+                text={`${WHY} Steps wait until ${nameOf(team.ownerId)} adds it in Settings.`}
+            />
+        );
     }
     return (
         <Card stripe="warning">
             <AppText kind="row">Add your postal address</AppText>
             <AppText kind="small">{WHY} It goes under each step.</AppText>
-            <FormField form={form} name="postalAddress" label="Postal address" rows={2} autoComplete="street-address" />
-            <SubmitButton form={form} look="soft" compact title="Save address" onSubmit={values => editTeam(team, values)} />
+            <FormField
+                form={form}
+                name="postalAddress"
+                label="Postal address"
+                rows={2}
+                autoComplete="street-address"
+            />
+            <SubmitButton
+                form={form}
+                look="soft"
+                compact
+                title="Save address"
+                onSubmit={values => editTeam(team, values)}
+            />
         </Card>
     );
 };

@@ -45,7 +45,12 @@ const RewritePanel = ({ form }) => {
                 <Sheet title="Rewrite with copilot" tall onClose={() => setAsking(false)}>
                     <Row wrap>
                         {Object.entries(REWRITE_STYLES).map(([label, instruction]) => (
-                            <Chip key={label} icon="sparkles" text={label} onPress={() => rewrite(instruction)} />
+                            <Chip
+                                key={label}
+                                icon="sparkles"
+                                text={label}
+                                onPress={() => rewrite(instruction)}
+                            />
                         ))}
                     </Row>
                     <TextField
@@ -56,7 +61,12 @@ const RewritePanel = ({ form }) => {
                         value={own}
                         onChange={setOwn}
                     />
-                    <ActionButton title="Rewrite" disabled={!own.trim()} needsConnection onPress={() => rewrite(own)} />
+                    <ActionButton
+                        title="Rewrite"
+                        disabled={!own.trim()}
+                        needsConnection
+                        onPress={() => rewrite(own)}
+                    />
                 </Sheet>
             )}
         </>

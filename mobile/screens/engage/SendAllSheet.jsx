@@ -8,7 +8,10 @@ import { mailLookOf, stepPlaceOf } from './mailLooks';
 import PostalAddressCard from './PostalAddressCard';
 
 const HELD = { text: 'Held', icon: 'pause', tone: 'warning' };
-const CUT_OFF = { state: 'unknown', error: 'The connection dropped. If it went out, it leaves Today.' };
+const CUT_OFF = {
+    state: 'unknown',
+    error: 'The connection dropped. If it went out, it leaves Today.',
+};
 
 const useSendingRun = enrollments => {
     const { explain } = useFeedback();
@@ -65,7 +68,8 @@ const SendAllSheet = ({ enrollments, onClose }) => {
             <PostalAddressCard />
             {phase === 'ready' ? (
                 <AppText tone="secondary">
-                    Each step goes out as it is written, with your edits. You can send {DAILY_SEND_LIMIT} mails a day.
+                    Each step goes out as it is written, with your edits. You can send{' '}
+                    {DAILY_SEND_LIMIT} mails a day.
                 </AppText>
             ) : (
                 <>
@@ -80,11 +84,18 @@ const SendAllSheet = ({ enrollments, onClose }) => {
                 return (
                     <Card key={enrollment.id} stripe={result?.error ? look.tone : undefined}>
                         <Row>
-                            <AppText bold grow lines={1}>{enrollment.contactName}</AppText>
+                            <AppText bold grow lines={1}>
+                                {enrollment.contactName}
+                            </AppText>
                             {look && <Pill {...look} />}
                         </Row>
                         <AppText kind="small">
-                            {result?.error ?? joinFacts(enrollment.cadenceName, stepPlaceOf(enrollment))}
+                            {result?.error ??
+                                joinFacts(
+                                    enrollment.companyName,
+                                    enrollment.cadenceName,
+                                    stepPlaceOf(enrollment),
+                                )}
                         </AppText>
                     </Card>
                 );

@@ -39,7 +39,15 @@ const StepFields = ({ form, index, onRemove }) => {
             <Row gap={10}>
                 <IconTile icon="mail" tone="indigo" size={34} />
                 <AppText kind="row" role="heading" aria-level={2} grow>{`Step ${number}`}</AppText>
-                {onRemove && <IconButton icon="trash" size={20} tone="error" label={`Remove step ${number}`} onPress={onRemove} />}
+                {onRemove && (
+                    <IconButton
+                        icon="trash"
+                        size={20}
+                        tone="error"
+                        label={`Remove step ${number}`}
+                        onPress={onRemove}
+                    />
+                )}
             </Row>
             <FormField
                 {...field('dayOffset', 'Day')}
@@ -56,7 +64,11 @@ const StepFields = ({ form, index, onRemove }) => {
                 {...field('body', 'Message')}
                 {...takesTags('body')}
                 rows={7}
-                hint={index === 0 ? 'In {{firstName|there}}, “there” stands in for a missing name.' : undefined}
+                hint={
+                    index === 0
+                        ? 'In {{firstName|there}}, “there” stands in for a missing name.'
+                        : undefined
+                }
             />
             <Row wrap gap={6} style={ROW_GAP}>
                 {MERGE_TAGS.map(tag => (

@@ -30,13 +30,15 @@ const StepPanel = ({ enrollmentId, draftId, beforeSkip }) => {
         notify(told);
         navigation.goBack();
     });
-    const snooze = day => putOff(() => snoozeStep(enrollmentId, day), `Snoozed until ${formatDay(day)}`);
+    const snooze = day =>
+        putOff(() => snoozeStep(enrollmentId, day), `Snoozed until ${formatDay(day)}`);
     const skip = async () =>
         (await confirm({
             title: 'Skip this step?',
             message: 'It won’t be sent, and the cadence moves on.',
             action: 'Skip',
-        })) && putOff(() => beforeSkip().then(() => skipStep(enrollmentId, draftId)), 'Step skipped');
+        })) &&
+        putOff(() => beforeSkip().then(() => skipStep(enrollmentId, draftId)), 'Step skipped');
 
     if (!enrollment) {
         return null;
@@ -48,13 +50,25 @@ const StepPanel = ({ enrollmentId, draftId, beforeSkip }) => {
         <>
             <ListCard
                 title={enrollment.contactName}
-                subtitle={joinFacts(enrollment.companyName, enrollment.cadenceName, stepPlaceOf(enrollment))}
+                subtitle={joinFacts(enrollment.cadenceName, stepPlaceOf(enrollment))}
                 onPress={() => navigation.navigate('Contact', { id: enrollment.contactId })}
             />
             <ActionTiles
                 actions={[
-                    { label: 'Snooze', icon: 'alarm', tone: 'warning', disabled: busy, onPress: () => setChoosing('span') },
-                    { label: 'Skip step', icon: 'play-skip-forward', tone: 'blue', disabled: busy, onPress: skip },
+                    {
+                        label: 'Snooze',
+                        icon: 'alarm',
+                        tone: 'warning',
+                        disabled: busy,
+                        onPress: () => setChoosing('span'),
+                    },
+                    {
+                        label: 'Skip step',
+                        icon: 'play-skip-forward',
+                        tone: 'blue',
+                        disabled: busy,
+                        onPress: skip,
+                    },
                 ]}
             />
             <PostalAddressCard />
@@ -68,7 +82,11 @@ const StepPanel = ({ enrollmentId, draftId, beforeSkip }) => {
                             icon: 'alarm',
                             onPress: () => snooze(addDays(today, days)),
                         })),
-                        { label: 'Choose a day', icon: 'calendar', onPress: () => setChoosing('day') },
+                        {
+                            label: 'Choose a day',
+                            icon: 'calendar',
+                            onPress: () => setChoosing('day'),
+                        },
                     ]}
                     onClose={() => setChoosing(null)}
                 />

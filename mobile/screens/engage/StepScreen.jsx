@@ -12,7 +12,11 @@ const StepScreen = ({ route }) => {
     const { user: sender } = useSession();
     const { record: team } = useTeam();
     const found = useEnrollment(route.params.id);
-    const results = [found, useCadence(found.record?.cadenceId), useContact(found.record?.contactId)];
+    const results = [
+        found,
+        useCadence(found.record?.cadenceId),
+        useContact(found.record?.contactId),
+    ];
     const [enrollment, cadence, contact] = results.map(result => result.record);
     const awaited = results.find(result => !result.record);
     const [opened, setOpened] = useState(null);

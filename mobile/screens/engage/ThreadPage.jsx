@@ -1,6 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeSuppression, replySubject, UNSENT_STATES } from '@tackline/domain';
-import { ActionButton, ActionTiles, AppText, Card, Notice, Page, Pill, Row, ScrollBody } from '../../components';
+import {
+    ActionButton,
+    ActionTiles,
+    AppText,
+    Card,
+    Notice,
+    Page,
+    Pill,
+    Row,
+    ScrollBody,
+} from '../../components';
 import { useDraftActions, useThread } from '../../src/api/drafts';
 import { useSuppression, useSuppressionActions } from '../../src/api/suppressions';
 import { useMemberNames } from '../../src/api/team';
@@ -24,7 +34,12 @@ const DecisionCard = ({ mail }) => {
                 {mail.error} It most likely did. If you send it again, they may get it twice.
             </AppText>
             <ActionButton {...button} title="Count it as sent" onPress={() => decide(true)} />
-            <ActionButton {...button} look="soft" title="Reopen to send again" onPress={() => decide(false)} />
+            <ActionButton
+                {...button}
+                look="soft"
+                title="Reopen to send again"
+                onPress={() => decide(false)}
+            />
         </Card>
     );
 };
@@ -42,18 +57,29 @@ const ThreadPage = ({ mail }) => {
 
     const { threadId, contactId, opportunityId, companyId } = mail;
     const own = mail.ownerId === uid;
-    const messages = [mail, ...others.rows.filter(({ id }) => id !== mail.id), ...replies.rows].sort(
-        (a, b) => momentOf(b) - momentOf(a),
-    );
+    const messages = [
+        mail,
+        ...others.rows.filter(({ id }) => id !== mail.id),
+        ...replies.rows,
+    ].sort((a, b) => momentOf(b) - momentOf(a));
     const lastReply = replies.rows.find(({ kind }) => kind === 'reply');
-    const begun = others.rows.find(each => UNSENT_STATES.includes(each.state) && !each.enrollmentId);
+    const begun = others.rows.find(
+        each => UNSENT_STATES.includes(each.state) && !each.enrollmentId,
+    );
 
     const answer = () =>
         navigation.push(
             'Draft',
             begun
                 ? { id: begun.id }
-                : { to: lastReply?.answerTo ?? mail.to, subject: replySubject(mail.subject), threadId, contactId, opportunityId, companyId },
+                : {
+                      to: lastReply?.answerTo ?? mail.to,
+                      subject: replySubject(mail.subject),
+                      threadId,
+                      contactId,
+                      opportunityId,
+                      companyId,
+                  },
         );
     const [markDone, closing] = useTask(async () => {
         await closeReplies(threadId);
@@ -63,7 +89,8 @@ const ThreadPage = ({ mail }) => {
     const block = async () =>
         (await confirm({
             title: `Stop all mail to ${mail.to}?`,
-            message: 'No one on your team can email this address until the team’s owner allows it again.',
+            message:
+                'No one on your team can email this address until the team’s owner allows it again.',
             action: 'Stop mail',
             danger: true,
         })) && attempt(() => blockAddress(mail.to));
@@ -81,10 +108,16 @@ const ThreadPage = ({ mail }) => {
 
     return (
         <Page
-            title={mail.state === 'sent' ? 'Sent mail' : 'Mail'}
+            title={mail.state === 'sent' ? 'Thread' : 'Mail'}
             footer={
-                own && mail.state === 'sent' && !suppression && (
-                    <ActionButton icon="arrow-undo" title={lastReply ? 'Reply' : 'Follow up'} onPress={answer} />
+                own &&
+                mail.state === 'sent' &&
+                !suppression && (
+                    <ActionButton
+                        icon="arrow-undo"
+                        title={lastReply ? 'Reply' : 'Follow up'}
+                        onPress={answer}
+                    />
                 )
             }
         >
@@ -94,24 +127,59 @@ const ThreadPage = ({ mail }) => {
                 </AppText>
                 <Row wrap gap={6}>
                     <Pill {...mailLookOf(mail)} />
-                    {Boolean(mail.cadenceName) && <Pill text={mail.cadenceName} icon="layers" tone="indigo" />}
+                    {Boolean(mail.cadenceName) && (
+                        <Pill text={mail.cadenceName} icon="layers" tone="indigo" />
+                    )}
                 </Row>
                 {own && mail.state === 'unknown' && <DecisionCard mail={mail} />}
-                {suppression && <Notice tone="warning" icon="ban" text={describeSuppression(suppression)} />}
+                {suppression && (
+                    <Notice tone="warning" icon="ban" text={describeSuppression(suppression)} />
+                )}
                 <ActionTiles
                     actions={[
-                        replies.rows.some(reply => reply.open) && { label: 'Mark done', icon: 'checkmark-done', tone: 'success', disabled: closing, onPress: markDone },
-                        contactId && { label: 'Contact', icon: 'person', tone: 'indigo', onPress: () => navigation.navigate('Contact', { id: contactId }) },
-                        opportunityId && { label: 'Deal', icon: 'briefcase', tone: 'blue', onPress: () => navigation.navigate('Opportunity', { id: opportunityId }) },
-                        mail.state === 'sent' && !suppression && { label: 'Do not email', icon: 'ban', tone: 'error', onPress: block },
+                        replies.rows.some(reply => reply.open) && {
+                            label: 'Mark done',
+                            icon: 'checkmark-done',
+                            tone: 'success',
+                            disabled: closing,
+                            onPress: markDone,
+                        },
+                        contactId && {
+                            label: 'Contact',
+                            icon: 'person',
+                            tone: 'indigo',
+                            onPress: () => navigation.navigate('Contact', { id: contactId }),
+                        },
+                        opportunityId && {
+                            label: 'Deal',
+                            icon: 'briefcase',
+                            tone: 'blue',
+                            onPress: () =>
+                                navigation.navigate('Opportunity', { id: opportunityId }),
+                        },
+                        mail.state === 'sent' &&
+                            !suppression && {
+                                label: 'Do not email',
+                                icon: 'ban',
+                                tone: 'error',
+                                onPress: block,
+                            },
                     ]}
                 />
                 {['offline', 'error'].includes(replies.status) && (
-                    <Notice tone="warning" text="The rest of this thread hasn’t loaded." action={{ title: 'Retry', onPress: replies.refresh }} />
+                    <Notice
+                        tone="warning"
+                        text="The rest of this thread hasn’t loaded."
+                        action={{ title: 'Retry', onPress: replies.refresh }}
+                    />
                 )}
                 {messages.map(draw)}
                 {(others.hasMore || replies.hasMore) && (
-                    <ActionButton look="quiet" title="Show older" onPress={() => [others, replies].forEach(list => list.loadMore())} />
+                    <ActionButton
+                        look="quiet"
+                        title="Show older"
+                        onPress={() => [others, replies].forEach(list => list.loadMore())}
+                    />
                 )}
             </ScrollBody>
         </Page>

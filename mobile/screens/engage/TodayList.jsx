@@ -21,7 +21,10 @@ const NextStepRow = ({ deal }) => {
     const complete = async () => {
         await completeNextStep(deal);
         notify('Marked as done', {
-            action: { label: 'Set next step', onPress: () => navigation.navigate('NextStep', { id: deal.id }) },
+            action: {
+                label: 'Set next step',
+                onPress: () => navigation.navigate('NextStep', { id: deal.id }),
+            },
         });
     };
 
@@ -34,7 +37,12 @@ const NextStepRow = ({ deal }) => {
             stripe={look.tone}
             pills={<Pill {...look} />}
             accessory={
-                <IconButton icon="checkmark-circle" tone="success" label={`Done: ${title}`} onPress={() => attempt(complete)} />
+                <IconButton
+                    icon="checkmark-circle"
+                    tone="success"
+                    label={`Done: ${title}`}
+                    onPress={() => attempt(complete)}
+                />
             }
             onPress={() => navigation.navigate('Opportunity', { id: deal.id })}
         />
@@ -53,7 +61,11 @@ const drawRow = ({ kind, props }) => {
 const groupOf = (title, kind, records, action) =>
     records.length
         ? [
-              { id: title, kind: 'heading', props: { title: joinFacts(title, records.length), small: true, action } },
+              {
+                  id: title,
+                  kind: 'heading',
+                  props: { title: joinFacts(title, records.length), small: true, action },
+              },
               ...records.map(record => ({ id: record.id, kind, props: { [kind]: record } })),
           ]
         : [];
@@ -61,7 +73,12 @@ const groupOf = (title, kind, records, action) =>
 const TodayList = props => {
     const { replies, dueSteps, nextSteps, ...list } = useTodayItems(DAILY_SEND_LIMIT);
     const [sending, setSending] = useState(null);
-    const sendAll = { title: 'Send all', icon: 'paper-plane', needsConnection: true, onPress: () => setSending(dueSteps) };
+    const sendAll = {
+        title: 'Send all',
+        icon: 'paper-plane',
+        needsConnection: true,
+        onPress: () => setSending(dueSteps),
+    };
     const rows = [
         ...groupOf('Replies', 'reply', replies),
         ...groupOf('Cadence steps', 'enrollment', dueSteps, sendAll),
@@ -70,7 +87,12 @@ const TodayList = props => {
 
     return (
         <>
-            <RecordList list={{ ...list, rows }} renderRow={drawRow} getItemType={kindOf} {...props} />
+            <RecordList
+                list={{ ...list, rows }}
+                renderRow={drawRow}
+                getItemType={kindOf}
+                {...props}
+            />
             {sending && <SendAllSheet enrollments={sending} onClose={() => setSending(null)} />}
         </>
     );

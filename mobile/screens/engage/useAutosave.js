@@ -14,11 +14,19 @@ export const useAutosave = (form, { id, draft, start }) => {
     const { addDraft, editDraft } = useDraftActions();
     const unsaved = useRef({});
     const stored = useRef(draft);
-    const { watch } = form;
+    const touched = useRef(new Set());
+    const { watch, getValues, setValue } = form;
 
+    // Fields that have not been changed here follow changes made on another device.
     useEffect(() => {
         stored.current = draft ?? stored.current;
-    }, [draft]);
+        Object.entries(draft ? getValues() : {})
+            .filter(
+                ([name, value]) =>
+                    !touched.current.has(name) && name in draft && draft[name] !== value,
+            )
+            .forEach(([name]) => setValue(name, draft[name]));
+    }, [draft, getValues, setValue]);
 
     const save = async () => {
         const changes = unsaved.current;
@@ -36,7 +44,8 @@ export const useAutosave = (form, { id, draft, start }) => {
     useEffect(() => {
         let timer;
         const typing = watch((values, { name }) => {
-            if (name) {
+            if (name && (touched.current.has(name) || values[name] !== stored.current?.[name])) {
+                touched.current.add(name);
                 unsaved.current[name] = values[name];
                 clearTimeout(timer);
                 timer = setTimeout(() => saveChanges(), PAUSE_MS);

@@ -1,5 +1,14 @@
 import { addDays, dayOf } from '@tackline/domain';
-import { addCadence, addDraft, addProspect, enrol, MAIL, mailboxAt, setPostalAddress, stepOf } from '../../support/outreach.js';
+import {
+    addCadence,
+    addDraft,
+    addProspect,
+    enrol,
+    MAIL,
+    mailboxAt,
+    setPostalAddress,
+    stepOf,
+} from '../../support/outreach.js';
 import { ports } from '../../support/ports.js';
 
 const enrollmentOf = async person => {
@@ -16,11 +25,16 @@ const owned = (field, make, rest) => ({
     input: async person => ({ [field]: (await make(person)).id, ...rest }),
 });
 
-const onStep = { ...owned('enrollmentId'), input: async person => stepOf(await enrollmentOf(person)) };
+const onStep = {
+    ...owned('enrollmentId'),
+    input: async person => stepOf(await enrollmentOf(person)),
+};
 
 export default {
     sendDraft: owned('draftId', addDraft, MAIL),
-    settleDraft: owned('draftId', person => addDraft(person, { state: 'unknown' }), { wasSent: false }),
+    settleDraft: owned('draftId', person => addDraft(person, { state: 'unknown' }), {
+        wasSent: false,
+    }),
     rewriteDraft: open({ ...MAIL, instruction: 'Make it shorter.' }),
     enrolContacts: {
         ...open(),
@@ -34,7 +48,9 @@ export default {
     replanCadence: owned('cadenceId', addCadence),
     sendStep: onStep,
     skipStep: onStep,
-    snoozeStep: owned('enrollmentId', enrollmentOf, { until: addDays(dayOf(Date.now(), 'UTC'), 3) }),
+    snoozeStep: owned('enrollmentId', enrollmentOf, {
+        until: addDays(dayOf(Date.now(), 'UTC'), 3),
+    }),
     checkReplies: open({}),
     closeReplies: owned('threadId', addDraft),
     getMailbox: open({}),

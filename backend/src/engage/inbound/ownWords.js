@@ -5,12 +5,16 @@ const HEADER_LINE = /^\*?\p{L}[\p{L} ]{0,19}\s?[:：]\*?\s*\S/u;
 const FROM_LINE = /^\*?(from|von|de|da|van|fr[aå]n?|od|от)\s?:/i;
 const ORIGINAL_RULE = /^\s*-{3,20} ?\p{L}[\p{L}' ]{2,40}-{3,20}\s*$/u;
 const TIME_OR_YEAR = /\d[:.h]\d\d|\b(19|20)\d\d\b/;
-const WROTE = /wrote|[eé]crit|schrieb|escribi|escreveu|scritto|schreef|skrev|kirjoitti|napisa|pisze|napsal|писал|写道|작성|<[^<>@]{1,64}@/i;
+const WROTE =
+    /wrote|[eé]crit|schrieb|escribi|escreveu|scritto|schreef|skrev|kirjoitti|napisa|pisze|napsal|писал|写道|작성|<[^<>@]{1,64}@/i;
 const OUR_FOOTER = /\?token=[0-9a-f]{32}|^\s*Unsubscribe:\s*$/;
 
 /** "On 7 Jan 2027, Ada <ada@keel.example> wrote:" */
 const introducesQuote = line =>
-    line.length < 400 && /[:：]$/.test(line.trimEnd()) && TIME_OR_YEAR.test(line) && WROTE.test(line);
+    line.length < 400 &&
+    /[:：]$/.test(line.trimEnd()) &&
+    TIME_OR_YEAR.test(line) &&
+    WROTE.test(line);
 
 /** Outlook's From, Sent, To and Subject lines. Unlike a signature's, one has a date and time. */
 const startsHeaderBlock = (lines, index) => {
@@ -29,7 +33,9 @@ const introductionAt = (lines, index) => {
     if (introducesQuote(line)) {
         return 1;
     }
-    return TIME_OR_YEAR.test(line) && !introducesQuote(next) && introducesQuote(line + next) ? 2 : 0;
+    return TIME_OR_YEAR.test(line) && !introducesQuote(next) && introducesQuote(line + next)
+        ? 2
+        : 0;
 };
 
 /** What the sender wrote, without the mail that they quote. Answers between quotes are kept. */

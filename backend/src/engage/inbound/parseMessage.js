@@ -3,7 +3,8 @@ import { ownWordsOf } from './ownWords.js';
 const MAX_HEADER = 20_000;
 const MAX_TEXT = 100_000;
 const MAX_HTML = 300_000;
-const REPORT_PART = /^message\/(global-)?(delivery-status|feedback-report|disposition-notification)/;
+const REPORT_PART =
+    /^message\/(global-)?(delivery-status|feedback-report|disposition-notification)/;
 const ENCLOSED_PART = /^(message\/(rfc822|global(-headers)?)|text\/rfc822-headers)$/;
 
 const textOfHtml = async html => {

@@ -15,9 +15,14 @@ export const REPLY_PREFIX = new RegExp(
     'u',
 );
 
-export const MAIL_SYSTEM = /^(mailer[-_. ]?daemon|mail[-_. ]?daemon|mdaemon|mail delivery (sub)?s(ystem|ervice))\b/;
+export const RECEIPT_PREFIX =
+    /^((not )?read|(nicht )?gelesen|(non )?lu|leido|lid[ao]|letto|gelezen)$/;
 
-export const POSTMASTER = /^(post[-_]?master|mail(er)? ?(administrator|system)|system administrator|microsoftexchange|bounces?\b|no[-_]?reply)/;
+export const MAIL_SYSTEM =
+    /^(mailer[-_. ]?daemon|mail[-_. ]?daemon|mdaemon|mail delivery (sub)?s(ystem|ervice))\b/;
+
+export const POSTMASTER =
+    /^(post[-_]?master|mail(er)? ?(administrator|system)|system administrator|microsoftexchange|bounces?\b|no[-_]?reply)/;
 
 export const FAILURE_SUBJECT = phrase(
     'undeliver|non[- ]?deliver|not delivered|returned (e-?)?mail|mail returned|failure notice|failed (mail|delivery)',
@@ -90,7 +95,9 @@ export const ADMITS_AUTOMATIC = phrase(
     'questa è una risposta automatica|dit is een automatisch|esta é uma (resposta|mensagem) automática',
 );
 
-export const COMPLAINT_SUBJECT = phrase('abuse report|feedback (loop|report)|complaint about message|spam (complaint|report)');
+export const COMPLAINT_SUBJECT = phrase(
+    'abuse report|feedback (loop|report)|complaint about message|spam (complaint|report)',
+);
 
 /** A whole line, or a whole subject, that is an order to stop. */
 export const OPT_OUT_WORD = new RegExp(
