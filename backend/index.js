@@ -15,6 +15,8 @@ export const {
     assignOnPersonaChange,
     readDueFeeds,
     expireSuggestions,
+    readInboxes,
+    sweepSends,
     sweepJobs,
     sweepUploads,
 } = createFunctions(() => createServices(process.env), { secrets: registry.secrets });

@@ -44,7 +44,7 @@ const ListCard = ({
                     )}
                 </View>
                 {trailing}
-                {props.onPress && !accessory && (
+                {props.onPress && !accessory && props.role !== 'checkbox' && (
                     <Glyph name="chevron-forward" size={18} tone="muted" />
                 )}
             </Body>
