@@ -1,5 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { addDays, CURRENCIES, dealSchema, formatAmount, STAGE_LABELS } from '@tackline/domain';
+import {
+    addDays,
+    CURRENCIES,
+    dealSchema,
+    formatAmount,
+    isClosedStage,
+    STAGE_LABELS,
+} from '@tackline/domain';
 import {
     ChoiceField,
     DateField,
@@ -24,14 +31,14 @@ const DealForm = ({ navigation, title, deal, initial }) => {
     const { notify } = useFeedback();
     const form = useSchemaForm(dealSchema, initial);
     const stage = useWatch({ control: form.control, name: 'stage' });
-    const { approve, sheets } = useMoves();
+    const { askToClose, sheets } = useMoves();
     const currencies = Object.fromEntries(
         [initial.currency, ...CURRENCIES].map(code => [code, code]),
     );
 
     const save = async values => {
         const fields = deal ? changedValues(form, values) : values;
-        const answer = await approve(values, fields.stage);
+        const answer = isClosedStage(fields.stage) ? await askToClose(values, fields.stage) : {};
         if (!answer) {
             return;
         }

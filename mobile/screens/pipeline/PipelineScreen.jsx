@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { NO_DEAL_FILTER, STAGES } from '@tackline/domain';
+import { isDealSearch, NO_DEAL_FILTER, stagesOfFilter } from '@tackline/domain';
 import { TabPage, Toolbar } from '../../components';
 import { usePipeline } from '../../src/api/pipeline';
 import { useSession } from '../../src/context/SessionContext';
@@ -16,32 +16,23 @@ import { useMoves } from './useMoves';
 /** A phone on its side is lower than this, and gets a button in place of the figures. */
 const ROOM_FOR_FIGURES = 520;
 
-const PipelineScreen = ({ navigation }) => {
+const Deals = ({ filter, stage, onStage, change, add }) => {
     const { uid } = useSession();
     const { isTablet, height } = useLayout();
-    const short = height < ROOM_FOR_FIGURES;
-    const [filter, setFilter] = useState({ ...NO_DEAL_FILTER, ownerId: uid });
-    const [chosenStage, setStage] = useState(STAGES[0]);
     const pipeline = usePipeline(filter);
     const { chooseStage, moveTo, sheets } = useMoves();
-
-    // A phone shows one stage at a time, except that a search lists its matches in all of them.
-    const tab = pipeline.stages.includes(chosenStage) ? chosenStage : pipeline.stages[0];
-    const stage = isTablet || pipeline.searching ? undefined : tab;
-
-    const change = useCallback(fields => setFilter(before => ({ ...before, ...fields })), []);
-    const add = () => navigation.navigate('OpportunityForm', { stage });
+    const short = height < ROOM_FOR_FIGURES;
     const empty = emptyPipeline({ pipeline, stage, uid, change, add });
 
     return (
-        <TabPage title="Pipeline" action={{ icon: 'add', label: 'New opportunity', onPress: add }}>
+        <>
             <Toolbar wide>
                 <FilterBar filter={filter} onChange={change}>
                     {short && <FiguresBar pipeline={pipeline} folded />}
                 </FilterBar>
                 <PartialSearchNotice search={pipeline.search} />
                 {!short && (isTablet || stage) && <FiguresBar pipeline={pipeline} />}
-                {stage && <StageTabs pipeline={pipeline} value={stage} onChange={setStage} />}
+                {stage && <StageTabs pipeline={pipeline} value={stage} onChange={onStage} />}
             </Toolbar>
             {isTablet ? (
                 <Board pipeline={pipeline} empty={empty} onChoose={chooseStage} onDrop={moveTo} />
@@ -55,6 +46,27 @@ const PipelineScreen = ({ navigation }) => {
                 />
             )}
             {sheets}
+        </>
+    );
+};
+
+const PipelineScreen = ({ navigation }) => {
+    const { uid } = useSession();
+    const { isTablet } = useLayout();
+    const [filter, setFilter] = useState({ ...NO_DEAL_FILTER, ownerId: uid });
+    const [chosenStage, setStage] = useState(null);
+
+    // A phone shows one stage at a time, except that a search lists its matches in all of them.
+    const stages = stagesOfFilter(filter);
+    const tab = stages.includes(chosenStage) ? chosenStage : stages[0];
+    const stage = isTablet || isDealSearch(filter) ? undefined : tab;
+
+    const change = useCallback(fields => setFilter(before => ({ ...before, ...fields })), []);
+    const add = () => navigation.navigate('OpportunityForm', { stage });
+
+    return (
+        <TabPage title="Pipeline" action={{ icon: 'add', label: 'New opportunity', onPress: add }}>
+            <Deals filter={filter} stage={stage} onStage={setStage} change={change} add={add} />
         </TabPage>
     );
 };

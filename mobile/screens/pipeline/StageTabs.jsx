@@ -1,7 +1,6 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
 import { countOf, formatCount, STAGE_LABELS } from '@tackline/domain';
-import { AppText, ChipRow, Tappable } from '../../components';
+import { AppText, Card, ChipRow, Tappable } from '../../components';
 import { useLayout } from '../../src/hooks/useLayout';
 import { GUTTER, TOUCH_SIZE, useStyles } from '../../src/theme';
 
@@ -17,7 +16,7 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
 
     return (
         <ChipRow ref={scroller}>
-            <View role="tablist" style={styles.track}>
+            <Card role="tablist" style={styles.track}>
                 {stages.map(stage => {
                     const chosen = stage === value;
                     const total = figures.stages[stage];
@@ -51,20 +50,13 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
                         </Tappable>
                     );
                 })}
-            </View>
+            </Card>
         </ChipRow>
     );
 };
 
 const stylesFor = palette => ({
-    track: {
-        flexDirection: 'row',
-        padding: 2,
-        borderRadius: 12,
-        borderWidth: 1,
-        borderColor: palette.border,
-        backgroundColor: palette.card,
-    },
+    track: { flexDirection: 'row', gap: 0, padding: 2, borderRadius: 12 },
     tab: {
         minHeight: TOUCH_SIZE,
         flexDirection: 'row',

@@ -11,7 +11,7 @@ import MoveSheet from './MoveSheet';
  *
  * - `chooseStage(deal)` opens the Move sheet.
  * - `moveTo(deal, stage)` asks if that closes the deal, moves it, and offers Undo.
- * - `approve(deal, stage)` only asks. It gives what to save with the stage, or null for no.
+ * - `askToClose(deal, stage)` only asks. It gives what to save with the stage, or null for no.
  */
 export const useMoves = () => {
     const { today } = useSession();
@@ -20,11 +20,8 @@ export const useMoves = () => {
     const [choosing, chooseStage] = useState(null);
     const [losing, setLosing] = useState(null);
 
-    const approve = useCallback(
+    const askToClose = useCallback(
         async (deal, stage) => {
-            if (!isClosedStage(stage)) {
-                return {};
-            }
             const dateChange = deal.closeDate > today ? ' and sets its close date to today' : '';
             const question = {
                 title: `Move to ${STAGE_LABELS[stage]}?`,
@@ -43,7 +40,10 @@ export const useMoves = () => {
     const moveTo = useCallback(
         (deal, stage) =>
             attempt(async () => {
-                const answer = stage !== deal.stage && (await approve(deal, stage));
+                if (stage === deal.stage) {
+                    return;
+                }
+                const answer = isClosedStage(stage) ? await askToClose(deal, stage) : {};
                 if (answer) {
                     const undo = await moveDeal(deal, stage, answer.lostReason);
                     notify(`Moved to ${STAGE_LABELS[stage]}`, {
@@ -51,7 +51,7 @@ export const useMoves = () => {
                     });
                 }
             }),
-        [approve, attempt, moveDeal, notify],
+        [askToClose, attempt, moveDeal, notify],
     );
 
     const sheets = (
@@ -62,5 +62,5 @@ export const useMoves = () => {
             {losing && <LostSheet {...losing} />}
         </>
     );
-    return { chooseStage, moveTo, approve, sheets };
+    return { chooseStage, moveTo, askToClose, sheets };
 };
