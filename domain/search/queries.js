@@ -1,16 +1,18 @@
 import { defineQuery } from '../common/query.js';
 
-const recentlyChanged = collection =>
+const AT_COMPANY = { companyId: ['companyId', '=='] };
+
+const recentlyChanged = (collection, optional) =>
     defineQuery({
         collection,
         where: { statuses: ['status', 'in'] },
-        optional: collection === 'companies' ? {} : { companyId: ['companyId', '=='] },
+        optional: { ownerId: ['ownerId', '=='], ...optional },
         orderBy: [['updatedAt', 'desc']],
     });
 
 export const recentCompaniesQuery = recentlyChanged('companies');
-export const recentContactsQuery = recentlyChanged('contacts');
-export const recentDealsQuery = recentlyChanged('opportunities');
+export const recentContactsQuery = recentlyChanged('contacts', AT_COMPANY);
+export const recentDealsQuery = recentlyChanged('opportunities', AT_COMPANY);
 
 const namesBetween = (collection, optional) =>
     defineQuery({
@@ -19,8 +21,6 @@ const namesBetween = (collection, optional) =>
         optional,
         orderBy: [['nameKey', 'asc']],
     });
-
-const AT_COMPANY = { companyId: ['companyId', '=='] };
 
 export const companiesInNameRangeQuery = namesBetween('companies');
 export const contactsInNameRangeQuery = namesBetween('contacts', AT_COMPANY);

@@ -8,6 +8,7 @@ import {
     allRecords,
     eventually,
     newOwner,
+    newSeller,
 } from '../support/world.js';
 
 const type = (app, text) => app.fill({ 'Search everything': text });
@@ -117,11 +118,18 @@ e2e(
     'a picker finds any of the team’s companies, and a deal is found before it has synced',
     async open => {
         const owner = await newOwner(services);
-        await addCompany(owner, { name: 'Łódź Textiles' });
+        await addCompany(owner, { name: 'Łódź Textiles', ownerId: null, status: 'new' });
+        await addCompany(owner, { name: 'My Mill' });
+        await addCompany(await newSeller(owner), { name: 'Their Mill' });
         const app = await open({ as: owner });
         await app.tap('Pipeline');
         await app.tap('New opportunity');
         await app.tap('Company: Choose');
+        await Promise.all(['My Mill', 'Their Mill'].map(app.sees));
+        assert.deepEqual(await app.text(/ (Mill|Textiles)$/).allTextContents(), [
+            'My Mill',
+            'Their Mill',
+        ]);
         await app.field('Search companies').pressSequentially('text lodz');
         await app.tapText('Łódź Textiles');
 

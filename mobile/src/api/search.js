@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
 import {
     isSuggestedDeal,
+    mergeMatches,
     queryTerms,
     recentCompaniesQuery,
     recentContactsQuery,
@@ -68,13 +69,24 @@ const PICKED = {
 };
 
 /**
- * What a picker offers, as a list: the matches for `text`, or else the records changed last. Those
- * are the team's saved ones, or at one company, all that are not hidden.
+ * The saved records that changed last, or at one company all that are not hidden. The seller's own
+ * come first, and closed deals last.
  */
+const useLikelyRecords = (recent, companyId) => {
+    const { uid } = useStore();
+    const scope = { statuses: companyId ? ['saved', 'new'] : ['saved'], companyId };
+    const own = useList(recent({ ...scope, ownerId: uid }));
+    const team = useList(recent(scope));
+    const isClosed = record => Number(record.open === false);
+    const last = own.hasMore ? own : team;
+    const rows = mergeMatches([...own.rows, ...last.rows]);
+    return { ...last, rows: rows.sort((a, b) => isClosed(a) - isClosed(b)) };
+};
+
+/** What a picker offers, as a list: the matches for `text`, or else the likeliest records. */
 export const useRecordChoices = (type, text, companyId) => {
     const { group, recent } = PICKED[type];
-    const statuses = companyId ? ['saved', 'new'] : ['saved'];
-    const recents = useList(recent({ statuses, companyId }));
+    const recents = useLikelyRecords(recent, companyId);
     const search = useSearch(text, { group, companyId });
     const list = search.status === 'idle' ? recents : { ...search, rows: search.groups[group] };
     const rows = list.rows.filter(record => type !== 'opportunity' || !isSuggestedDeal(record));
