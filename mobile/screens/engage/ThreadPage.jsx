@@ -31,7 +31,7 @@ const DecisionCard = ({ mail }) => {
         <Card stripe="warning">
             <AppText kind="row">Did this go out?</AppText>
             <AppText tone="secondary">
-                {mail.error} It most likely did. If you send it again, they may get it twice.
+                {mail.error} If you send it again, they may get it twice.
             </AppText>
             <ActionButton {...button} title="Count it as sent" onPress={() => decide(true)} />
             <ActionButton
