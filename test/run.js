@@ -2,15 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
-import { createDevServices } from '../dev/functions/services.js';
-import { reloadOnBackendChange, startEmulators } from '../dev/stack/emulators.js';
-import { aimAtStack } from '../dev/stack/environment.js';
+import { reloadOnBackendChange } from '../dev/stack/emulators.js';
 import { runWithCleanUp, untilStopped } from '../dev/stack/lifetime.js';
-import { isListening, requireFreePorts, ROOT } from '../dev/stack/ports.js';
+import { ROOT } from '../dev/stack/ports.js';
 import { serveBuiltPreview } from '../dev/stack/preview.js';
-import { startWebServer } from '../dev/stack/webServer.js';
 import { findChromium } from '../dev/stack/chromium.js';
 import { OUTPUT_FOLDER, ports } from './support/ports.js';
+import { bringUpEmulators, bringUpStack } from './support/stack.js';
 
 // `npm test` runs everything; `npm test -- PATH…` the tests in those files or folders.
 // `npm run test:stack` keeps the emulators up, and later runs use them instead of their own.
@@ -29,16 +27,9 @@ const suiteOf = file =>
     SUITES.find(suite => file.startsWith(path.join(ROOT, 'test', suite))) ?? 'e2e';
 
 await runWithCleanUp(async atExit => {
-    const bringUpEmulators = async () => {
-        await requireFreePorts(ports);
-        const emulators = startEmulators(ports);
-        atExit(emulators.stop);
-        await emulators.ready;
-    };
-
     const args = process.argv.slice(2);
     if (args.includes('--hold')) {
-        await bringUpEmulators();
+        await bringUpEmulators(atExit);
         atExit(reloadOnBackendChange());
         console.log('The test emulators are ready. Ctrl-C stops them.');
         return untilStopped();
@@ -81,16 +72,7 @@ await runWithCleanUp(async atExit => {
     );
 
     if (filesOf('rules', 'functions', 'e2e').length) {
-        if (!(await isListening(ports.hub))) {
-            await bringUpEmulators();
-        }
-        fs.rmSync(OUTPUT_FOLDER, { recursive: true, force: true });
-        fs.mkdirSync(OUTPUT_FOLDER, { recursive: true });
-        const web = await startWebServer(ports, {
-            services: createDevServices(aimAtStack(ports)),
-            dataFolder: OUTPUT_FOLDER,
-        });
-        atExit(web.stop);
+        const web = await bringUpStack(atExit);
         await run(['rules', 'functions'], nodeTest);
         if (filesOf('e2e').length) {
             findChromium();
