@@ -7,6 +7,7 @@ import { connectivity } from './connectivity';
 import DatePicker from './DatePicker';
 import { dictation } from './dictation';
 import { filePicker } from './filePicker';
+import './heldTouches';
 import { clipboard, sharing } from './sharing';
 import { speech } from './speech';
 
