@@ -56,3 +56,12 @@ test('an empty feed has no items, and a web page is refused', async () => {
     await assert.rejects(read('<html><body>News</body></html>'), /isn’t an RSS or Atom feed/);
     await assert.rejects(read(''), /isn’t an RSS or Atom feed/);
 });
+
+test('a stray ampersand is read, while a cut-off or endless feed is refused with the cause', async () => {
+    const item = '<item><title>AT&T</title><link>https://a.example/?a=1&b=2</link></item>';
+    assert.deepEqual(await read(`\n ${rss(item)}`), [
+        { title: 'AT&T', url: 'https://a.example/?a=1&b=2', publishedAt: null },
+    ]);
+    await assert.rejects(read(rss(item).slice(0, -40)), /cut off or damaged/);
+    await assert.rejects(read(rss(item.repeat(10_001))), /over 10,000 items/);
+});

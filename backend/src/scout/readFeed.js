@@ -1,10 +1,20 @@
 import { isUtf8 } from 'node:buffer';
-import { clipText } from '@tackline/domain';
+import { clipText, formatCount } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { webAddress } from './signals.js';
 
 const UNTITLED_LENGTH = 140;
 const MAX_MARKUP_LENGTH = 5000;
+const MAX_ITEMS = 10_000;
+
+const AS_ONE_LINE = {
+    wordwrap: false,
+    limits: { maxDepth: 50 },
+    selectors: [
+        { selector: 'img', format: 'skip' },
+        ...['a', 'h1', 'h2', 'h3'].map(selector => ({ selector, format: 'inline' })),
+    ],
+};
 
 // Date.parse knows the zones of RFC 822 alone.
 const ZONES = {
@@ -82,7 +92,7 @@ const ITEMS = {
  * null for a missing address or date. Relative links are resolved against the feed's `address`.
  */
 export const readFeed = async (bytes, address) => {
-    const [{ parseFeed }, { convert }, { default: chardet }, { default: iconv }] =
+    const [{ parseFeed }, { compile }, { default: chardet }, { default: iconv }] =
         await Promise.all([
             import('feedsmith'),
             import('html-to-text'),
@@ -90,28 +100,37 @@ export const readFeed = async (bytes, address) => {
             import('iconv-lite'),
         ]);
 
+    const fromHtml = compile(AS_ONE_LINE);
+
     // Feeds put HTML in titles without saying so. A lone "<T>" is text, and a closed tag is markup.
-    const plainText = (text = '') => {
+    const plainText = (whole = '') => {
+        const text = whole.slice(0, MAX_MARKUP_LENGTH);
         const html = /<\/\w+>|<(br|img|p)\b/i.test(text) ? text : text.replace(/</g, '&lt;');
-        return convert(html.slice(0, MAX_MARKUP_LENGTH), {
-            wordwrap: false,
-            limits: { maxDepth: 50 },
-            selectors: [
-                { selector: 'img', format: 'skip' },
-                ...['a', 'h1', 'h2', 'h3'].map(selector => ({ selector, format: 'inline' })),
-            ],
-        })
+        return fromHtml(html)
             .replace(/[ \t\r\n]+/g, ' ')
             .trim();
     };
 
     let parsed;
     try {
-        parsed = parseFeed(iconv.decode(bytes, statedEncoding(bytes) ?? chardet.detect(bytes)));
-    } catch {
-        throw new Refusal('invalid-argument', 'That isn’t an RSS or Atom feed.', {
-            reason: 'not_a_feed',
-        });
+        const text = iconv.decode(bytes, statedEncoding(bytes) ?? chardet.detect(bytes));
+        parsed =
+            text.match(/<(item|entry)[\s>]/g)?.length > MAX_ITEMS
+                ? null
+                : parseFeed(text, { maxItems: MAX_ITEMS });
+    } catch (error) {
+        throw new Refusal(
+            'invalid-argument',
+            error.name === 'MalformedError'
+                ? 'That feed is cut off or damaged.'
+                : 'That isn’t an RSS or Atom feed.',
+        );
+    }
+    if (!parsed) {
+        throw new Refusal(
+            'invalid-argument',
+            `That feed has over ${formatCount(MAX_ITEMS)} items.`,
+        );
     }
     return (ITEMS[parsed.format](parsed.feed) ?? [])
         .map(({ title, body, link, id, bases, dates }) => {

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import {
     icpsQuery,
     MINUTE_MS,
@@ -9,6 +8,7 @@ import {
 } from '@tackline/domain';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
+import { useSettledValue } from '../hooks/useSettledValue';
 import { useBound, useList, useRecord } from './live';
 
 const ALL = { pageSize: 100 };
@@ -40,11 +40,7 @@ export const useMatchEstimate = criteria => {
     const store = useStore();
     const online = useOnline();
     const typed = criteria && JSON.stringify(criteria);
-    const [asked, setAsked] = useState(typed);
-    useEffect(() => {
-        const timer = setTimeout(() => setAsked(typed), TYPING_PAUSE_MS);
-        return () => clearTimeout(timer);
-    }, [typed]);
+    const asked = useSettledValue(typed, TYPING_PAUSE_MS);
 
     const { data, isError } = useQuery({
         queryKey: ['matchEstimate', asked],
