@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isJobActive } from '@tackline/domain';
+import { DAY_MS, documentsQuery, isJobActive } from '@tackline/domain';
 import { runJob } from '../../backend/src/jobs/runner.js';
 import { readSource } from '../../backend/src/studio/sources.js';
 import { composeAnswer } from '../standins/model/index.js';
@@ -64,6 +64,20 @@ const generate = async (person, choices) => {
     }
 };
 
+/** Dates the documents, and their activities, three days apart. */
+const spreadOverWeeks = async person => {
+    const batch = person.db.batch();
+    const newestFirst = await person.list(documentsQuery());
+    const { docs } = await person.collection('activities').where('targetType', '==', 'document').get();
+    for (const activity of docs) {
+        const id = activity.get('targetId');
+        const age = (1 + 3 * newestFirst.findIndex(document => document.id === id)) * DAY_MS;
+        const dated = { createdAt: activity.get('createdAt') - age };
+        batch.update(activity.ref, dated).update(person.ref('documents', id), dated);
+    }
+    await batch.commit();
+};
+
 export const seedStudio = async ({ owner, seller }) => {
     const [caseStudy, spec] = await Promise.all([
         addSource(owner, 'Norrvik Foods case study.pdf', pdfOf(CASE_STUDY)),
@@ -78,4 +92,5 @@ export const seedStudio = async ({ owner, seller }) => {
         generate(seller, { sourceIds, format: 'blog', angle: 'From eleven portals to one screen' }),
         generate(seller, { sourceIds, format: 'outreach', angle: '31% fewer late deliveries' }),
     ]);
+    await spreadOverWeeks(owner);
 };

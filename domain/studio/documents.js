@@ -23,7 +23,7 @@ export const DOCUMENT_KIND_LABELS = {
 export const SOURCE_TEXT_PROBLEMS = {
     password_protected: 'This file is password-protected',
     unreadable: 'This file is damaged',
-    no_text: 'No text: this file is image-only or blank',
+    no_text: 'This file is image-only or blank',
     too_large: 'This file is too big once unpacked',
     failed: 'Reading failed on our side',
 };

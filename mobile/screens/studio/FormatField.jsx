@@ -6,7 +6,7 @@ import { useStyles } from '../../src/theme';
 import { tileOf } from './documentLooks';
 
 const HINTS = {
-    podcast: 'Two speakers, 5 min',
+    podcast: 'Two speakers',
     white_paper: 'About 1,200 words',
     blog: 'About 700 words',
     outreach: 'Opens as a draft',
