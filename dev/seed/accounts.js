@@ -6,11 +6,9 @@ export const LOGINS = JSON.parse(readFileSync(new URL('../logins.json', import.m
 export const seedAccounts = async ({ services, timeZone }) => {
     const found = (who, name, companyName, options) =>
         createOwner(services, { ...LOGINS[who], name, companyName, timeZone, ...options });
-    await Promise.all([
-        found('outsider', 'Olivia Marsh', 'Farshore Supply'),
-        found('newcomer', 'Noor Rahman', 'Firstlight', { plan: 'trial', onboarded: false }),
-        found('lapsed', 'Leo Brandt', 'Lowtide', { plan: 'expired' }),
-    ]);
+    await found('outsider', 'Olivia Marsh', 'Farshore Supply');
+    await found('newcomer', 'Noor Rahman', 'Firstlight', { plan: 'trial', onboarded: false });
+    await found('lapsed', 'Leo Brandt', 'Lowtide', { plan: 'expired' });
     const owner = await found('owner', 'Maya Lindqvist', 'Harborlight');
     await owner.ref('teams', owner.teamId).update({
         website: 'harborlight.example',
@@ -20,5 +18,6 @@ export const seedAccounts = async ({ services, timeZone }) => {
         brandVoice: 'Plain and specific. Short sentences, one number per claim, no superlatives.',
         postalAddress: 'Harborlight Inc., 12 Quay Street, Portland, ME 04101',
     });
+    await owner.call('inviteMember', { email: 'priya@harborlight.example' });
     return { owner, seller: await createSeller(owner, { ...LOGINS.seller, name: 'Jonas Okafor' }) };
 };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { sentMail } from '../support/e2e.js';
+import { storedText } from '../support/phone.js';
 import { eventually } from '../support/world.js';
 
 /** The code in the newest mail to this address whose subject matches. */
@@ -19,24 +20,7 @@ export const openSettings = async (app, ...rows) => {
     }
 };
 
-/** Everything in the browser's localStorage and IndexedDB, as text. */
-export const storedText = app =>
-    app.page.evaluate(async () => {
-        const settled = request =>
-            new Promise((resolve, reject) => {
-                request.onsuccess = () => resolve(request.result);
-                request.onerror = () => reject(request.error);
-            });
-        const parts = [{ ...localStorage }];
-        for (const { name } of await indexedDB.databases()) {
-            const database = await settled(indexedDB.open(name));
-            for (const table of database.objectStoreNames) {
-                parts.push(await settled(database.transaction(table).objectStore(table).getAll()));
-            }
-            database.close();
-        }
-        return JSON.stringify(parts);
-    });
-
 export const stores = (app, text, expected = true) =>
-    eventually(async () => assert.equal((await storedText(app)).includes(text), expected));
+    eventually(async () =>
+        assert.equal((await app.page.evaluate(storedText)).includes(text), expected),
+    );

@@ -87,7 +87,8 @@ e2e('a code sign-in to an unverified account warns, then shuts its registrant ou
 e2e(
     'a forgotten password is reset by code, and the next user sees nothing of the first',
     async open => {
-        const [first, second] = await Promise.all([ownerWithDeal(), newOwner(services)]);
+        const first = await ownerWithDeal();
+        const second = await newOwner(services);
         const app = await open();
         await app.fill({ Email: first.email });
         await app.tap('Forgot password?');

@@ -108,4 +108,11 @@ e2e('an invited seller joins, is given a deal, is removed, and joins again', asy
     await app.fill({ 'Invite code': again });
     await app.tap('Join');
     await seesTabs(app);
+
+    for (const label of ['Manage Ben Sheet', 'Hand the team over', 'Hand over']) {
+        await boss.tap(label);
+    }
+    await boss.seesNo('Invite a seller');
+    await openSettings(app, 'Team');
+    await app.sees('No open invites.');
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { describe, test } from 'node:test';
+import * as v from 'valibot';
 import { registry } from '../../backend/src/areas.js';
 import { runCallable } from '../../backend/src/core/callable.js';
 import { isolatedServices, newOwner, newSeller, setPlan } from '../support/world.js';
@@ -90,6 +91,20 @@ test('every callable has a row, which names the access that it declares', () => 
     const names = Object.keys({ ...TABLE, ...registry.callables });
     assert.deepEqual(
         names.filter(name => accessOf(TABLE[name]) !== accessOf(registry.callables[name])),
+        [],
+    );
+});
+
+test('no id in any callable’s input may hold a slash, whether or not its row lists it', () => {
+    const idFields = Object.entries(registry.callables).flatMap(([name, { input }]) =>
+        Object.entries(input?.entries ?? {})
+            .filter(([field]) => /(^id|Id)s?$/.test(field))
+            .map(([field, schema]) => ({ label: `${name}.${field}`, schema })),
+    );
+    assert.ok(idFields.length > 30);
+    const lax = idFields.filter(({ schema }) => v.is(schema, 'a/b') || v.is(schema, ['a/b']));
+    assert.deepEqual(
+        lax.map(({ label }) => label),
         [],
     );
 });

@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
 import { accountAddressSchema, newPasswordField, signInCodeSchema } from '@tackline/domain';
+import { createContext } from '../core/context.js';
 import { findLogin } from '../core/logins.js';
 import { Refusal } from '../core/Refusal.js';
+import { removeMailbox } from '../engage/mailboxes.js';
 import { confirmationMail, signInMail } from './accountMail.js';
 import { checkCode, sendCode } from './codes.js';
 
@@ -20,14 +22,21 @@ const patchUser = async (context, uid, fields) => {
  * Leaves the account to whoever reads its mail: every sign-in so far ends, and the password becomes
  * the given one, or one that nobody knows. The address counts as verified only once that is done.
  */
-const reclaim = async (context, { uid }, password = randomBytes(32).toString('base64')) => {
+const reclaim = async (
+    context,
+    { uid, emailVerified },
+    password = randomBytes(32).toString('base64'),
+) => {
     await context.auth.updateUser(uid, { password });
     // A token dates its sign-in in whole seconds, so the cut has to fall between two.
     const signInsValidFrom = Math.floor(context.now() / 1000) + 1;
     await sleep(signInsValidFrom * 1000 - context.now() + CLOCK_SLACK_MS);
     await context.auth.revokeRefreshTokens(uid);
     await patchUser(context, uid, { signInsValidFrom, emailVerified: true });
-    await context.auth.updateUser(uid, { emailVerified: true });
+    if (!emailVerified) {
+        await removeMailbox(createContext(context, { uid }));
+        await context.auth.updateUser(uid, { emailVerified: true });
+    }
 };
 
 /** Never looks the address up, so nothing in its answer or its timing tells who has an account. */

@@ -37,12 +37,13 @@ export const writePlan = async (
 export const applyPlan = (services, change) =>
     services.db.runTransaction(transaction => writePlan(services, transaction, change));
 
-/** Also gives the server's time, from which the phone corrects its own clock. */
+/** Also gives the team, and the server's time, from which the phone corrects its own clock. */
 export const getSubscription = {
     access: 'account',
     run: ({ user, now }) => ({
         subscriptionStatus: isPlanLive(user, now()) ? user.subscriptionStatus : 'expired',
         trialEndsAt: user.trialEndsAt ?? null,
+        teamId: user.teamId,
         serverTime: now(),
     }),
 };

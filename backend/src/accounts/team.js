@@ -11,6 +11,7 @@ import {
 } from '@tackline/domain';
 import { createContext } from '../core/context.js';
 import { Refusal } from '../core/Refusal.js';
+import { removeMailbox } from '../engage/mailboxes.js';
 import { startJob } from '../jobs/runner.js';
 import { writeTombstone } from '../records/tombstones.js';
 import { countInviteTry, readInvite, teamInvites, verifyInvited } from './invites.js';
@@ -55,6 +56,7 @@ export const joinTeam = {
             }
             return team.id;
         });
+        await removeMailbox(context);
         await verifyInvited(context, context.user.email);
         return { teamId };
     },

@@ -19,7 +19,7 @@ const JoinTeamSheet = ({ onClose }) => {
             {Boolean(user.onboardedAt) && (
                 <Notice
                     tone="warning"
-                    text="You’ll leave your present team. Its records and its plan don’t come with you, nor do changes that are still waiting on this phone."
+                    text="You’ll leave your present team. Its records, its plan and your connected mailbox don’t come with you, nor do changes that are still waiting on this phone."
                 />
             )}
             <InviteCodeField

@@ -10,17 +10,30 @@ import { countOf, emailKey } from '@tackline/domain';
 import { useFeedback } from '../context/FeedbackContext';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/SessionContext';
-import { createShelf } from '../offline/shelf';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
 import { useBound, useRecord } from './live';
 import { callServer } from './server';
 
 const UID_KEY = 'signedInUid';
 const SIGN_UP_KEY = 'unfinishedSignUp';
+const UNSENT_WORK = ['queue', 'setbacks', 'session', 'clock'];
 
 /** When a sign-in ends by itself, the server's records leave the phone. Waiting writes stay. */
-const dropCopies = (storage, uid) =>
-    Promise.all(['cache', 'own'].map(name => createShelf(storage, uid, name).clear()));
+const dropCopies = async (storage, uid) => {
+    const keys = (await storage.getAllKeys()).filter(key => {
+        const [, holder, shelf] = key.split('/');
+        return holder === uid && !UNSENT_WORK.includes(shelf);
+    });
+    return keys.length && storage.removeMany(keys);
+};
+
+const rememberUid = async (storage, uid) => {
+    const before = await storage.getItem(UID_KEY);
+    if (before && before !== uid) {
+        await dropCopies(storage, before);
+    }
+    await storage.setItem(UID_KEY, uid ?? '');
+};
 
 /**
  * Who is signed in: undefined until known, then a uid or null. Firebase asks its server before it
@@ -31,19 +44,21 @@ export const useSignedInUid = () => {
     const [uid, setUid] = useState();
 
     useEffect(() => {
-        let last = storage.getItem(UID_KEY).catch(() => null);
-        last.then(stored => setUid(known => (known === undefined && stored ? stored : known)));
-        return onAuthStateChanged(firebase.auth, account => {
-            const current = account?.uid ?? null;
-            setUid(current);
-            crashes.identify(current);
-            last.then(before => before && before !== current && dropCopies(storage, before)).catch(
+        storage
+            .getItem(UID_KEY)
+            .then(
+                stored => setUid(known => (known === undefined && stored ? stored : known)),
                 crashes.report,
             );
-            last = Promise.resolve(current);
-            storage.setItem(UID_KEY, current ?? '').catch(crashes.report);
-        });
+        return onAuthStateChanged(firebase.auth, account => setUid(account?.uid ?? null));
     }, [firebase, storage, crashes]);
+
+    useEffect(() => {
+        if (uid !== undefined) {
+            crashes.identify(uid);
+            rememberUid(storage, uid).catch(crashes.report);
+        }
+    }, [uid, storage, crashes]);
 
     return uid;
 };

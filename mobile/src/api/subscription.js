@@ -2,7 +2,6 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { isPlanLive, PLAN_CHECK_INTERVAL_MS } from '@tackline/domain';
 import { useStore } from '../context/SessionContext';
 import { useTick } from '../hooks/useTick';
-import { recordKey } from '../offline/cache';
 import { PLAN_KEY } from '../offline/store';
 import { useSignOutIfEnded } from './account';
 import { useEntry } from './live';
@@ -15,7 +14,6 @@ export const useLivePlan = user => {
     const store = useStore();
     const signOutIfEnded = useSignOutIfEnded();
     const checked = useEntry(PLAN_KEY);
-    const shutOut = Boolean(useEntry(recordKey('users', store.uid))?.failed);
     const checkedAt = useRef(0);
     const hadAccount = useRef(false);
     const { teamId, signInsValidFrom } = user ?? {};
@@ -35,13 +33,22 @@ export const useLivePlan = user => {
         });
     }, [store, signOutIfEnded]);
 
-    // A user record that is refused, or gone, may mean that this sign-in has ended.
+    // Also when sign-ins were ended or the user record is gone, to learn whether this one stands.
     useEffect(() => {
-        hadAccount.current ||= Boolean(teamId) || shutOut;
+        hadAccount.current ||= Boolean(teamId);
         if (hadAccount.current) {
             check();
         }
-    }, [teamId, signInsValidFrom, shutOut, check]);
+    }, [teamId, signInsValidFrom, check]);
+
+    // A refused listener can be the first sign, or the only one, that access has ended.
+    useEffect(
+        () =>
+            store.cache.queryClient
+                .getQueryCache()
+                .subscribe(({ action }) => action?.data?.failed && check()),
+        [store, check],
+    );
 
     useTick(() => {
         setSeenLive(isLive());
@@ -58,6 +65,9 @@ export const useLivePlan = user => {
 
     return live;
 };
+
+/** The team that the server last said the person is on. */
+export const useCheckedTeamId = () => useEntry(PLAN_KEY)?.teamId;
 
 /** Asks the server now. Resolves to whether the plan is live. */
 export const usePlanCheck = () => {

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 import { useSignedInUid } from '../api/account';
 import { useRecord } from '../api/live';
-import { useLivePlan } from '../api/subscription';
+import { useCheckedTeamId, useLivePlan } from '../api/subscription';
 import { useQueueNotices } from '../hooks/useQueueNotices';
 import { useToday } from '../hooks/useToday';
 import { openStore } from '../offline/store';
@@ -52,6 +52,7 @@ const OpenSession = ({ uid, onTeamChange, children }) => {
     const today = useToday(timeZone);
     useQueueNotices();
     useTeamChange(user?.teamId, onTeamChange);
+    useTeamChange(useCheckedTeamId(), onTeamChange);
     useOwnTheme(user?.theme);
 
     const session = useMemo(

@@ -150,10 +150,12 @@ test('a mail server that is down fails a code request, but not a sign-up', async
 
 for (const finished of [true, false]) {
     test(`whoever registered another’s address keeps nothing (sign-up ${finished ? 'finished' : 'left open'})`, async () => {
-        const { register, callPublic, codeFor, signedIn } = accountWorld();
+        const { services, register, callPublic, codeFor, signedIn } = accountWorld();
         const registrant = await register();
         const { email, password } = registrant;
+        const mailbox = services.db.doc(`mailboxes/${registrant.uid}`);
         if (finished) {
+            await mailbox.set({ address: 'registrant@elsewhere.example' });
             await registrant.call('completeSignUp', NAMES);
         }
         await callPublic('requestCode', { email });
@@ -163,6 +165,7 @@ for (const finished of [true, false]) {
 
         const { token } = await callPublic('verifyCode', { ...proof, endOtherSignIns: true });
         assert.equal(uidIn(token), registrant.uid);
+        assert.equal((await mailbox.get()).exists, false);
         assert.equal(await passwordWorks(email, password), false);
         await assert.rejects(registrant.call('completeSignUp', NAMES), { code: 'unauthenticated' });
         await signedIn(registrant)('completeSignUp', NAMES);

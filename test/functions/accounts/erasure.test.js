@@ -15,6 +15,8 @@ import {
     newSeller,
     runJobs,
 } from '../../support/world.js';
+import { addCadence, enrol, mailboxAt, setPostalAddress, stepOf } from '../../support/outreach.js';
+import { ports } from '../../support/ports.js';
 import { accountWorld, dumpDatabase } from './world.js';
 
 const NAME = 'Zinnia Quillfeather';
@@ -40,6 +42,10 @@ const work = async person => {
     const batch = person.db.batch();
     person.logActivity(batch, activityAbout('saved', 'contact', contact));
     await batch.commit();
+    await setPostalAddress(person);
+    await person.ref('users', person.uid).update({ signature: NAME });
+    await person.call('connectMailbox', { ...mailboxAt(ports), address: person.email });
+    await person.call('sendStep', stepOf(await enrol(person, await addCadence(person), contact)));
     await person.call('resendConfirmation');
     await person.call('startUpload', { extension: 'txt', size: 5 });
     const fileKey = `${personalFolder(person)}export.csv`;
