@@ -33,7 +33,7 @@ const seedChat = async (person, { hoursAgo, asked, ...chat }) => {
             ? { action: each, text: QUICK_ACTIONS[each].prompt(chat.record.name) }
             : { text: each },
     );
-    const title = conversationTitle(questions[0], chat.record?.name);
+    const title = conversationTitle(questions[0], chat.record);
     const conversation = await addConversation(person, { ...chat, title });
     for (const [index, question] of questions.entries()) {
         const createdAt = Date.now() - hoursAgo * HOUR_MS + index * 1000;

@@ -76,10 +76,13 @@ export const suggestedQuestions = (contextType, asked = []) =>
             ),
     );
 
-/** A conversation's automatic title: its quick action, or its first question cut at a word. */
-export const conversationTitle = ({ text, action }, contextName) => {
+/** A conversation's automatic title: its quick action and account, or its first question. */
+export const conversationTitle = ({ text, action }, record) => {
     if (action) {
-        return clipText(`${QUICK_ACTIONS[action].label}: ${contextName}`, MAX_NAME_LENGTH);
+        return clipText(
+            `${QUICK_ACTIONS[action].label}: ${record.companyName ?? record.name}`,
+            MAX_NAME_LENGTH,
+        );
     }
     const line = text.trim().replace(/\s+/g, ' ');
     const title = clipText(line[0].toUpperCase() + line.slice(1), TITLE_LENGTH);

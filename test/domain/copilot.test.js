@@ -48,7 +48,10 @@ test('a reply becomes a plain mail, or a titled document', () => {
 });
 
 test('a conversation is titled by its action or its first question', () => {
-    assert.equal(conversationTitle({ action: 'poc' }, 'Pilot'), 'POC document: Pilot');
+    assert.equal(
+        conversationTitle({ action: 'poc' }, { name: 'Pilot', companyName: 'Acme' }),
+        'POC document: Acme',
+    );
     assert.equal(
         conversationTitle({
             text: 'what  should I say\nwhen procurement asks about our implementation times?',

@@ -123,6 +123,19 @@ e2e(
     },
 );
 
+e2e('Coach opens with no connection, and one tap starts the next best action', async open => {
+    const { ada } = await newSellerWithDeal();
+    const app = await open({ as: ada });
+    await app.sees('1 open deal');
+    await app.hasStored('Fleet rollout');
+    await app.setAirplaneMode(true);
+    await app.restart();
+    await app.sees('$10k');
+    await app.sees('No next step · $10k at Tidewater Cargo');
+    await app.tapText('Plan the next step on Fleet rollout');
+    await app.sees('Next step');
+});
+
 e2e('each quick action on Coach ends as it should', async open => {
     const { ada, omar } = await newSellerWithDeal();
     const app = await open({ as: ada });
@@ -131,7 +144,6 @@ e2e('each quick action on Coach ends as it should', async open => {
         await pick(app, name);
         await app.sees(result);
     };
-    await app.sees('Plan the next step on Fleet rollout');
 
     await run('Meeting prep', 'Fleet rollout', 'Questions to ask');
     await app.tap('Back');
@@ -148,7 +160,7 @@ e2e('each quick action on Coach ends as it should', async open => {
     );
     await app.tap('Back');
 
-    await run('Compose outreach', 'Ines Berg', 'Subject');
+    await run('Compose outreach', 'Ines Berg', 'Rewrite with copilot');
     assert.equal(await app.field('To').inputValue(), 'ines@tidewater.example');
     await holds(ada, 'drafts', 'state', ['draft']);
 });

@@ -1,7 +1,7 @@
 // The prompt gives each record a ref such as "R3", and the model cites it as [R3] or [R3, R7].
 
-const CITATION = / *[[【](?:ref:? *)?R\d+(?: *[,;–-] *R\d+)*[\]】](?:\([^()\s]*\))?/g;
-const UNFINISHED_CITATION = / *[[【][R\d,; ]{0,40}$/;
+const CITATION = / ?[[【](?:ref:? *)?R\d+(?: *[,;–-] *R\d+)*[\]】](?:\([^()\s]*\))?/g;
+const UNFINISHED_CITATION = / ?[[【][R\d,; ]{0,40}$/;
 
 /**
  * Takes the citations out of a reply. Gives its `text`, and as `sources` the cited records that

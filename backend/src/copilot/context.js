@@ -1,6 +1,7 @@
 import {
     COLLECTION_OF_TYPE,
     dayOf,
+    documentsQuery,
     membersQuery,
     personasQuery,
     solutionsQuery,
@@ -9,7 +10,7 @@ import {
 import { findPassages } from '../search/passages.js';
 import { readAccount, readOwnRecords } from './accountRecords.js';
 import { createDescriber } from './describe.js';
-import { companyIdOf, findNamedRecords } from './namedRecords.js';
+import { companyIdOf, findNamedRecords, MAX_NAMED } from './namedRecords.js';
 import { readPipeline } from './pipelineFacts.js';
 import { byRelevance } from './relevance.js';
 
@@ -18,6 +19,8 @@ const MAX_TARGETS = 100;
 const PASSAGES = 4;
 // Stands in for a question that names no subject, such as "Write a follow-up email".
 const PROOF = 'customer results case study saved reduced';
+const PROOF_PASSAGES = 2;
+const PROOF_DOCUMENTS = 30;
 
 /** A list in the prompt → how its records are described. */
 const ACCOUNT_LISTS = {
@@ -78,10 +81,20 @@ const readRecords = async (context, { contextType: type, contextId: id }, questi
     return { ...around, pipeline };
 };
 
+/** From uploads only: a plan for one account is no proof to quote to another. */
+const readProof = async context => {
+    const uploads = context.query(documentsQuery({ kind: 'source' }));
+    const { docs } = await uploads.select().limit(PROOF_DOCUMENTS).get();
+    return findPassages(context, PROOF, {
+        limit: PROOF_PASSAGES,
+        documentIds: docs.map(({ id }) => id),
+    });
+};
+
 const readPassages = async (context, { text, action }) => {
     const found = await Promise.all([
         action ? [] : findPassages(context, text, { limit: PASSAGES }),
-        findPassages(context, PROOF, { limit: PASSAGES / 2 }),
+        readProof(context),
     ]);
     return distinct(found.flat(), ({ documentId, index }) => `${documentId}/${index}`);
 };
@@ -123,7 +136,9 @@ export const gatherContext = async (context, conversation, question, earlier = [
             // Sending adds the signature of a seller who has one.
             seller: { name, ...(!signature && { signOff: name }) },
             ...(pipeline && { pipeline: pipeline.totals }),
-            partialLists: [...groups, pipeline].flatMap(group => group?.partial ?? []),
+            partialLists: [...groups, pipeline]
+                .flatMap(group => group?.partial ?? [])
+                .concat(subjects.length === MAX_NAMED ? 'focus' : []),
         },
         lists: {
             focus: subjects.map(({ type, record }) => {

@@ -28,7 +28,8 @@ const sourceOf = (type, id, name) => ({ type, id, name: clipText(name, LABEL_LEN
 const datedFrom = (today, day) => {
     const days = daysBetween(today, day);
     const span = countOf(Math.abs(days), 'day');
-    return `${formatDay(day)} (${[`${span} ago`, 'today', `in ${span}`][Math.sign(days) + 1]})`;
+    const near = ['yesterday', 'today', 'tomorrow'][days + 1];
+    return `${formatDay(day)} (${near ?? (days < 0 ? `${span} ago` : `in ${span}`)})`;
 };
 
 /**

@@ -2,8 +2,9 @@ import { COLLECTION_OF_TYPE, chunk, queryTerms, recordOf, wordsOf } from '@tackl
 import { questionStems } from '../search/stems.js';
 import { withTerms } from '../search/withTerms.js';
 
+export const MAX_NAMED = 4;
+
 const TYPES = ['company', 'contact', 'opportunity'];
-const MAX_NAMED = 4;
 const MAX_WORDS = 400;
 const LONGEST_NAME = 6;
 const MAX_WHOLE_NAMES = 60;

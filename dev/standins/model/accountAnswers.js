@@ -5,6 +5,7 @@ import {
     cited,
     dealLine,
     firstName,
+    lowered,
     personLine,
     section,
     steps,
@@ -39,7 +40,7 @@ const opening = ({ replies, signals, deal, company }) => {
     if (replies) {
         return cited('Thank you for your reply.', replies[0]);
     }
-    if (signals.length) {
+    if (signals.length && !/\d{3} days ago/.test(signals[0].published)) {
         return cited(`I saw the news: “${signals[0].untrustedText}”.`, signals[0]);
     }
     return deal
@@ -59,7 +60,7 @@ const email = view => {
             .filter(Boolean)
             .join(' '),
         solution
-            ? `That is what we built ${solution.name} for. ${solution.summary ?? ''}`.trim()
+            ? `That is where ${solution.name} helps${solution.summary ? `: ${lowered(solution.summary)}` : '.'}`
             : team.description,
         'Would twenty minutes next week suit you?',
         seller.signOff && `${seller.signOff}\n${team.name}`,
@@ -119,7 +120,7 @@ const poc = view => {
         section(
             'Objective',
             cited(
-                `Show in four weeks, on ${company.name}’s own data, what ${product} changes.`,
+                `Show in four weeks, on live data from ${company.name}, what ${product} changes.`,
                 company,
             ),
         ),

@@ -5,7 +5,7 @@ import { debrief } from './debrief.js';
 import { PIPELINE_ANSWERS, pipelineOverview } from './pipelineAnswers.js';
 import { blocks, bullets, cited, sentencesOf } from './wording.js';
 
-const NOT_FOUND = 'I found nothing on that in your records. Here is what they do show.';
+const NOT_FOUND = 'No note, mail or document speaks of that. Here is what your records show.';
 
 const answerBy = (answers, data, question) =>
     answers.find(([pattern]) => pattern.test(question))?.[1](data, question);
@@ -33,7 +33,10 @@ const quotes = (data, question) => {
             })),
         )
         .sort((a, b) => b.shared - a.shared)
-        .filter(({ shared }, index, [best]) => shared > 0 && shared === best.shared && index < 3);
+        .filter(
+            ({ shared }, index, [best]) =>
+                shared >= Math.max(1, wanted.length / 2) && shared === best.shared && index < 3,
+        );
     return found.length > 0 && blocks('From your records:', bullets(found.map(({ line }) => line)));
 };
 
@@ -43,7 +46,10 @@ const chat = (data, question) => {
         (data.pipeline && answerBy(PIPELINE_ANSWERS, data, question)) ||
         (view && answerBy(ACCOUNT_ANSWERS, view, question)) ||
         quotes(data, question) ||
-        (view ? briefing(view) : blocks(NOT_FOUND, data.pipeline && pipelineOverview(data)))
+        blocks(
+            question.includes('?') && NOT_FOUND,
+            view ? briefing(view) : data.pipeline && pipelineOverview(data),
+        )
     );
 };
 

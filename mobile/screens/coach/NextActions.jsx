@@ -17,7 +17,7 @@ const KINDS = {
     quiet: {
         icon: 'moon',
         tone: 'warning',
-        go: deal => ['Draft', { opportunityId: deal.id, contactId: deal.contactIds[0] }],
+        go: deal => ['Draft', { opportunityId: deal.id }],
     },
     no_contact: { icon: 'person-add', tone: 'warning', go: byId('Opportunity') },
     no_next_step: { icon: 'footsteps', tone: 'warning', go: byId('NextStep') },

@@ -20,7 +20,7 @@ const ConversationRow = memo(({ conversation, current, onOpen, onMenu }) => {
             stripe={current ? 'blue' : undefined}
             pills={
                 <>
-                    {Boolean(contextName) && <Pill text={contextName} tone={tone} />}
+                    {!title.includes(contextName) && <Pill text={contextName} tone={tone} />}
                     <AppText kind="small" tone="muted">
                         {day === today ? timeOf(updatedAt, timeZone) : formatNearDay(day, today)}
                     </AppText>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { countOf, debriefChanges } from '@tackline/domain';
+import { countOf, debriefChanges, isClosedStage } from '@tackline/domain';
 import { ActionButton, AppText, Notice, Page, Pill, Row, ScrollBody } from '../../components';
 import { useDealActions } from '../../src/api/deals';
 import { useDraftActions } from '../../src/api/drafts';
 import { useNoteActions } from '../../src/api/notes';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
+import { useBackButton } from '../../src/hooks/useBackButton';
 import { useTask } from '../../src/hooks/useTask';
 import { useMoves } from '../pipeline/useMoves';
 import ProposalCard, { BeforeAndAfter } from './ProposalCard';
@@ -22,8 +23,9 @@ const DebriefReview = ({ deal, heading, proposal, onBack, onSaved }) => {
     const { editDeal } = useDealActions();
     const { addNote } = useNoteActions();
     const { addDraft } = useDraftActions();
-    const { approve, sheets } = useMoves();
+    const { askToClose, sheets } = useMoves();
     const [unticked, setUnticked] = useState({});
+    useBackButton(onBack);
 
     const owned = deal.ownerId === useSession().uid;
     const changes = owned ? debriefChanges(deal, proposal.changes) : [];
@@ -39,7 +41,9 @@ const DebriefReview = ({ deal, heading, proposal, onBack, onSaved }) => {
 
     const [apply, applying] = useTask(async () => {
         const values = Object.assign({}, ...chosen.map(change => change.values));
-        const approval = await approve({ ...deal, ...values }, values.stage);
+        const approval = isClosedStage(values.stage)
+            ? await askToClose({ ...deal, ...values }, values.stage)
+            : {};
         if (!approval) {
             return;
         }

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { QUICK_ACTIONS } from '@tackline/domain';
 import { AppText, Glyph, Tappable } from '../../components';
 import { useDocument } from '../../src/api/documents';
 import { useTask } from '../../src/hooks/useTask';
@@ -21,7 +23,11 @@ const Action = ({ icon, title, tone = 'blue', onPress }) => {
 const ReplyActions = ({ reply, conversation }) => {
     const navigation = useNavigation();
     const { copy, saveDraft, saveDocument } = useReplyActions();
-    const saved = useDocument(reply.id).record;
+    // Looking up every reply's document would cost a read for each.
+    const [maybeSaved, setMaybeSaved] = useState(
+        Boolean(QUICK_ACTIONS[reply.action]?.documentKind),
+    );
+    const saved = useDocument(maybeSaved ? reply.id : null).record;
     return (
         <View style={styles.row}>
             <Action icon="copy" title="Copy" onPress={() => copy(reply)} />
@@ -37,7 +43,7 @@ const ReplyActions = ({ reply, conversation }) => {
                 <Action
                     icon="document-text"
                     title="Save as document"
-                    onPress={() => saveDocument(reply, conversation)}
+                    onPress={() => saveDocument(reply, conversation).then(setMaybeSaved)}
                 />
             )}
         </View>

@@ -1,5 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { chatTurns, COLLECTION_OF_TYPE, COPILOT_TIMEOUT_MS } from '@tackline/domain';
+import {
+    chatTurns,
+    COLLECTION_OF_TYPE,
+    conversationTitle,
+    COPILOT_TIMEOUT_MS,
+} from '@tackline/domain';
 import { useChatActions, useChatMessages, useConversation } from '../../src/api/conversations';
 import { useRecord } from '../../src/api/live';
 
@@ -24,6 +29,7 @@ export const useChat = (params, { onStarted, onAnswered }) => {
     const [chosen, setChosen] = useState({ contextType, contextId, contextName: '' });
     const [attempt, setAttempt] = useState(null);
     const adding = useRef(false);
+    const stopping = useRef(null);
 
     const conversation = stored.record;
     const held = conversation ?? chosen;
@@ -44,12 +50,16 @@ export const useChat = (params, { onStarted, onAnswered }) => {
         const end = outcome =>
             setAttempt(latest => (latest === started ? { ...started, ...outcome } : latest));
         setAttempt(started);
-        const reply = await actions
-            .requestReply(question, attemptId)
-            .catch(({ reason }) => end({ state: 'failed', reason }));
-        if (reply) {
-            end(reply);
-            onAnswered(reply, chat);
+        // A Stop that arrived after this attempt had begun would end it too.
+        await Promise.allSettled([stopping.current]);
+        try {
+            const reply = await actions.requestReply(question, attemptId);
+            end(reply ?? { state: 'stopped' });
+            if (reply) {
+                onAnswered(reply, chat);
+            }
+        } catch ({ reason }) {
+            end({ state: 'failed', reason });
         }
     };
 
@@ -69,8 +79,9 @@ export const useChat = (params, { onStarted, onAnswered }) => {
             }
             adding.current = true;
             try {
+                const title = conversationTitle(asked, focus.record);
                 const chat =
-                    conversation ?? (await actions.startConversation(asked, { ...chip, folderId }));
+                    conversation ?? (await actions.startConversation({ ...chip, title, folderId }));
                 request(chat, await actions.addQuestion(chat.id, asked));
                 onStarted(chat.id);
             } finally {
@@ -83,7 +94,8 @@ export const useChat = (params, { onStarted, onAnswered }) => {
         stop: () => {
             const { attemptId, replaces } = last.reply;
             setAttempt({ questionId: last.question.id, attemptId, replaces, state: 'stopped' });
-            return actions.stopReply(last.question, attemptId);
+            stopping.current = actions.stopReply(last.question, attemptId);
+            return stopping.current;
         },
 
         setContext: (record, type) => {

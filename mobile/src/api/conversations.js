@@ -1,10 +1,5 @@
 import { useMemo, useState } from 'react';
-import {
-    chatFoldersQuery,
-    chatMessagesQuery,
-    conversationsQuery,
-    conversationTitle,
-} from '@tackline/domain';
+import { chatFoldersQuery, chatMessagesQuery, conversationsQuery } from '@tackline/domain';
 import { useSession, useStore } from '../context/SessionContext';
 import { useBound, useList, useRecord } from './live';
 
@@ -58,10 +53,10 @@ const deleting =
 const actions = {
     now: store => store.clock.now(),
     newAttemptId: store => store.newId(),
-    startConversation: (store, question, fields) =>
+    startConversation: (store, fields) =>
         store.create('conversations', {
             userId: store.uid,
-            title: conversationTitle(question, fields.contextName),
+
             ...fields,
         }),
     editConversation: (store, conversation, values) =>
