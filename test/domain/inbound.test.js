@@ -11,11 +11,14 @@ const DAEMON = { From: 'MAILER-DAEMON@mx.example', Subject: 'failure notice' };
 const classify = (text, headers) => {
     const usual = {
         From: 'ines@tidewater.example',
+        To: 'Ada Keel <ada@keel.example>',
         Subject: 'Re: Port calls',
         'In-Reply-To': '<a@b.example>',
     };
     return classifyInbound(Buffer.from(messageOf({ ...usual, ...headers }, text).raw));
 };
+
+const fresh = (Subject, headers) => ({ Subject, 'In-Reply-To': null, ...headers });
 
 const report = (type, fields) =>
     classify(`--b\nContent-Type: message/${type}\n\n${fields}\n\n--b--`, {
@@ -39,6 +42,19 @@ test('a person’s mail is a reply, whatever it talks about', async () => {
         ['Tell me more.', { From: 'postmaster@tidewater.example' }],
         ['Tell me more.', { 'Auto-Submitted': 'no', 'X-Auto-Response-Suppress': 'All' }],
         ['Tell me more.', { Precedence: 'bulk', 'List-Id': '<buyers.tidewater.example>' }],
+        ['Tell me more.', { 'Auto-Submitted': 'auto-generated', 'Resent-From': 'a@keel.example' }],
+        ['Tell me more.', { Subject: 'External: [Sales] RE: Out of office cover' }],
+        ['Tell me more.', { From: 'mdaemon@tidewater.example' }],
+        ['I’m on holiday with limited access to email. The 20th is fine.'],
+        ['We are turning away from paper and have an urgent need.', fresh('Re: Port calls')],
+        ['We have forty cabins.', fresh('Vacation homes: a quote')],
+        ['Do you offer them?', fresh('Automatic replies and auto-reply rules')],
+        ['Ada, it was good.', fresh('Read: your paper')],
+        ['I suppose this is an automated email. Ring me anyway.'],
+        ['This is an automotive firm, with no ships.'],
+        ['Hi Ada, we have received your message and will answer within 2 days.'],
+        ['Our carrier failed to deliver.', fresh('Trial', { From: 'Bounce Gym <jo@gym.example>' })],
+        ['My mail to bo@keel.example could not be delivered.', fresh('Delivery failure')],
     ];
     for (const [text, headers] of mails) {
         assert.equal(
@@ -60,9 +76,19 @@ test('an automatic reply is known by its headers, its subject or its form', asyn
             'Автоответ: Port calls',
             'Fuera de la oficina: Port calls',
             'Re: Port calls [Auto-Reply]',
+            'EXTERNAL: Automatski odgovor: Port calls',
+            'Parental leave Re: Port calls',
         ].map(Subject => ['…', { Subject }]),
         ['Ich bin nicht im Büro. In dringenden Fällen hilft Olu.', { 'In-Reply-To': null }],
         ['This is an automated response to your message.'],
+        ['I am on sick leave and will reply to your email when I return.'],
+        ['Your request has been received as ticket 4471.', fresh('[#4471] Port calls')],
+        ['This inbox is not monitored.', { From: 'no-reply@tidewater.example' }],
+        [
+            'At a fair.',
+            { Subject: 'Slow week Re: Delivery failures', 'Auto-Submitted': 'auto-replied' },
+        ],
+        ['At a fair.', { ...DAEMON, Subject: 'Slow week', 'X-Autoreply': 'yes' }],
     ];
     for (const [text, headers] of mails) {
         assert.equal(
@@ -83,6 +109,8 @@ test('receipts and feedback reports go by their standards', async () => {
         (await report('delivery-status', 'Action: delivered\nStatus: 2.0.0')).receipt,
         true,
     );
+    assert.equal((await classify('', fresh('[EXT] Läst: Port calls'))).receipt, true);
+    assert.equal((await classify('', { ...DAEMON, Subject: 'Relayed: Port calls' })).receipt, true);
     assert.deepEqual(await report('feedback-report', 'Feedback-Type: abuse'), {
         kind: 'complaint',
         permanent: false,
@@ -106,6 +134,12 @@ test('a failure is permanent, and an address dead, by the codes and words of the
     const notices = {
         '550 5.1.10 RESOLVER.ADR.RecipientNotFound': [true, true],
         'Sorry, no mailbox here by that name.': [true, true],
+        'Host antispam.tidewater.example said: 550 No such user': [true, true],
+        '550 5.4.1 Recipient address rejected: Access denied': [true, true],
+        '550-5.2.1 That account is\n550 5.2.1 disabled': [true, true],
+        'Diese Adresse wurde nicht gefunden.': [true, true],
+        '554 Client host not found': [true, false],
+        '452 4.2.2 Over quota\nSubject: What is new in 5.1.1': [false, false],
         '550 5.7.1 Blocked at 192.5.1.1': [true, false],
         '552 5.2.2 Mailbox full': [true, false],
         '550 Sender address rejected: User unknown': [true, false],
@@ -124,6 +158,11 @@ test('an opt-out is the sender’s own request, never our footer or theirs', asy
         'Hi Ada,\n\nSTOP.': true,
         'Not for us. Please remove me from your mailing list.': true,
         'Bitte keine weiteren E-Mails.': true,
+        'No budget. Unsubscribe.': true,
+        'If you could take me off\nyour list, thanks.': true,
+        'Monday.\n\nInes\nIf you no longer wish to receive emails, answer: unsubscribe me.': false,
+        'Gern.\n\nWenn Sie keine weiteren E-Mails wünschen, sagen Sie es uns.': false,
+        'Buyers tell us "stop emailing me". Can you help?': false,
         'Merci de me désinscrire.': true,
         [`Sounds good.\n\n> ${FOOTER.replace('\n', '\n> ')}`]: false,
         [FOOTER]: false,

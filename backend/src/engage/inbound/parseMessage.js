@@ -38,10 +38,12 @@ export const parseMessage = async bytes => {
     const text = body.slice(0, MAX_TEXT).replace(/\r\n?/g, '\n');
 
     return {
+        headerNames: mail.headers.map(({ key }) => key),
         has: name => valuesOf(name).length > 0,
         header: name => valuesOf(name).join('\n').slice(0, MAX_HEADER),
         from: mail.from?.address ?? '',
         fromName: mail.from?.name ?? '',
+        toName: mail.to?.[0]?.name ?? '',
         replyTo: mail.replyTo?.[0]?.address ?? '',
         subject: (mail.subject ?? '').slice(0, 1000),
         messageId: mail.messageId ?? '',

@@ -1,5 +1,5 @@
 import { clipText, emailKey } from '@tackline/domain';
-import { readFailure } from './failures.js';
+import { quotesStatus, readFailure } from './failures.js';
 import * as phrases from './phrases.js';
 import { rawBodyOf, valuesOf } from './signs.js';
 
@@ -7,7 +7,7 @@ const NOTICE_LENGTH = 12_000;
 
 /** Where a report's own text ends and the mail that it returns begins. */
 const RETURNED_MAIL =
-    /^[\s>|]{0,8}(received: from|return-path:|dkim-signature:|-{2,20}.{0,40}(original message|copy of the message))/im;
+    /^[\s>|]{0,8}(received: from|return-path:|dkim-signature:|-{2,20}.{0,40}(original message|returned m(ail|essage)|copy of the message))/im;
 
 /** RFC 5965 feedback that is not the recipient objecting. */
 const NO_OBJECTION = ['not-spam', 'auth-failure', 'dkim', 'virus'];
@@ -24,18 +24,24 @@ const asComplaint = (message, { reportType, report, subject, answersByHand }) =>
     return complains && { kind: 'complaint', optOut: !NO_OBJECTION.includes(type?.toLowerCase()) };
 };
 
-/** RFC 8098's read receipts, and RFC 3464's notices of a delivery that worked. */
-const asReceipt = (message, { reportType, report, lead, subject }) => {
+/** RFC 8098's read receipts, RFC 3464's notices of a delivery that worked, and their like. */
+const asReceipt = (message, signs) => {
+    const { reportType, report, lead, subject } = signs;
     const actions = valuesOf(report, 'action');
-    const isReceipt =
-        reportType === 'disposition-notification' ||
-        valuesOf(report, 'disposition').length > 0 ||
-        (lead !== subject && phrases.RECEIPT_PREFIX.test(lead)) ||
-        (actions.length > 0 && actions.every(each => /^(deliver|relayed|expanded)/i.test(each)));
-    return isReceipt && { kind: 'auto_reply', receipt: true };
+    const [disposition] = valuesOf(report, 'disposition');
+    // RFC 5429: a server's filter refuses a mail by reporting it as deleted.
+    const refused = signs.fromMailSystem && /deleted/i.test(disposition);
+    const labelled = lead !== subject ? !signs.greetsUs && !signs.converses : signs.fromMailSystem;
+    const isReceipt = actions.length
+        ? actions.every(each => /^(deliver|relayed|expanded)/i.test(each))
+        : reportType === 'disposition-notification' ||
+          Boolean(disposition) ||
+          (labelled && phrases.RECEIPT_PREFIX.test(lead));
+    return isReceipt && !refused && { kind: 'auto_reply', receipt: true };
 };
 
 const isBounce = (message, signs) => {
+    const { lead, opening, notice, answersByHand } = signs;
     if (
         signs.reportType?.endsWith('delivery-status') ||
         valuesOf(signs.report, '(?:action|final-recipient)').length > 0 ||
@@ -43,26 +49,37 @@ const isBounce = (message, signs) => {
     ) {
         return true;
     }
-    // A person may write about a failed delivery, and may be the postmaster. It takes two signs.
-    const inSubject = !signs.answersByHand && phrases.FAILURE_SUBJECT.test(signs.subject);
-    const inText = phrases.FAILURE_TEXT.test(signs.opening);
-    const soundsAway = !inSubject && !inText && phrases.SAYS_AWAY.test(signs.opening.slice(0, 400));
-    if (soundsAway || phrases.SAYS_AUTOMATIC.test(signs.lead)) {
+    const inLabel = signs.labels.some(label => phrases.FAILURE_SUBJECT.test(label));
+    const inSubject = inLabel || (!answersByHand && phrases.FAILURE_SUBJECT.test(signs.subject));
+    const inText = phrases.FAILURE_TEXT.test(notice) || phrases.NO_SUCH_MAILBOX.test(notice);
+    const soundsAway = signs.fromResponder || phrases.SAYS_AWAY.test(opening.slice(0, 400));
+    if (
+        phrases.SAYS_AUTOMATIC.test(lead) ||
+        (!inLabel && (phrases.SAYS_AWAY.test(lead) || (soundsAway && !inText)))
+    ) {
         return false;
     }
-    const byMachine = signs.noReturnPath || (signs.fromPostmaster && !signs.answersByHand);
-    const quotesServer =
-        /\b[45]\d\d[ -]|\b[45]\.\d\.\d/.test(signs.opening) && RETURNED_MAIL.test(message.text);
+    if (signs.fromMailSystem) {
+        return !answersByHand || inText || signs.noReturnPath;
+    }
+    if (signs.noReturnPath) {
+        return inSubject || inText || (signs.fromPostmaster && !signs.autoSubmitted);
+    }
+    // A person may write about a failed delivery, and may be the postmaster. It takes two signs.
+    const fromRole = signs.fromPostmaster || signs.fromNoReply;
+    const namesAddress = inText && notice.slice(0, 400).includes('@');
+    const quotesServer = namesAddress && quotesStatus(opening);
+    const returnsMail = RETURNED_MAIL.test(message.text) || Boolean(message.enclosed);
+    const readsAsNotice =
+        (fromRole && (inSubject || quotesServer || (inText && !answersByHand))) ||
+        (inSubject && inText && returnsMail) ||
+        (inLabel && namesAddress && !phrases.FIRST_PERSON.test(opening));
     return (
-        signs.fromMailSystem ||
-        (byMachine && (inSubject || inText)) ||
-        (signs.fromPostmaster && signs.noReturnPath && !signs.autoSubmitted) ||
-        (inSubject && signs.autoSubmitted) ||
-        (inSubject && inText && (quotesServer || Boolean(message.enclosed)))
+        (inLabel && signs.autoSubmitted) || (readsAsNotice && !signs.greetsUs && !signs.converses)
     );
 };
 
-const describeBounce = (message, { report, subject, opening }) => {
+const describeBounce = (message, { report, lead, opening }) => {
     const beforeReturned = text => text.slice(0, NOTICE_LENGTH).split(RETURNED_MAIL)[0];
     const diagnoses = valuesOf(report, 'diagnostic-code').map(each =>
         each.replace(/^[\w-]+; ?/, ''),
@@ -71,7 +88,7 @@ const describeBounce = (message, { report, subject, opening }) => {
     const actions = valuesOf(report, 'action');
     const delayed = actions.length
         ? actions.every(action => /^delayed/i.test(action))
-        : phrases.STILL_TRYING.test(`${subject.split(': ')[0]}: ${opening.slice(0, 400)}`);
+        : phrases.STILL_TRYING.test(`${lead}: ${opening.slice(0, 400)}`);
     const named = [
         ...valuesOf(report, '(?:final|original)-recipient'),
         ...message.header('x-failed-recipients').split(','),
