@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { MAX_IMPORT_ROWS, MAX_UPLOAD_BYTES, scoreCompany } from '@tackline/domain';
 import { guardCell, unguardCell } from '../../backend/src/transfer/csv.js';
@@ -190,6 +191,19 @@ test('Title is a deal’s name, a job title or an honorific', async () => {
     assert.equal((await first('contacts', 'Title,Name', 'Dr.,Ada Keel')).title, '');
 });
 
+test('a lone accent in English text, and a comma in a single column, stay as they are', async () => {
+    const names = [
+        'The Office of the Harbour and the Ship',
+        'José and the Team, Inc.',
+        'The Other One',
+    ];
+    const { records } = await readRecords(csvOf('Company', ...names), 'companies');
+    assert.deepEqual(
+        records.map(({ name }) => name),
+        names,
+    );
+});
+
 test('a file without a header keeps its first row, and asks for a check', async () => {
     const read = await readRecords(
         csvOf('Acme AB,http://acme.se', 'Company,https://company.se'),
@@ -200,6 +214,8 @@ test('a file without a header keeps its first row, and asks for a check', async 
         ['Acme AB acme.se', 'Company company.se'],
     );
     assert.deepEqual(read.questions, [{ about: 'columns' }]);
+    const [ada] = (await readRecords(csvOf('Ada,Keel,ada@acme.se'), 'contacts')).records;
+    assert.deepEqual([ada.name, ada.email], ['Ada Keel', 'ada@acme.se']);
 });
 
 test('every row is a record or is refused, with the line that it starts on', async () => {
@@ -231,6 +247,7 @@ test('every row is a record or is refused, with the line that it starts on', asy
 });
 
 test('a file that cannot be read is refused with its cause', async () => {
+    const hugeWorkbook = zipSync({ 'xl/1.xml': new Uint8Array(101 * 2 ** 20) }, { level: 1 });
     const oldWorkbook = Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(600)]);
     for (const [file, cause] of [
         [Buffer.alloc(0), /empty/],
@@ -240,6 +257,7 @@ test('a file that cannot be read is refused with its cause', async () => {
         [csvOf('Name,Size', 'A,1', '"B,2', 'C,3'), /quotation mark near line 3/],
         [csvOf('Employees,Country', '10,Spain'), /No column holds a name/],
         [csvOf('%PDF-1.7'), /isn’t a CSV or XLSX/],
+        [hugeWorkbook, /too large to open/],
         [oldWorkbook, /password or is in the old XLS format/],
         [workbookOf({ A: [['Name']] }).subarray(0, 200), /can’t be opened/],
     ]) {

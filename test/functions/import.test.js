@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { refuseIfSuppressed } from '../../backend/src/engage/suppressions.js';
 import { runJob } from '../../backend/src/jobs/runner.js';
 import { importRecords } from '../../backend/src/transfer/importing/importJob.js';
 import { csvOf, uploadTable } from '../support/transfer.js';
-import { importFile, resultOfJob, startImportOf } from '../support/transferJobs.js';
+import { exportFile, importFile, resultOfJob, startImportOf } from '../support/transferJobs.js';
 import {
     addCompany,
     addContact,
@@ -261,6 +262,23 @@ test('only the team’s owner can give rows to teammates, and only to their own'
         `Acme|${seller.uid}`,
         `Borealis|${owner.uid}`,
     ]);
+});
+
+test('an opt-out comes along from the old CRM, and no import undoes one', async () => {
+    const owner = await newOwner(services);
+    const file = optedOut =>
+        csvOf(
+            'Name,Email,Email Opt Out',
+            `Ada,Ada@acme.example,${optedOut}`,
+            'Kim,kim@acme.example,false',
+        );
+    await importFile(owner, 'contacts', file(true));
+    await importFile(owner, 'contacts', file(false));
+    await assert.rejects(refuseIfSuppressed(owner, 'ada@acme.example'), {
+        code: 'failed-precondition',
+    });
+    assert.deepEqual(await listed(owner, 'suppressions', 'email'), ['ada@acme.example']);
+    assert.match(String(await exportFile(owner, 'contacts')), /"Ada",.*"Yes"/);
 });
 
 test('an import does not start on dates that can be read two ways', async () => {

@@ -1,7 +1,7 @@
 import { hasNames } from './reader/columns.js';
 import { readFile } from './reader/readFile.js';
+import { badFile } from './reader/refusals.js';
 import { SHAPES } from './reader/shapes.js';
-import { badFile } from './reader/sheets.js';
 
 /**
  * Reads a CSV or XLSX file as new records of a kind, by the suggested mapping and before repeats

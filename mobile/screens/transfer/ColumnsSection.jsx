@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { countOf, IMPORT_FIELDS, matchesQuery } from '@tackline/domain';
+import { clipText, countOf, IMPORT_FIELDS, matchesQuery } from '@tackline/domain';
 import {
     ActionButton,
     AppText,
@@ -14,6 +14,7 @@ import SwitchRow from './SwitchRow';
 
 const SEARCH_FROM = 12;
 const COLUMNS_LISTED = 60;
+const EXAMPLE_LENGTH = 24;
 const LEFT_OUT = 'Not imported';
 
 const examplesOf = column => column.examples.join(', ') || 'Empty';
@@ -82,13 +83,14 @@ const ColumnsSection = ({ preview, choices, onChange }) => {
             <Card flush>
                 {shown.map(field => {
                     const [first, ...others] = (mapping[field] ?? []).map(index => columns[index]);
+                    const [example = ''] = [first, ...others].flatMap(each => each?.examples ?? []);
                     const more = others.length ? ` +${others.length}` : '';
                     return (
                         <OptionRow
                             key={field}
                             label={IMPORT_FIELDS[kind][field]}
                             value={first ? first.heading + more : LEFT_OUT}
-                            hint={[first, ...others].flatMap(column => column?.examples ?? [])[0]}
+                            hint={clipText(example, EXAMPLE_LENGTH)}
                             opens
                             onPress={() => setEditing(field)}
                         />

@@ -12,6 +12,7 @@ const DateOrderSection = ({ question: { column, example, readings }, value, onCh
                     key={order}
                     label={formatDay(readings[order])}
                     hint={hint}
+                    icon="calendar"
                     selected={order === value}
                     onPress={() => onChange(order)}
                 />

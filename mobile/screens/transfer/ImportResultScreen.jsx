@@ -9,6 +9,7 @@ import {
     ScrollBody,
     Section,
     StatTile,
+    StepDots,
 } from '../../components';
 import { useJob } from '../../src/api/jobs';
 import { useShareCsv, useTransferActions } from '../../src/api/transfer';
@@ -23,6 +24,7 @@ const TITLE = 'Import';
 const Running = ({ job }) => (
     <Page title={TITLE}>
         <ScrollBody gap={12}>
+            <StepDots step={2} count={3} />
             <EmptyState icon="cloud-upload" title="Importing…" hint={job.input.fileName} />
             <JobProgress job={job} label="Import progress" starting="Reading the file…" />
             <Notice text="You can leave this screen or close the app. The import carries on." />

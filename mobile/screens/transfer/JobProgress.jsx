@@ -1,21 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@tackline/domain';
 import { AppText, Meter } from '../../components';
 
-/** How far a job has come. `starting` is what it is doing until it knows its size. */
+/** How far a job has come. `starting` is what it is doing until it has got somewhere. */
 const JobProgress = ({ job, label, starting }) => {
     const { done, total } = job?.progress ?? {};
+    const share = done ? Math.min(done / total, 1) : undefined;
     return (
         <View style={styles.progress}>
-            <Meter
-                label={label}
-                share={total ? Math.min(done / total, 1) : undefined}
-                tone="purple"
-            />
-            <AppText kind="small" center aria-live="polite">
-                {total
-                    ? `${formatCount(Math.min(done, total))} of ${formatCount(total)} records`
-                    : starting}
+            <Meter label={label} share={share} tone="purple" />
+            <AppText kind="small" center>
+                {share ? `${Math.floor(share * 100)}% done` : starting}
             </AppText>
         </View>
     );

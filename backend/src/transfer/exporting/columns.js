@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+    addressIdOf,
     COLLECTION_OF_TYPE,
     dayOf,
     idField,
@@ -40,6 +41,10 @@ const yesOrNo = flag => (flag ? 'Yes' : 'No');
 const CELLS = {
     named: ({ named }) => yesOrNo(named),
 
+    optedOut: ({ email }, { find }) => {
+        const listed = email && find('suppressions', addressIdOf(email));
+        return yesOrNo(listed && listed.cause !== 'bounced');
+    },
     owner: ({ ownerId }, { find }) => find('members', ownerId)?.email,
     companyName: ({ companyId }, { find }) => find('companies', companyId)?.name,
     companyDomain: ({ companyId }, { find }) => find('companies', companyId)?.domain,
@@ -69,6 +74,7 @@ export const relationsOf = record =>
     [
         ['members', record.ownerId],
         ['companies', record.companyId],
+        ['suppressions', record.email && addressIdOf(record.email)],
         targetOf(record),
         ...(record.contactIds ?? []).map(id => ['contacts', id]),
     ].filter(([collection, id]) => collection && v.is(idField(), id));

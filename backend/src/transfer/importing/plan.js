@@ -70,8 +70,9 @@ export const planImport = async (context, { kind, rows }, choices) => {
     const kept = planned.filter((row, index) => {
         const first = planned[identities[index].repeats];
         if (first) {
-            // So that the repeated company's contacts and deals still find it.
+            // A repeated company's deals must still find it, and an opt-out must still count.
             first.externalIds.push(...row.externalIds);
+            first.values.optedOut ||= row.values.optedOut;
             problems.push(repeatProblem(kind, row, first));
         }
         return !first;

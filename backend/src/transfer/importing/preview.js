@@ -35,7 +35,7 @@ export const readUpload = async (context, key, choices) => {
 export const obstacleIn = ({ rowCount, rows, questions }, choices) => {
     if (!rows.length) {
         return rowCount
-            ? 'No row can be imported. Choose the column that holds the names.'
+            ? 'No row can be imported. Check the problems and the columns.'
             : 'This file has column names but no rows.';
     }
     return !choices.dateOrder && questions.some(({ about }) => about === 'dateOrder')

@@ -1,5 +1,6 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { chunk, companyCopies, recordOf } from '@tackline/domain';
+import { addressIdOf, chunk, companyCopies, recordOf } from '@tackline/domain';
+import { suppressAddress } from '../../engage/suppressions.js';
 import { FOLDER_LIFE_MS } from '../folders.js';
 import { CHANGES, differences } from './changes.js';
 
@@ -79,6 +80,13 @@ const notesOn = async (context, transaction, ids) => {
     return found.flatMap(({ docs }) => docs.map(recordOf));
 };
 
+/** The addresses that opted out in the old CRM and are not yet on the team's list. */
+const newOptOuts = async (context, transaction, rows) => {
+    const emails = rows.flatMap(({ values }) => (values.optedOut && values.email) || []);
+    const listed = await context.findAll('suppressions', emails.map(addressIdOf), transaction);
+    return emails.filter((email, index) => !listed[index] || listed[index].cause === 'bounced');
+};
+
 const withStored = async ({ context, fallbackId }, transaction, { collection, rows }) => {
     const placeOf = row => (collection === 'companies' ? null : (row.companyId ?? fallbackId));
     const companyIds = [...new Set(rows.map(placeOf))].filter(Boolean);
@@ -111,6 +119,9 @@ export const writePart = (setting, receiptId, part) =>
         const rows = all.filter(({ line, stored }) => line || !stored);
         const moving = rows.filter(movesCompany).map(({ id }) => id);
         const notes = await notesOn(context, transaction, moving);
+        for (const email of await newOptOuts(context, transaction, rows)) {
+            suppressAddress(context, transaction, email);
+        }
 
         const receipt = { counts: {}, problems: [], staleCompanyIds: [] };
         for (const row of rows) {

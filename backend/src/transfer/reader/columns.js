@@ -22,6 +22,8 @@ const isCode = text => /^\S*\d\S*\d\S*\d\S*$/.test(text);
 
 const isOwnSites = texts => texts.some(normalizeDomain) && !isDirectoryColumn(texts);
 
+const holdsSingleWords = ({ texts }) => mostly(texts, text => /^[\p{L}'’-]+$/u.test(text));
+
 const isFlags = texts => mostly(texts, isReadBy(readFlag));
 
 /** What the values must look like under a heading that can mean several things. */
@@ -137,6 +139,10 @@ export const suggestMapping = (kind, columns) => {
                 (MUST_HOLD[field]?.(texts) ?? true),
         );
     }
+    if (guessed && kind === 'contacts' && mapping.name) {
+        const [first, last] = columns.slice(mapping.name[0]);
+        take('lastName', column => column === last && [first, last].every(holdsSingleWords));
+    }
     // A record's page in a directory or on LinkedIn tells namesakes apart, as an id would.
     if (kind === 'companies' || kind === 'contacts') {
         take(
@@ -180,8 +186,9 @@ export const guessKind = columns => {
     // A list of companies may name a person to write to, but it gives firmographics and no job title.
     const hasFirmFacts =
         person.industry || person.employees || (person.companyDomain && !person.companyName);
+    const hasJob = person.title && (person.email || person.companyName || !person.industry);
     const reachable = person.email || (person.phone && person.companyName);
-    return hasPeople || (person.name && (person.title || (reachable && !hasFirmFacts)))
+    return hasPeople || (person.name && (hasJob || (reachable && !hasFirmFacts)))
         ? 'contacts'
         : 'companies';
 };

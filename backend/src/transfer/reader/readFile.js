@@ -1,7 +1,8 @@
 import { formatCount, IMPORT_FIELDS, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@tackline/domain';
 import { describeColumns, fitOf, guessKind, suggestMapping } from './columns.js';
+import { badFile, tooManyRows } from './refusals.js';
 import { readRows } from './rows.js';
-import { badFile, readSheets, tooManyRows } from './sheets.js';
+import { readSheets } from './sheets.js';
 import { findTable } from './table.js';
 
 const openSheet = (sheet, choices) => {

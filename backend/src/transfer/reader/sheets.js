@@ -1,28 +1,14 @@
-import {
-    formatCount,
-    formatFileSize,
-    MAX_IMPORT_COLUMNS,
-    MAX_IMPORT_ROWS,
-    uploadSizeProblem,
-} from '@tackline/domain';
+import { isUtf8 } from 'node:buffer';
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, uploadSizeProblem } from '@tackline/domain';
 import { Refusal } from '../../core/Refusal.js';
+import { badFile, tooManyRows } from './refusals.js';
 import { HEADER_SEARCH_ROWS, tableLikeness } from './table.js';
+import { readWorkbook } from './workbook.js';
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const MAX_UNPACKED_BYTES = 160 * 1024 * 1024;
+// The first occurs in no file. It wins for a single column, whose commas are part of its values.
+const SEPARATORS = ['\x1f', ',', ';', '\t', '|'];
 // Room for the title, header and footer rows, which do not count towards the limit.
 const MAX_LINES = MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS;
-
-export const badFile = message => new Refusal('invalid-argument', message, { reason: 'bad_file' });
-
-export const tooManyRows = () =>
-    badFile(
-        `This file has more than ${formatCount(MAX_IMPORT_ROWS)} rows. Split it and import each part.`,
-    );
-
-const notATable = () => badFile('This isn’t a CSV or XLSX file.');
-
-const isFilled = ({ cells }) => cells.some(cell => cell.trim());
 
 const breaksIn = cells =>
     cells.reduce((sum, cell) => sum + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
@@ -36,7 +22,9 @@ const splitRows = (parse, text, options) =>
         skip_empty_lines: true,
         ignore_last_delimiters: MAX_IMPORT_COLUMNS + 1,
         on_record: (cells, { lines }) =>
-            isFilled({ cells }) ? { line: lines - breaksIn(cells), cells } : null,
+            cells.some(cell => /[^\s,;|]/.test(cell))
+                ? { line: lines - breaksIn(cells), cells }
+                : null,
         ...options,
     });
 
@@ -61,7 +49,8 @@ const readCsv = async bytes => {
         import('iconv-lite'),
         import('csv-parse/sync'),
     ]);
-    const encoding = detect(bytes);
+    // Asked about English UTF-8 with an accent or two, chardet answers Latin-1.
+    const encoding = isUtf8(bytes) ? 'utf8' : detect(bytes);
     if (!iconv.encodingExists(encoding)) {
         throw badFile('This file’s text encoding isn’t supported. Save it as CSV UTF-8.');
     }
@@ -92,39 +81,6 @@ const readCsv = async bytes => {
     return [{ name: '', rows }];
 };
 
-const textOfCell = cell => {
-    if (cell instanceof Date) {
-        return cell.toJSON()?.replace('T00:00:00.000Z', '') ?? '';
-    }
-    // A fourth decimal keeps 12.345 from being read as twelve thousand.
-    return typeof cell === 'number' ? String(cell).replace(/\.\d{3}$/, '$&0') : String(cell ?? '');
-};
-
-const readWorkbook = async bytes => {
-    const [{ unzipSync }, { default: readExcelFile }] = await Promise.all([
-        import('fflate'),
-        import('read-excel-file/universal'),
-    ]);
-    let unpacked = 0;
-    unzipSync(bytes, {
-        filter: entry => {
-            unpacked += entry.originalSize;
-            return false;
-        },
-    });
-    if (unpacked > MAX_UNPACKED_BYTES) {
-        throw badFile(
-            `This workbook unpacks to more than ${formatFileSize(MAX_UNPACKED_BYTES)}. Save the sheet as CSV.`,
-        );
-    }
-    return (await readExcelFile(bytes)).map(({ sheet, data }) => ({
-        name: sheet,
-        rows: data
-            .map((cells, index) => ({ line: index + 1, cells: cells.map(textOfCell) }))
-            .filter(isFilled),
-    }));
-};
-
 const refuseDamaged = error => {
     throw error instanceof Refusal
         ? error
@@ -147,7 +103,7 @@ export const readSheets = async input => {
     const zipped = ['xlsx', 'xlsm', 'zip'].includes(ext);
     // Only these, since text can begin like many a rarer format: "BMW,…" reads as a bitmap.
     if (['pdf', 'docx', 'ods', 'png', 'jpg', 'xml', 'vcf', 'gz'].includes(ext)) {
-        throw notATable();
+        throw badFile('This isn’t a CSV or XLSX file.');
     }
     const sheets = await (zipped ? readWorkbook(bytes).catch(refuseDamaged) : readCsv(bytes));
     const filled = sheets.filter(({ rows }) => rows.length);

@@ -10,7 +10,7 @@ const CUSTOMER = 'customer name, client name, customer, client, kunde, cliente';
 const SITE = `domain, domain name, primary domain, website, website url, website domain, web address,
     homepage, homepage url, webseite, site web, sitio web, webbplats, hemsida`;
 const INDUSTRY = `industry, primary industry, industries, gics sector, sector, vertical, category,
-    gics sub industry, sub industry, branche, secteur, industria, setor, bransch`;
+    gics sub industry, sub industry, market, branche, secteur, industria, setor, bransch`;
 const EMPLOYEES = `employees, number of employees, no of employees, num employees, employee count,
     full time employees, headcount, company size, team size, employee range, size range, staff,
     mitarbeiter, mitarbeiterzahl, effectif, empleados, funcionarios, anstallda`;
@@ -67,7 +67,7 @@ export const VOCABULARY = {
             shipping country, land, pays, pais, paese, region`,
         ),
         city: list(
-            `headquarters location, hq location, headquarters, hq, office location, location, city,
+            `headquarters location, hq location, headquarters, hq, office location, location, locality, city,
             billing city, hq city, headquarters city, town, ort, stadt, ville, ciudad, cidade`,
         ),
         state: list(
