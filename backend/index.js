@@ -18,5 +18,6 @@ export const {
     readInboxes,
     sweepSends,
     sweepJobs,
+    sweepTransferFolders,
     sweepUploads,
 } = createFunctions(() => createServices(process.env), { secrets: registry.secrets });
