@@ -14,11 +14,15 @@ const ordered = ([fieldPath, direction]) => ({
     order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
 });
 
-/** An index lists the equality fields, then the order, then other ranges and summed fields. */
+/**
+ * An index lists the equality fields, then the order, then other ranges by name and in the order's
+ * last direction, then summed fields.
+ */
 const indexFields = (filters, orderBy, sums) => {
     const isRange = ([, operator]) => RANGES.includes(operator);
     const equalities = filters.filter(filter => !isRange(filter)).sort();
-    const rest = [...orderBy, ...filters.filter(isRange).sort(), ...sums.map(field => [field])];
+    const ranges = filters.filter(isRange).map(([field]) => [field, orderBy.at(-1)?.[1]]);
+    const rest = [...orderBy, ...ranges.sort(), ...sums.map(field => [field])];
     const fields = [
         ...equalities.map(([fieldPath, operator]) =>
             operator.startsWith('array')

@@ -2,6 +2,9 @@
 // composite index, is declared with defineQuery. One declaration builds the Firestore query,
 // evaluates it on the phone's own copy, and yields its indexes.
 
+/** How many values Firestore takes in an `in` or `array-contains-any` filter. */
+export const MAX_IN_VALUES = 30;
+
 const isSet = value => value !== null && value !== undefined;
 
 const TESTS = {

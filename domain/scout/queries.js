@@ -38,6 +38,11 @@ export const namedAccountsQuery = defineQuery({
     orderBy: BY_NAME,
 });
 
+export const companiesWithDomainsQuery = defineQuery({
+    collection: 'companies',
+    where: { domains: ['domain', 'in'] },
+});
+
 export const companyContactsQuery = defineQuery({
     collection: 'contacts',
     where: { companyId: ['companyId', '=='] },

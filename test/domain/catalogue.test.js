@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { compareBySpec, defineQuery, matchesSpec } from '@tackline/domain';
+import * as domain from '@tackline/domain';
+import { registry } from '../../backend/src/areas.js';
 import { buildIndexFile, indexesFor } from '../../backend/tools/indexes.js';
+
+const { compareBySpec, defineQuery, matchesSpec } = domain;
 
 const query = defineQuery({
     collection: 'opportunities',
@@ -16,6 +19,20 @@ test('firestore.indexes.json serves the catalogue (`npm run indexes` rewrites it
     assert.deepEqual(JSON.parse(file), buildIndexFile());
 });
 
+test('the indexes stay within a database’s quota, and no query names an unindexed field', () => {
+    const { indexes, fieldOverrides } = buildIndexFile();
+    assert.ok(indexes.length <= 200 && fieldOverrides.length <= 200);
+
+    const unindexed = Object.values(domain)
+        .flatMap(entry => entry?.definition ?? [])
+        .flatMap(({ collection, where, optional, orderBy }) =>
+            [...Object.values({ ...where, ...optional }), ...orderBy].filter(([field]) =>
+                registry.unindexed[collection.split('/').pop()]?.includes(field),
+            ),
+        );
+    assert.deepEqual(unindexed, []);
+});
+
 test('a query needs an index for each choice of its optional filters', () => {
     assert.deepEqual(
         indexesFor(query.definition).map(index =>
@@ -23,7 +40,7 @@ test('a query needs an index for each choice of its optional filters', () => {
         ),
         [
             ['stage ASCENDING', 'updatedAt DESCENDING'],
-            ['stage ASCENDING', 'updatedAt DESCENDING', 'amount ASCENDING'],
+            ['stage ASCENDING', 'updatedAt DESCENDING', 'amount DESCENDING'],
         ],
     );
 });

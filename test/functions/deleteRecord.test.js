@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { registry } from '../../backend/src/areas.js';
 import {
     addCompany,
     addContact,
@@ -29,4 +30,30 @@ test('a delete waits for a teammate’s deal, then takes the children and leaves
         'contacts',
         'opportunities',
     ]);
+});
+
+/** Deletes a company, at which `add` makes a record once the delete has read its children. */
+const deleteWhileAdding = async add => {
+    let adding;
+    const hook = (context, company) => () => (adding ??= add(owner, company));
+    const beforeDelete = collection => (collection === 'companies' ? [hook] : []);
+    const owner = await newOwner(isolatedServices({ registry: { ...registry, beforeDelete } }));
+    const { id } = await addCompany(owner, { name: 'Acme' });
+    return owner.call('deleteRecord', { collection: 'companies', id });
+};
+
+test('a record that is added during a delete is never left without its company', async () => {
+    const { deleted } = await deleteWhileAdding((owner, company) =>
+        addContact(owner, company, { name: 'Ines' }),
+    );
+    assert.deepEqual(
+        deleted.map(each => each.collection),
+        ['contacts', 'companies'],
+    );
+    await assert.rejects(
+        deleteWhileAdding(async (owner, company) =>
+            addDeal(await newSeller(owner), company, { name: 'Pilot' }),
+        ),
+        /Ben Sheet has a deal/,
+    );
 });

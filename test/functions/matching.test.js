@@ -5,8 +5,10 @@ import { bestMatch, icpsQuery, MATCH_THRESHOLD } from '@tackline/domain';
 import { contextFor } from '../../backend/src/core/context.js';
 import { candidateSpecs } from '../../backend/src/scout/candidates.js';
 import { writeDirectory } from '../../backend/src/scout/directory.js';
-import { matchCompanies } from '../../backend/src/scout/matching.js';
+import { matchCompanies } from '../../backend/src/scout/matchJob.js';
 import { loft, lofts, match, SAILS, scoutingTeam, snapshotOf } from './scoutWorld.js';
+import { csvOf } from '../support/transfer.js';
+import { importFile } from '../support/transferJobs.js';
 import { addCompany, addContact, addDeal, addIcp, allRecords } from '../support/world.js';
 
 const scoresOf = companies =>
@@ -168,4 +170,66 @@ test('the directory updates unowned companies, and never an owned one’s facts'
     for (const children of [contacts, signals]) {
         assert.deepEqual(children.map(each => each.companyName).sort(), ['Loft 0', 'Renamed']);
     }
+});
+
+test('a company that got its domain after it was made is not copied or added again', async () => {
+    const owner = await scoutingTeam([loft(0), loft(1, { region: 'Peru' })], { icp: null });
+    await importFile(
+        owner,
+        'contacts',
+        csvOf('Name,Company', 'Omar Rigg,Loft 0', 'Pia Tack,Loft 1'),
+    );
+    await importFile(
+        owner,
+        'companies',
+        csvOf('Company name,Website', 'Loft 0,loft0.example', 'Loft 1,loft1.example'),
+    );
+    const ids = (await allRecords(owner, 'companies')).map(({ id }) => id);
+    await addIcp(owner, SAILS);
+    await match(owner);
+    const added = await owner.call('addCompany', { name: 'Loft', domain: 'loft0.example' });
+
+    const { companies, contacts } = await snapshotOf(owner);
+    assert.deepEqual(
+        companies.map(({ id }) => id),
+        ids,
+    );
+    assert.ok(ids.includes(added.id));
+    assert.deepEqual(
+        contacts
+            .filter(({ name }) => name === 'Ines Berg')
+            .map(each => each.companyId)
+            .sort(),
+        ids,
+    );
+});
+
+test('a saved person or suggestion that an import moved to another company stays there', async () => {
+    const owner = await scoutingTeam([loft(0)]);
+    const {
+        contacts: [person],
+        opportunities: [deal],
+    } = await snapshotOf(owner);
+    await owner.call('setScoutStatus', { type: 'opportunity', id: deal.id, status: 'saved' });
+    await importFile(
+        owner,
+        'contacts',
+        csvOf('Name,Email,Company', `Ines Berg,${person.email},Spar`),
+    );
+    await importFile(
+        owner,
+        'opportunities',
+        csvOf('Deal name,Tackline ID,Company', `Refit,${deal.id},Spar`),
+    );
+    const moved = () =>
+        Promise.all([owner.get('contacts', person.id), owner.get('opportunities', deal.id)]);
+    const before = await moved();
+
+    await writeDirectory(owner, [loft(0, { employees: 41 })]);
+    await match(owner);
+    assert.deepEqual(
+        before.map(each => each.companyName),
+        ['Spar', 'Spar'],
+    );
+    assert.deepEqual(await moved(), before);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Query } from 'firebase-admin/firestore';
 import { BLOCKS } from '../../backend/src/search/blocks.js';
 import { findPassages, readPassages, writePassages } from '../../backend/src/search/passages.js';
 import { countReads } from '../support/countReads.js';
@@ -70,6 +71,25 @@ test('in a large library, the reads stay bounded and common words still find the
     );
     assert.equal(result[0].title, 'Rollout');
     assert.ok(reads <= 130, `${reads} reads`);
+});
+
+test('a long question to 30 named documents stays within the 100 filters of a query', async t => {
+    const owner = await newOwner(isolatedServices());
+    const question = 'anchor boom cleat dinghy ensign fender';
+    const { id } = await addIndexedDocument(owner, 'Glossary', question);
+    const [block] = (await owner.collection(BLOCKS).get()).docs;
+    await Promise.all(Array.from({ length: 90 }, () => owner.collection(BLOCKS).add(block.data())));
+
+    const filters = new Map();
+    const { where } = Query.prototype;
+    t.mock.method(Query.prototype, 'where', function counted(...filter) {
+        const query = where.apply(this, filter);
+        filters.set(query, (filters.get(this) ?? 0) + 1);
+        return query;
+    });
+    const documentIds = [id, ...Array.from({ length: 29 }, (unused, index) => `other${index}`)];
+    assert.equal((await findPassages(owner, question, { documentIds }))[0].title, 'Glossary');
+    assert.ok(Math.max(...filters.values()) * documentIds.length < 100);
 });
 
 test('passages stay within the team and the named documents', async () => {

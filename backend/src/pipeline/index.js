@@ -1,5 +1,3 @@
 import { unlinkContact } from './unlinkContact.js';
 
-export default {
-    beforeDelete: { contacts: (context, contact) => () => unlinkContact(context, contact) },
-};
+export default { beforeDelete: { contacts: unlinkContact } };

@@ -1,16 +1,18 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { recordOf } from '@tackline/domain';
+import { dealsWithContactQuery } from '@tackline/domain';
+import { refuseIfTeammates } from '../records/teammates.js';
 
-/** Takes a deleted contact off every deal, so that deal health counts only people who exist. */
+/** A deleted contact comes off its owner's deals, so that deal health counts only people who exist. */
 export const unlinkContact = async (context, contact) => {
-    const { docs } = await context
-        .collection('opportunities')
-        .where('contactIds', 'array-contains', contact.id)
-        .get();
-    const without = { contactIds: FieldValue.arrayRemove(contact.id) };
-    await Promise.all(
-        docs.map(deal =>
-            deal.ref.update(context.serverPatch('opportunities', recordOf(deal), without)),
-        ),
-    );
+    const deals = await context.list(dealsWithContactQuery({ contactId: contact.id }));
+    await refuseIfTeammates(context, deals, deal => `${contact.name} on the deal “${deal.name}”`);
+    return () =>
+        Promise.all(
+            deals.map(({ id }) =>
+                context.ref('opportunities', id).update({
+                    contactIds: FieldValue.arrayRemove(contact.id),
+                    syncedAt: FieldValue.serverTimestamp(),
+                }),
+            ),
+        );
 };

@@ -13,3 +13,8 @@ export const writeTombstone = (context, writer, collection, record, cause = 'del
             expiresAt: Timestamp.fromMillis(context.now() + TOMBSTONE_LIFE_MS),
         }),
     );
+
+export const deleteWithTombstone = (context, writer, collection, record, precondition = {}) => {
+    writer.delete(context.ref(collection, record.id), precondition);
+    writeTombstone(context, writer, collection, record);
+};

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { activityAbout, idField, manualCompanySchema } from '@tackline/domain';
 import { companyIdFor } from '../core/ids.js';
+import { entryIdOf, findHeldCompanies } from './companies.js';
 import { reconcileNow, refreshCompanies } from './reconcile.js';
 import { getClaimable } from './status.js';
 
 /** Makes a company the caller's named account, creating it from `facts` if the team lacks it. */
-const claimAsNamed = async (context, transaction, { id, name }, facts) => {
-    const entry = await context.find('directory', id);
+const claimAsNamed = async (context, transaction, company, facts) => {
+    const { id, name } = company;
+    const entry = await context.find('directory', entryIdOf(company));
     const fields = { ...facts, named: true, status: 'saved', ownerId: context.uid };
     await reconcileNow(context, transaction, [{ id, entry, fields }]);
     context.logActivity(
@@ -25,7 +27,7 @@ export const addCompany = {
     run: (context, facts) =>
         context.db.runTransaction(async transaction => {
             const id = companyIdFor(facts);
-            const held = await context.find('companies', id, transaction);
+            const [held] = await findHeldCompanies(context, [{ id, ...facts }], transaction);
             if (!held) {
                 const manual = { ...facts, source: 'manual' };
                 const entry = await claimAsNamed(context, transaction, { id, ...facts }, manual);
@@ -34,7 +36,7 @@ export const addCompany = {
             if (!held.ownerId || (held.ownerId === context.uid && !held.named)) {
                 await claimAsNamed(context, transaction, held);
             }
-            return { id, outcome: 'existing' };
+            return { id: held.id, outcome: 'existing' };
         }),
 };
 

@@ -3,12 +3,11 @@ import {
     directoryByFactQuery,
     directoryByPairQuery,
     directoryKeysFor,
+    MAX_IN_VALUES,
 } from '@tackline/domain';
 
-const KEYS_PER_QUERY = 30;
-
 const specsFor = (query, keys, size) =>
-    chunk(keys, KEYS_PER_QUERY).map(group => query({ keys: group, ...size }));
+    chunk(keys, MAX_IN_VALUES).map(group => query({ keys: group, ...size }));
 
 /** Queries that between them find every directory entry that scores 50 or more for an ICP. */
 export const candidateSpecs = icp => {

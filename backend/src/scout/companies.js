@@ -1,4 +1,4 @@
-import { bestMatch, companyCopies } from '@tackline/domain';
+import { bestMatch, companiesWithDomainsQuery, companyCopies } from '@tackline/domain';
 
 export const UNKNOWN_FACTS = {
     domain: null,
@@ -34,3 +34,20 @@ export const newContact = (context, company, fields) =>
         ...fields,
         ...companyCopies(company),
     });
+
+// A company's id is its domain, unless it was imported without one and got it from a later file.
+
+export const entryIdOf = company => company.domain ?? company.id;
+
+/** For each of up to 30 `{ id, domain }`, the team's company or null. */
+export const findHeldCompanies = async (context, wanted, transaction) => {
+    const ids = wanted.map(({ id }) => id);
+    const byId = await context.findAll('companies', ids, transaction);
+    const domains = wanted.flatMap(({ domain }, index) => (domain && !byId[index] ? domain : []));
+    const others = domains.length
+        ? await context.list(companiesWithDomainsQuery({ domains }), null, transaction)
+        : [];
+    return wanted.map(
+        ({ domain }, index) => byId[index] ?? others.find(each => each.domain === domain) ?? null,
+    );
+};

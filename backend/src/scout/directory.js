@@ -1,95 +1,24 @@
-import {
-    chunk,
-    COMPANY_FACTS,
-    directoryKeysOf,
-    emailKey,
-    normalizeDomain,
-    textKey,
-} from '@tackline/domain';
-import { companyIdFor, stableId } from '../core/ids.js';
-import { UNKNOWN_FACTS } from './companies.js';
+import { chunk, MAX_IN_VALUES, normalizeDomain, textKey } from '@tackline/domain';
+import { companyIdFor } from '../core/ids.js';
+import { inCommits, INDEXED_VALUE_BYTES } from '../records/commits.js';
+import { mergeEntry } from './directoryEntry.js';
 import { createTally, noteDirectoryChange } from './directorySummary.js';
-import { newestFirst, signalsFrom, unseenSignals } from './signals.js';
 
-// An entry carries its people and signals, so that matching reads one document per company.
-export const MAX_PEOPLE = 1000;
-export const MAX_SIGNALS = 100;
-const ENTRIES_PER_WRITE = 250;
+export { createPeopleIndex } from './people.js';
 
-const PERSON_FIELDS = ['name', 'title', 'email', 'phone'];
+const ENTRIES_PER_READ = 250;
 
-/** A blank cell in a later file does not erase what an earlier one said. */
-const filledIn = (row, fields) =>
-    Object.fromEntries(
-        fields.filter(field => (row[field] ?? '') !== '').map(field => [field, row[field]]),
-    );
-
-/** Finds among `people` the one with a person's address or, where either has none, their name. */
-export const createPeopleIndex = people => {
-    const byEmail = new Map();
-    const byName = new Map();
-    const add = person => {
-        byName.set(textKey(person.name), person);
-        if (person.email) {
-            byEmail.set(emailKey(person.email), person);
-        }
-    };
-    people.forEach(add);
-    const find = ({ name, email }) => {
-        const namesake = byName.get(textKey(name));
-        return byEmail.get(emailKey(email ?? '')) ?? (email && namesake?.email ? null : namesake);
-    };
-    return { add, find };
-};
-
-const mergePeople = (held = [], rows = []) => {
-    const people = held.map(person => ({ ...person }));
-    const index = createPeopleIndex(people);
-    const overflow = [];
-    for (const row of rows) {
-        const known = index.find(row);
-        if (!known && people.length >= MAX_PEOPLE) {
-            overflow.push(row);
-            continue;
-        }
-        const person = known ?? { key: stableId(row.email || row.name) };
-        index.add(Object.assign(person, filledIn(row, PERSON_FIELDS)));
-        if (!known) {
-            people.push(person);
-        }
-    }
-    return { people, overflow };
-};
-
-const mergeSignals = (held = [], rows = [], now) =>
-    [...held, ...unseenSignals(held, signalsFrom(rows, now))]
-        .sort(newestFirst)
-        .slice(0, MAX_SIGNALS);
-
-/** A directory entry after a change. Its `stamp` tells a team whether its copy is current. */
-export const mergeEntry = (stored, change, now) => {
-    const { people, overflow } = mergePeople(stored?.people, change.people);
-    const signals = mergeSignals(stored?.signals, change.signals, now);
-    const facts = {
-        ...UNKNOWN_FACTS,
-        ...stored,
-        ...filledIn(change, ['domain', ...COMPANY_FACTS]),
-    };
-    const stamp = stableId(
-        COMPANY_FACTS.map(field => facts[field]),
-        people.map(person => PERSON_FIELDS.map(field => person[field])),
-        signals.map(signal => signal.key),
-    );
-    const keys = { nameKey: textKey(facts.name), ...directoryKeysOf(facts) };
-    return { entry: { ...facts, ...keys, people, signals, stamp }, overflow };
-};
+const entryBytes = entry =>
+    Buffer.byteLength(JSON.stringify(entry)) +
+    (Object.keys(entry).length + entry.factKeys.length + entry.pairKeys.length) *
+        INDEXED_VALUE_BYTES;
 
 /** Applies `[id, change]` pairs, and writes the entries that differ. Gives people left out. */
 const changeEntries = async (services, changes, onProgress) => {
     const { db } = services;
     const leftOut = [];
     let done = 0;
-    for (const group of chunk(changes, ENTRIES_PER_WRITE)) {
+    for (const group of chunk(changes, ENTRIES_PER_READ)) {
         const snapshots = await db.getAll(...group.map(([id]) => db.doc(`directory/${id}`)));
         const entries = new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
         const tally = createTally();
@@ -105,10 +34,12 @@ const changeEntries = async (services, changes, onProgress) => {
                 changed.add(id);
             }
         }
-        if (changed.size) {
+        for (const ids of inCommits(changed, id => entryBytes(entries.get(id)))) {
             const batch = db.batch();
-            changed.forEach(id => batch.set(db.doc(`directory/${id}`), entries.get(id)));
+            ids.forEach(id => batch.set(db.doc(`directory/${id}`), entries.get(id)));
             await batch.commit();
+        }
+        if (changed.size) {
             await noteDirectoryChange(services, tally);
         }
         done += group.length;
@@ -128,7 +59,7 @@ export const writeDirectory = async (services, companies, onProgress) => {
 
 const entriesByName = async ({ db }, nameKeys) => {
     const found = new Map();
-    for (const group of chunk([...new Set(nameKeys)].filter(Boolean), 30)) {
+    for (const group of chunk([...new Set(nameKeys)].filter(Boolean), MAX_IN_VALUES)) {
         const query = db.collection('directory').where('nameKey', 'in', group);
         for (const entry of (await query.select('domain', 'nameKey').get()).docs) {
             const name = entry.get('nameKey');
@@ -140,7 +71,7 @@ const entriesByName = async ({ db }, nameKeys) => {
 
 const existingIds = async ({ db }, ids) => {
     const found = new Set();
-    for (const group of chunk([...new Set(ids)].filter(Boolean), ENTRIES_PER_WRITE)) {
+    for (const group of chunk([...new Set(ids)].filter(Boolean), ENTRIES_PER_READ)) {
         const refs = group.map(id => db.doc(`directory/${id}`));
         const entries = await db.getAll(...refs, { fieldMask: ['domain'] });
         entries.filter(entry => entry.exists).forEach(entry => found.add(entry.id));

@@ -1,8 +1,10 @@
 import { addCompany, nameAccount, refreshCompany } from './accounts.js';
 import { followFeed, readDueFeeds, refreshFeed, unfollowFeed } from './feeds.js';
 import { estimateMatches, getIcpChoices } from './icpHelp.js';
-import { matchCompanies, matchOnIcpChange, rematch } from './matching.js';
+import { matchOnIcpChange, rematch } from './matching.js';
+import { matchCompanies } from './matchJob.js';
 import { assignOnPersonaChange, assignPersonas } from './personas.js';
+import { finishCompanies } from './reconcile.js';
 import { setScoutStatus } from './status.js';
 import { expireSuggestions } from './suggestions.js';
 
@@ -24,7 +26,7 @@ export default {
         readDueFeeds: { minutes: 15, run: readDueFeeds },
         expireSuggestions: { minutes: 360, run: expireSuggestions },
     },
-    jobs: { match: matchCompanies, assignPersonas },
+    jobs: { match: matchCompanies, finishCompanies, assignPersonas },
     unindexed: {
         companies: ['description', 'fieldTimes', 'buyingSignal', 'feed'],
         contacts: ['fieldTimes'],

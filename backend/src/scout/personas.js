@@ -1,20 +1,21 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { personaIdFor, personasQuery, recordOf } from '@tackline/domain';
+import { afterId } from '../records/pages.js';
 import { jobOnChange } from './jobOnChange.js';
 
 const CONTACTS_PER_SLICE = 400;
 
 /** Gives each of the team's contacts the persona that now fits, a page in each slice. */
 export const assignPersonas = async (context, { cursor }) => {
-    const all = context.collection('contacts').orderBy(FieldPath.documentId());
-    const { docs } = await (cursor ? all.startAfter(cursor) : all)
+    const { docs } = await afterId(context.collection('contacts'), cursor)
         .select('title', 'personaId')
         .limit(CONTACTS_PER_SLICE)
         .get();
     const misfits = (contacts, personas) =>
         contacts.filter(each => each && each.personaId !== personaIdFor(each, personas));
 
-    const ids = misfits(docs.map(recordOf), await context.list(personasQuery())).map(({ id }) => id);
+    const ids = misfits(docs.map(recordOf), await context.list(personasQuery())).map(
+        ({ id }) => id,
+    );
     if (ids.length) {
         await context.db.runTransaction(async transaction => {
             const personas = await context.list(personasQuery(), null, transaction);

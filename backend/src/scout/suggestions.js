@@ -9,9 +9,10 @@ import {
 } from '@tackline/domain';
 import { createContext } from '../core/context.js';
 import { stableId } from '../core/ids.js';
-import { writeTombstone } from '../records/tombstones.js';
+import { inCommits, recordBytes } from '../records/commits.js';
+import { pagesOf } from '../records/pages.js';
+import { deleteWithTombstone } from '../records/tombstones.js';
 import { UNCLAIMED } from './companies.js';
-import { pagesOf } from './pages.js';
 import { signalIdAt } from './signals.js';
 
 const OCCASIONS = { funding: 'New funding', hiring: 'Hiring', tech: 'Tech change' };
@@ -45,29 +46,29 @@ export const suggestionFor = (company, deals, { currency, now }) => {
         : null;
 };
 
-export const dropSuggestion = (context, writer, suggestion, precondition = {}) => {
-    writer.delete(context.ref('opportunities', suggestion.id), precondition);
-    writeTombstone(context, writer, 'opportunities', suggestion);
+const expireInTeam = async context => {
+    const expired = context
+        .collection('opportunities')
+        .where('suggestedUntil', '<=', context.now());
+    for await (const page of pagesOf(expired)) {
+        for (const group of inCommits(page, each => recordBytes('opportunities', each.data()))) {
+            const batch = context.db.batch();
+            // The precondition spares one that a seller saves at this very moment.
+            group.forEach(each =>
+                deleteWithTombstone(context, batch, 'opportunities', recordOf(each), {
+                    lastUpdateTime: each.updateTime,
+                }),
+            );
+            await batch.commit().catch(error => context.logger.warn(error));
+        }
+    }
 };
 
 /** Removes every team's suggestions whose signal has grown too old. */
 export const expireSuggestions = async services => {
     for await (const teams of pagesOf(services.db.collection('teams').select())) {
         for (const team of teams) {
-            const context = createContext(services, { teamId: team.id });
-            const expired = context
-                .collection('opportunities')
-                .where('suggestedUntil', '<=', services.now());
-            for await (const page of pagesOf(expired, 200)) {
-                const batch = services.db.batch();
-                // The precondition spares one that a seller saves at this very moment.
-                page.forEach(each =>
-                    dropSuggestion(context, batch, recordOf(each), {
-                        lastUpdateTime: each.updateTime,
-                    }),
-                );
-                await batch.commit().catch(error => services.logger.warn(error));
-            }
+            await expireInTeam(createContext(services, { teamId: team.id }));
         }
     }
 };

@@ -1,6 +1,7 @@
 import { matchingExcerpt, queryTerms } from '@tackline/domain';
+import { afterId } from '../records/pages.js';
 import { BLOCKS, idPastBlocks, passagesIn } from './blocks.js';
-import { afterId, withTerms } from './withTerms.js';
+import { withTerms } from './withTerms.js';
 
 // A long document may match in every block, so blocks are read a few at a time, and each step
 // jumps past the last document seen.

@@ -12,7 +12,8 @@ import {
     signalsInNameRangeQuery,
     textKey,
 } from '@tackline/domain';
-import { afterId, withTerms } from './withTerms.js';
+import { afterId } from '../records/pages.js';
+import { withTerms } from './withTerms.js';
 
 const LAST_CHARACTER = '\u{10ffff}';
 

@@ -50,9 +50,8 @@ export const findPassages = async (context, question, { limit = 5, documentIds }
     if (stems.length === 0 || documentIds?.length === 0) {
         return [];
     }
-    const all = context.collection(BLOCKS);
-    const scope = documentIds ? all.where('documentId', 'in', documentIds) : all;
-    const best = (await rankPassages(scope, stems)).slice(0, limit);
+    const ranked = await rankPassages(context.collection(BLOCKS), stems, documentIds);
+    const best = ranked.slice(0, limit);
 
     const read = async ({ ref, offset, score }) =>
         (await readBlock(context, ref, new FieldPath('passages', offset))).map(passage => ({

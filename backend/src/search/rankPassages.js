@@ -4,6 +4,8 @@ import { withTerms } from './withTerms.js';
 const MAX_BLOCKS = 80;
 const COUNTED_STEMS = 16;
 const RAREST_STEMS = 4;
+// Firestore takes 100 filters, less the path and the order, once an `in` is multiplied out.
+const MAX_FILTERS = 98;
 // Firestore bills a count of up to this many as one read.
 const COUNT_LIMIT = 1000;
 // BM25's k1: how soon further uses of a word stop adding to a passage's score.
@@ -26,22 +28,24 @@ const rarestFirst = async (scope, stems) => {
 };
 
 /** Adds stems to the query until few blocks hold them all, passing over any that leaves none. */
-const narrow = async (scope, stems, few) => {
-    let query = scope;
+const narrow = async (scope, stems, { few, mostStems }) => {
+    const chosen = [];
     for (const stem of stems) {
-        const narrower = withTerms(query, [stem]);
-        const count = await countBlocks(narrower);
-        if (count > few) {
-            query = narrower;
-        } else if (count > 0) {
-            return narrower;
+        const count = await countBlocks(withTerms(scope, [...chosen, stem]));
+        if (count > 0) {
+            chosen.push(stem);
+            if (count <= few || chosen.length === mostStems) {
+                break;
+            }
         }
     }
-    return query;
+    return withTerms(scope, chosen);
 };
 
 /** Every block in scope, or of a large library those that hold the question's rarest words. */
-const readCandidates = async (scope, stems) => {
+const readCandidates = async (blocks, stems, documentIds) => {
+    const scope = documentIds ? blocks.where('documentId', 'in', documentIds) : blocks;
+    const mostStems = Math.floor(MAX_FILTERS / (documentIds?.length ?? 1)) - 1;
     const read = async (query, limit) =>
         (
             await query
@@ -56,7 +60,7 @@ const readCandidates = async (scope, stems) => {
     const rarest = await rarestFirst(scope, stems);
     const half = MAX_BLOCKS / 2;
     const found = await Promise.all([
-        narrow(scope, rarest, half).then(query => read(query, half)),
+        narrow(scope, rarest, { few: half, mostStems }).then(query => read(query, half)),
         ...rarest
             .slice(0, RAREST_STEMS)
             .map(stem => read(withTerms(scope, [stem]), half / RAREST_STEMS)),
@@ -74,8 +78,8 @@ const usesIn = (block, stem) =>
  * `{ ref, offset, score }` for each passage that holds a stem, best first by BM25. Passages are
  * about equally long, so length is left out of it.
  */
-export const rankPassages = async (scope, stems) => {
-    const blocks = await readCandidates(scope, stems);
+export const rankPassages = async (collection, stems, documentIds) => {
+    const blocks = await readCandidates(collection, stems, documentIds);
     const total = blocks.reduce((sum, block) => sum + block.get('size'), 0);
     const scored = new Map();
     for (const stem of stems) {

@@ -12,7 +12,3 @@ export const withTerms = (query, terms) =>
         .toSorted((a, b) => b.length - a.length)
         .slice(0, MAX_FILTERS)
         .reduce((built, term) => built.where(new FieldPath('terms', term), '==', true), query);
-
-/** Continues such a query after an id, which is the only order that it can have. */
-export const afterId = (query, id) =>
-    id ? query.orderBy(FieldPath.documentId()).startAfter(id) : query;

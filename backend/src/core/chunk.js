@@ -1,1 +1,0 @@
-export { chunk } from '@tackline/domain';
