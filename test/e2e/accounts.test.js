@@ -142,7 +142,7 @@ e2e('the plan is checked every 6 hours, and a lapse hides the cache but keeps it
     await stores(app, 'Secret pilot');
 
     await setPlan(services, owner.teamId, 'active');
-    await app.tap('Retry');
+    await app.page.reload();
     await app.tap('Pipeline');
     await app.sees('Secret pilot');
 });

@@ -1,3 +1,6 @@
+import { RECORD_ROWS } from './recordRows.js';
+import { badNames, long, MEMBERS, OWNER, shown } from './rowParts.js';
+
 // One row per collection: who may do what, and which values the rules must turn away.
 //
 // - `read`, `list`, `create`, `update`: the people who may. No one may delete.
@@ -6,32 +9,6 @@
 // - `frozenWhen`: states of the stored record in which even `change` is refused
 // - `serverOnly`: values that no client may write; `fixed`: values that no edit may change
 
-const OWNER = ['record owner'];
-const MEMBERS = ['teammate', 'team owner', ...OWNER];
-
-const long = length => 'x'.repeat(length);
-const many = (count, make = String) =>
-    Array.from({ length: count }, (unused, index) => make(index));
-const each = (field, ...values) => values.map(value => ({ [field]: value }));
-const badNames = field => each(field, '', '   ', long(121), 7, null);
-const step = dayOffset => ({ id: `step-${dayOffset}`, dayOffset, subject: 'Hello', body: 'Hi' });
-
-const SEARCHABLE = { terms: { pilot: true }, nameKey: 'pilot' };
-const COPIES = {
-    companyId: 'acme.example',
-    companyName: 'Acme',
-    matchScore: 0,
-    matchedIcpId: null,
-};
-const FORGED_COPIES = {
-    companyId: 'gone.example',
-    companyName: 'Other',
-    matchScore: 100,
-    matchedIcpId: 'icp',
-};
-
-const shown = { read: MEMBERS, list: MEMBERS };
-const shared = { ...shown, create: MEMBERS, update: OWNER };
 const ownersAlone = { read: OWNER, list: OWNER, listedBy: 'ownerId' };
 const personal = {
     read: OWNER,
@@ -104,216 +81,7 @@ export const TABLE = {
         bad: [{ text: long(8001) }, { conversationId: 'other' }],
         serverOnly: { role: 'assistant', state: 'done' },
     },
-    icps: {
-        ...shared,
-        fields: {
-            name: 'Shippers',
-            industries: [],
-            employeeMin: null,
-            employeeMax: null,
-            regions: [],
-            keywords: [],
-        },
-        change: { industries: ['Shipping'] },
-        good: [{ keywords: many(30, () => long(120)) }],
-        bad: [
-            ...badNames('name'),
-            { keywords: many(31) },
-            { regions: 'Europe' },
-            ...each('employeeMin', -1, 1.5),
-        ],
-    },
-    solutions: {
-        ...shared,
-        fields: { name: 'Planner', summary: '' },
-        change: { summary: 'Plans' },
-        bad: [...badNames('name'), { summary: long(5001) }],
-    },
-    personas: {
-        ...shared,
-        fields: { title: 'COO', seniority: 'executive', department: '', painPoints: [] },
-        change: { seniority: 'vp' },
-        bad: [...badNames('title'), { seniority: 'intern' }, { painPoints: many(31) }],
-    },
-    companies: {
-        ...shared,
-        create: [],
-        fields: {
-            ...SEARCHABLE,
-            name: 'Acme',
-            industry: '',
-            employees: null,
-            region: '',
-            description: '',
-            named: false,
-            status: 'saved',
-        },
-        stored: { domain: 'acme.example', source: 'manual', matchScore: 0, matchedIcpId: null },
-        change: { employees: 40 },
-        bad: [
-            ...badNames('name'),
-            { employees: -1 },
-            { status: 'gone' },
-            { named: true, status: 'hidden' },
-        ],
-        serverOnly: {
-            matchScore: 100,
-            matchedIcpId: 'icp',
-            domain: 'other.example',
-            source: 'provider',
-            feedUrl: 'https://other.example',
-        },
-    },
-    contacts: {
-        ...shared,
-        fields: {
-            ...SEARCHABLE,
-            ...COPIES,
-            name: 'Ines',
-            title: '',
-            email: null,
-            phone: '',
-            personaId: null,
-            status: 'saved',
-        },
-        change: { title: 'COO' },
-        bad: [...badNames('name'), { email: long(255) }, { status: 'gone' }, { terms: 'pilot' }],
-        serverOnly: FORGED_COPIES,
-    },
-    opportunities: {
-        ...shared,
-        fields: {
-            ...SEARCHABLE,
-            ...COPIES,
-            name: 'Pilot',
-            amount: 100,
-            currency: 'USD',
-            stage: 'qualify',
-            open: true,
-            closeDate: '2027-03-01',
-            closeMonth: '2027-03',
-            contactIds: [],
-            status: 'saved',
-            closedAt: null,
-            lostReason: '',
-            nextStep: '',
-            nextStepDate: null,
-        },
-        change: { stage: 'propose' },
-        good: [...each('amount', 0, 100_000_000_000), { stage: 'closed_won', open: false }],
-        bad: [
-            ...badNames('name'),
-            ...each('amount', -5, 100_000_000_001, 1.5, '5'),
-            ...each('stage', 'won', 'closed_won', null),
-            { currency: 'usd' },
-            { closeDate: '2027-03-32' },
-            { closeMonth: '2027-04' },
-            ...each('contactIds', many(101), ['a/b']),
-        ],
-        serverOnly: FORGED_COPIES,
-    },
-    notes: {
-        ...shared,
-        fields: {
-            targetType: 'company',
-            targetId: 'acme.example',
-            companyId: 'acme.example',
-            text: 'Called',
-        },
-        change: { text: 'Met' },
-        bad: [...each('text', ' ', long(10_001)), { targetType: 'team' }, { targetId: 'a/b' }],
-        fixed: { targetId: 'other.example' },
-    },
-    cadences: {
-        ...shared,
-        fields: { name: 'Intro', steps: [step(0)] },
-        change: { name: 'Renamed' },
-        good: [{ steps: many(10, step) }],
-        bad: [
-            ...badNames('name'),
-            ...each(
-                'steps',
-                [],
-                many(11, step),
-                [0, 3, 2].map(step),
-                [0, 0].map(step),
-                [step(-1)],
-                [{ ...step(0), sent: true }],
-            ),
-        ],
-        serverOnly: { counts: { sent: 99 } },
-    },
-    documents: {
-        ...shared,
-        fields: {
-            ...SEARCHABLE,
-            kind: 'blog',
-            title: 'Post',
-            text: 'Text',
-            description: '',
-            sourceIds: [],
-        },
-        change: { text: 'Edited' },
-        bad: [
-            ...badNames('title'),
-            { text: long(100_001) },
-            ...each('sourceIds', many(21), ['a/b']),
-        ],
-        serverOnly: { kind: 'source', fileKey: 'teams/other/file' },
-        frozenWhen: [{ kind: 'source' }],
-    },
-    drafts: {
-        ...shared,
-        fields: {
-            to: '',
-            subject: '',
-            body: '',
-            contactId: null,
-            opportunityId: null,
-            companyId: null,
-            state: 'draft',
-        },
-        change: { body: 'Hello' },
-        bad: [
-            { subject: long(301) },
-            { body: long(50_001) },
-            { contactId: 'a/b' },
-            { enrollmentId: 'a/b' },
-        ],
-        serverOnly: {
-            state: 'sent',
-            sentAt: 1,
-            error: 'None',
-            outcome: 'replied',
-            messageId: '<a@b.example>',
-            from: 'a@b.example',
-            fromOwnMailbox: true,
-            step: 1,
-            cadenceId: 'other',
-            references: [],
-            threadMessageIds: [],
-            mayHaveGone: false,
-        },
-        fixed: { enrollmentId: 'other', threadId: 'other' },
-        frozenWhen: each('state', 'sending', 'sent', 'unknown'),
-    },
-    activities: {
-        ...shared,
-        update: [],
-        signedAs: 'actorId',
-        fields: {
-            actorName: 'Ben Sheet',
-            verb: 'saved',
-            targetType: 'company',
-            targetId: 'acme.example',
-            targetName: 'Acme',
-            companyId: null,
-            detail: '',
-        },
-        change: { detail: 'Edited' },
-        bad: [...badNames('verb'), { targetType: 'team' }, { detail: long(601) }],
-        serverOnly: { actorId: 'other', namedMemberId: 'other' },
-    },
+    ...RECORD_ROWS,
     members: { ...shown, change: { role: 'owner' } },
     signals: shown,
     enrollments: { ...shown, change: { state: 'active' } },
@@ -323,6 +91,9 @@ export const TABLE = {
     jobs: ownersAlone,
     passages: {},
     enrollmentLocks: {},
+    matching: {},
+    companyAliases: {},
+    importReceipts: {},
     ...Object.fromEntries(
         [
             'directory',
@@ -334,6 +105,9 @@ export const TABLE = {
             'mailboxes',
             'mailTokens',
             'uploads',
+            'directorySummary',
+            'feeds',
+            'transferFolders',
         ].map(name => [name, { atRoot: true }]),
     ),
 };

@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { accountAddressSchema, SIGN_IN_CODE_MINUTES } from '@tackline/domain';
-import { ActionButton, FormField, SubmitButton } from '../../components';
+import { ActionButton, SubmitButton } from '../../components';
 import { requestSignInCode } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import LoginEmailField from './LoginEmailField';
 import ResendButton from './ResendButton';
 import WelcomePage from './WelcomePage';
 
@@ -40,13 +41,8 @@ const MailedCodeFlow = ({ title, hint, children }) => {
         </WelcomePage>
     ) : (
         <WelcomePage key="address" title={title} hint={hint}>
-            <FormField
+            <LoginEmailField
                 form={form}
-                name="email"
-                label="Email"
-                icon="mail"
-                kind="email"
-                autoComplete="email"
                 enterKeyHint="send"
                 onSubmitEditing={form.submitWith(send)}
             />

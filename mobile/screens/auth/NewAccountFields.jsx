@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FormField, Segments } from '../../components';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import FullNameField from './FullNameField';
 import InviteCodeField from './InviteCodeField';
 
 const WAYS = { founding: 'Start a team', joining: 'I have an invite' };
@@ -20,14 +21,7 @@ export const useNewAccountForm = (schemaFor, values) => {
 const NewAccountFields = ({ form, way, onWay }) => (
     <>
         <Segments options={WAYS} value={way} onChange={onWay} />
-        <FormField
-            form={form}
-            name="name"
-            label="Full name"
-            icon="person"
-            kind="name"
-            autoComplete="name"
-        />
+        <FullNameField form={form} />
         {way === 'joining' ? (
             <InviteCodeField form={form} />
         ) : (

@@ -4,6 +4,7 @@ import { ActionButton, FormField, SubmitButton } from '../../components';
 import { signInWithPassword } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import LoginEmailField from './LoginEmailField';
 import WelcomePage from './WelcomePage';
 
 const SignInScreen = ({ navigation }) => {
@@ -14,13 +15,8 @@ const SignInScreen = ({ navigation }) => {
 
     return (
         <WelcomePage title="Sign in to Tackline" hint="Use the same account as on the web.">
-            <FormField
+            <LoginEmailField
                 form={form}
-                name="email"
-                label="Email"
-                icon="mail"
-                kind="email"
-                autoComplete="email"
                 enterKeyHint="next"
                 onSubmitEditing={() => form.setFocus('password')}
             />

@@ -1,7 +1,8 @@
 import { signUpSchemaFor } from '@tackline/domain';
-import { ActionButton, FormField, SubmitButton } from '../../components';
+import { ActionButton, SubmitButton } from '../../components';
 import { startSignUp } from '../../src/api/account';
 import { useServices } from '../../src/context/ServicesContext';
+import LoginEmailField from './LoginEmailField';
 import NewAccountFields, { useNewAccountForm } from './NewAccountFields';
 import NewPasswordField from './NewPasswordField';
 import WelcomePage from './WelcomePage';
@@ -18,13 +19,9 @@ const SignUpScreen = ({ navigation }) => {
             hint="Find accounts, work deals and send outreach."
         >
             <NewAccountFields {...account} />
-            <FormField
+            <LoginEmailField
                 form={form}
-                name="email"
                 label="Work email"
-                icon="mail"
-                kind="email"
-                autoComplete="email"
                 hint={
                     account.way === 'joining' ? 'The address that your invite came to' : undefined
                 }

@@ -4,6 +4,7 @@ import { FormField, FormPage } from '../../components';
 import { useTeamActions } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import FullNameField from '../auth/FullNameField';
 import TimeZoneField from './TimeZoneField';
 
 const ProfileScreen = ({ navigation }) => {
@@ -19,13 +20,8 @@ const ProfileScreen = ({ navigation }) => {
 
     return (
         <FormPage title="Profile" form={form} onSubmit={save}>
-            <FormField
+            <FullNameField
                 form={form}
-                name="name"
-                label="Full name"
-                icon="person"
-                kind="name"
-                autoComplete="name"
                 hint="Your team sees this, and your mail goes out under it."
             />
             <FormField

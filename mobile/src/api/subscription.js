@@ -41,12 +41,13 @@ export const useLivePlan = user => {
         }
     }, [teamId, signInsValidFrom, check]);
 
-    // A refused listener can be the first sign, or the only one, that access has ended.
+    // A refused listener can be the first sign, or the only one, that access has ended. The first
+    // check may only join one that was already under way, so a second follows.
     useEffect(
         () =>
             store.cache.queryClient
                 .getQueryCache()
-                .subscribe(({ action }) => action?.data?.failed && check()),
+                .subscribe(({ action }) => action?.data?.failed && check().then(check)),
         [store, check],
     );
 
