@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import {
-    discardFoldersOf,
-    FOLDER_LIFE_MS,
-    sweepTransferFolders,
-} from '../../backend/src/transfer/folders.js';
+import { discardOwnFiles, sweepTemporaryFiles } from '../../backend/src/studio/temporaryFiles.js';
+import { FOLDER_LIFE_MS } from '../../backend/src/transfer/folders.js';
 import { exportFile, importFile, resultOfJob } from '../support/transferJobs.js';
 import {
     addCompany,
@@ -129,10 +126,10 @@ test('an export’s file goes when its member leaves, or after 30 days', async (
     }
     const kept = () =>
         Promise.all(keys.map(async key => (await services.files.read(key)) !== null));
-    await sweepTransferFolders(services);
-    await discardFoldersOf(seller, { uid: seller.uid });
+    await sweepTemporaryFiles(services);
+    await discardOwnFiles(seller);
     assert.deepEqual(await kept(), [false, true]);
     const { db, files } = services;
-    await sweepTransferFolders({ db, files, now: () => Date.now() + FOLDER_LIFE_MS });
+    await sweepTemporaryFiles({ db, files, now: () => Date.now() + FOLDER_LIFE_MS });
     assert.deepEqual(await kept(), [false, false]);
 });

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { HOUR_MS } from '@tackline/domain';
 import { readDueFeeds } from '../../backend/src/scout/feeds.js';
+import { createServices } from '../../backend/src/createServices.js';
 import { fetchPage } from '../../backend/src/scout/fetchPage.js';
 import { publicHosts } from '../../backend/src/services/hosts.js';
 import { addCompany, allRecords, isolatedServices, newOwner, setPlan } from '../support/world.js';
@@ -28,6 +29,10 @@ const serve = async (context, answer) => {
 };
 
 const redirect = (response, location) => response.writeHead(302, { location }).end();
+
+test('a deployment checks the hosts that users name', () => {
+    assert.equal(createServices({}).hosts, publicHosts);
+});
 
 test('a private address is refused, also behind a redirect, before anything is sent', async t => {
     const inner = await serve(t, response => response.end('secret'));

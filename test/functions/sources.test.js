@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MAX_UPLOAD_BYTES } from '@tackline/domain';
 import { findPassages, readPassages } from '../../backend/src/search/passages.js';
-import { sweepUploads } from '../../backend/src/studio/uploads.js';
+import { sweepTemporaryFiles } from '../../backend/src/studio/temporaryFiles.js';
 import { lockedPdf, pdfOf, pngOf, uploadFile, uploadSource } from '../../dev/seed/files.js';
 import { allRecords, isolatedServices, newOwner, newSeller, runJobs } from '../support/world.js';
 
@@ -99,7 +99,7 @@ test('the sweep removes old uploads that no document kept', async () => {
     const left = await uploadFile(ada, 'list.csv', 'a,b');
     const kept = await ada.get('documents', await uploadSource(ada, 'notes.txt', 'Kept'));
     const sizesAfterSweep = async () => {
-        await sweepUploads(ada);
+        await sweepTemporaryFiles(ada);
         return Promise.all([left, kept.fileKey].map(ada.files.sizeOf));
     };
     assert.deepEqual(await sizesAfterSweep(), [3, 4]);

@@ -4,6 +4,7 @@ import { createContext } from '../core/context.js';
 import { stableId } from '../core/ids.js';
 import { spendAllowance } from '../core/rateLimit.js';
 import { Refusal } from '../core/Refusal.js';
+import { deleteAll } from '../records/pages.js';
 import { fetchPage } from './fetchPage.js';
 import { readFeed } from './readFeed.js';
 import { reconcileNow } from './reconcile.js';
@@ -37,7 +38,9 @@ const fetchSignals = async (context, url, { discover } = {}) => {
     const page = await fetchPage(context.hosts, url);
     try {
         const items = await readFeed(page.bytes, page.url);
-        const signals = signalsFrom(items, context.now()).sort(newestFirst).slice(0, ITEMS_PER_READ);
+        const signals = signalsFrom(items, context.now())
+            .sort(newestFirst)
+            .slice(0, ITEMS_PER_READ);
         const digest = stableId(signals.map(({ key }) => key).sort());
         return { signals, feed: { url, digest, error: null } };
     } catch (error) {
@@ -158,4 +161,10 @@ export const readDueFeeds = async services => {
         ({ docs } = await due.get());
         await Promise.all(docs.map(each => readDueFeed(services, each)));
     } while (docs.length === FEEDS_AT_ONCE && services.now() < start + SCHEDULE_BUDGET_MS);
+};
+
+export const forgetFeedsOfErasedTeam = async ({ db, teamId }, { heirId }) => {
+    if (!heirId) {
+        await deleteAll(db.collection('feeds').where('teamId', '==', teamId));
+    }
 };

@@ -1,5 +1,12 @@
+import { publicHosts } from '../services/hosts.js';
 import { addCompany, nameAccount, refreshCompany } from './accounts.js';
-import { followFeed, readDueFeeds, refreshFeed, unfollowFeed } from './feeds.js';
+import {
+    followFeed,
+    forgetFeedsOfErasedTeam,
+    readDueFeeds,
+    refreshFeed,
+    unfollowFeed,
+} from './feeds.js';
 import { estimateMatches, getIcpChoices } from './icpHelp.js';
 import { matchOnIcpChange, rematch } from './matching.js';
 import { matchCompanies } from './matchJob.js';
@@ -27,6 +34,8 @@ export default {
         expireSuggestions: { minutes: 360, run: expireSuggestions },
     },
     jobs: { match: matchCompanies, finishCompanies, assignPersonas },
+    onMemberLeaving: forgetFeedsOfErasedTeam,
+    services: { hosts: () => publicHosts },
     unindexed: {
         companies: ['description', 'fieldTimes', 'buyingSignal', 'feed'],
         contacts: ['fieldTimes'],

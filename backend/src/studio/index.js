@@ -2,7 +2,8 @@ import { createFileStore } from '../services/files.js';
 import { draftBrandVoice } from './brandVoice.js';
 import { discardGeneration, generate, generateDocument } from './generate.js';
 import { addSource, indexDocument, readSource, removeSourceFile, rereadSource } from './sources.js';
-import { discardUploadsOf, getFileUrl, removeUpload, startUpload, sweepUploads } from './uploads.js';
+import { discardOwnFiles, sweepTemporaryFiles } from './temporaryFiles.js';
+import { getFileUrl, removeUpload, startUpload } from './uploads.js';
 
 export default {
     callables: {
@@ -17,9 +18,9 @@ export default {
         draftBrandVoice,
     },
     jobs: { readSource, generate },
-    schedules: { sweepUploads: { minutes: 60, run: sweepUploads } },
+    schedules: { sweepUploads: { minutes: 60, run: sweepTemporaryFiles } },
     beforeDelete: { documents: removeSourceFile },
-    onMemberLeaving: discardUploadsOf,
+    onMemberLeaving: discardOwnFiles,
     services: { files: createFileStore },
     secrets: ['FILES_SECRET_KEY'],
     unindexed: { documents: ['text', 'description', 'fieldTimes'] },

@@ -17,7 +17,8 @@ import { startJob } from '../jobs/runner.js';
 import { writePassages } from '../search/passages.js';
 import { extractText } from './extractText.js';
 import { sourceTypeOf } from './fileType.js';
-import { keepUpload, readOwnUpload, removeUpload, requireOwnUpload } from './uploads.js';
+import { unlistFile } from './temporaryFiles.js';
+import { readOwnUpload, removeUpload, requireOwnUpload } from './uploads.js';
 
 // The record holds the start of the text, to show. The whole of it is in the passages.
 const EXCERPT_LENGTH = 4000;
@@ -71,9 +72,15 @@ export const addSource = {
                 return;
             }
             await requireOwnUpload(context, key, transaction);
-            keepUpload(context, transaction, key);
-            transaction.create(context.ref('documents', id), context.newRecord('documents', source));
-            context.logActivity(transaction, activityAbout('uploaded', 'document', { ...source, id }));
+            unlistFile(context, transaction, key);
+            transaction.create(
+                context.ref('documents', id),
+                context.newRecord('documents', source),
+            );
+            context.logActivity(
+                transaction,
+                activityAbout('uploaded', 'document', { ...source, id }),
+            );
             if (!isImage) {
                 await startJob(context, 'readSource', { id }, transaction);
             }

@@ -1,5 +1,4 @@
 import { exportRecords, startExport } from './exporting/exportJob.js';
-import { discardFoldersOf, sweepTransferFolders } from './folders.js';
 import { importRecords } from './importing/importJob.js';
 import { previewImport } from './importing/preview.js';
 import { startImport } from './importing/startImport.js';
@@ -7,8 +6,6 @@ import { startImport } from './importing/startImport.js';
 export default {
     callables: { previewImport, startImport, startExport },
     jobs: { import: importRecords, export: exportRecords },
-    schedules: { sweepTransferFolders: { minutes: 60, run: sweepTransferFolders } },
-    onMemberLeaving: discardFoldersOf,
     expiring: ['importReceipts'],
     unindexed: { importReceipts: ['counts', 'problems', 'staleCompanyIds'] },
 };

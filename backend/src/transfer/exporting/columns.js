@@ -40,7 +40,6 @@ const yesOrNo = flag => (flag ? 'Yes' : 'No');
 /** The cells that are not simply the record's field of that name. */
 const CELLS = {
     named: ({ named }) => yesOrNo(named),
-
     optedOut: ({ email }, { find }) => {
         const listed = email && find('suppressions', addressIdOf(email));
         return yesOrNo(listed && listed.cause !== 'bounced');

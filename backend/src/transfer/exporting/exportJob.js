@@ -1,8 +1,8 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { dayOf, EXPORT_KIND_LABELS, HOUR_MS, recordOf } from '@tackline/domain';
 import { spendAllowance } from '../../core/rateLimit.js';
 import { Refusal } from '../../core/Refusal.js';
+import { afterId } from '../../records/pages.js';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../csv.js';
 import { folderOf, startJobWithFolder } from '../folders.js';
 import { cellsOf, headingsOf, relationsOf } from './columns.js';
@@ -52,8 +52,7 @@ const writePage = async (context, job) => {
         done: 0,
         total: (await wanted.count().get()).data().count,
     };
-    const page = wanted.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
-    const { docs } = await (after ? page.startAfter(after) : page).get();
+    const { docs } = await afterId(wanted, after).limit(PAGE_SIZE).get();
 
     // Matches and suggestions that nobody has saved are not the team's own records.
     const records = docs.map(recordOf).filter(record => record.ownerId);

@@ -1,8 +1,9 @@
 import {
-    bestMatch,
+    COMPANY_FACTS,
     companyCopies,
     DEAL_DEFAULTS,
     isClosedStage,
+    MAX_DEAL_CONTACTS,
     personaIdFor,
     sameValue,
     startOfDay,
@@ -15,16 +16,7 @@ import { SHAPES } from '../reader/shapes.js';
 // What a row makes of a record. `create` gives a new record's data. `wanted` gives the fields that
 // the row asks of a stored one, and `following` the server's fields that go with a change.
 
-const MAX_DEAL_CONTACTS = 100;
-const COMPANY_FIELDS = [
-    'name',
-    'domain',
-    'industry',
-    'employees',
-    'region',
-    'description',
-    'named',
-];
+const COMPANY_FIELDS = [...COMPANY_FACTS, 'domain', 'named'];
 const CONTACT_FIELDS = ['name', 'title', 'email', 'phone'];
 const DEAL_FIELDS = [
     'name',
@@ -41,12 +33,12 @@ const pick = (values, fields) =>
         fields.filter(field => values[field] !== undefined).map(field => [field, values[field]]),
     );
 
-/** A deal that closed long ago must not count as won in the month of its import. */
+/** A deal that closed long ago must not count as won in the month of its import. 0 is "unknown". */
 const closing = ({ stage, closedOn, closeDate, lostReason = '' }, { context }) => {
-    const day = isClosedStage(stage) && (closedOn ?? closeDate);
-    const start = day && startOfDay(day, context.user.timeZone);
+    const day = closedOn ?? closeDate;
+    const start = day ? startOfDay(day, context.user.timeZone) : 0;
     return {
-        closedAt: day ? Math.max(0, Math.min(start, context.now())) : null,
+        closedAt: isClosedStage(stage) ? Math.max(0, Math.min(start, context.now())) : null,
         lostReason: stage === 'closed_lost' ? lostReason : '',
     };
 };
@@ -80,7 +72,7 @@ export const CHANGES = {
                 ...(named && stored.status === 'hidden' && { status: 'saved' }),
             };
         },
-        following: (company, changes, { icps }) => bestMatch(company, icps),
+        following: (company, changes, { match }) => match(company),
     },
     contacts: {
         create: ({ values, company, own }, setting) => {

@@ -1,6 +1,5 @@
-import { chunk, recordOf } from '@tackline/domain';
+import { chunk, MAX_IN_VALUES, recordOf } from '@tackline/domain';
 
-const VALUES_PER_QUERY = 30;
 const IDS_PER_READ = 300;
 const PARALLEL_READS = 20;
 
@@ -20,7 +19,7 @@ const distinct = values => [...new Set(values)].filter(value => typeof value ===
  * field → values, and possibly of others. It reads the whole collection when that is the smaller
  * job, so that its cost follows the file's size and never the team's.
  */
-export const findHeld = async (context, name, { id = [], ...byField }) => {
+const findHeld = async (context, name, { id = [], ...byField }) => {
     const fieldMask = ['name', 'ownerId', 'createdAt', 'externalIds', ...IDENTIFYING[name]];
     const all = context.collection(name).select(...fieldMask);
     const docsOf = query => async () => (await query.get()).docs;
@@ -48,7 +47,7 @@ export const findHeld = async (context, name, { id = [], ...byField }) => {
                           }),
                   ),
                   ...wanted.flatMap(([field, values]) =>
-                      chunk(values, VALUES_PER_QUERY).map(group =>
+                      chunk(values, MAX_IN_VALUES).map(group =>
                           docsOf(all.where(field, operatorFor(field), group)),
                       ),
                   ),

@@ -110,7 +110,7 @@ const KEY_FIELDS = {
 };
 
 /** Two rows of one file with the same identity are one record. */
-export const identityOf = (kind, row) =>
+const identityOf = (kind, row) =>
     row.domain ?? row.externalIds[0] ?? row.id ?? keyOf(row, KEY_FIELDS[kind](row));
 
 /** The id of a row's new record. It is always the same, so that two runs at once make one record. */

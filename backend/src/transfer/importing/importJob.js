@@ -1,14 +1,16 @@
-import { chunk, icpsQuery, personasQuery, recordOf } from '@tackline/domain';
+import { chunk } from '@tackline/domain';
 import { Refusal } from '../../core/Refusal.js';
+import { inCommits, recordBytes } from '../../records/commits.js';
 import { refreshCompanies } from '../../scout/reconcile.js';
 import { BYTE_ORDER_MARK, CSV_TYPE, csvLines } from '../csv.js';
 import { folderOf } from '../folders.js';
+import { SHAPES } from '../reader/shapes.js';
 import { planImport } from './plan.js';
 import { obstacleIn, readUpload } from './preview.js';
 import { writePart } from './writePart.js';
 
 // The first slice reads the file once and stores its rows as steps. Each later slice writes one
-// step, and the last one writes the report.
+// step, whose parts are a transaction each, and the last one writes the report.
 
 const ROWS_PER_PART = 200;
 const PARTS_PER_STEP = 5;
@@ -26,6 +28,15 @@ const filesOf = (context, job) => {
 
 const receiptIdOf = (job, step, part) => `${job.id}-${step}-${part}`;
 
+const stepsOf = ({ collection, rows }) => {
+    const bytesOf = ({ values, companyName }) =>
+        recordBytes(collection, { ...SHAPES[collection].complete(values), companyName });
+    return chunk(inCommits(rows, bytesOf, ROWS_PER_PART), PARTS_PER_STEP).map(parts => ({
+        collection,
+        parts,
+    }));
+};
+
 const prepare = async (context, job) => {
     const { key, choices } = job.input;
     const file = await readUpload(context, key, choices);
@@ -34,9 +45,7 @@ const prepare = async (context, job) => {
         throw new Refusal('failed-precondition', obstacle);
     }
     const plan = await planImport(context, file, choices);
-    const steps = plan.stages.flatMap(({ collection, rows }) =>
-        chunk(rows, ROWS_PER_PART * PARTS_PER_STEP).map(some => ({ collection, rows: some })),
-    );
+    const steps = plan.stages.flatMap(stepsOf);
     const problems = [...file.problems, ...plan.problems];
 
     const { save } = filesOf(context, job);
@@ -47,43 +56,16 @@ const prepare = async (context, job) => {
     const counts = { ...NO_COUNTS, refused: problems.filter(({ refused }) => refused).length };
     return {
         cursor: { step: 0, steps: steps.length, fallbackId: plan.fallbackId, counts },
-        progress: { done: 0, total: steps.reduce((sum, { rows }) => sum + rows.length, 0) },
-    };
-};
-
-/** What writing depends on, read afresh for each step, since people leave and ICPs change. */
-const settingOf = async (context, { input: { choices }, cursor }) => {
-    const [icps, personas, team, { docs }] = await Promise.all([
-        context.list(icpsQuery()),
-        context.list(personasQuery()),
-        context.find('teams', context.teamId),
-        context.collection('members').get(),
-    ]);
-    const members = new Map(docs.map(recordOf).map(member => [member.id, member]));
-    if (!members.has(context.uid)) {
-        throw new Refusal('permission-denied', 'You are no longer on this team.');
-    }
-    const mayAssign = members.get(context.uid).role === 'owner';
-    const owners = new Map(Object.entries((mayAssign && choices.owners) || {}));
-    return {
-        context,
-        icps,
-        personas,
-        currency: team.currency,
-        named: choices.named,
-        fallbackId: cursor.fallbackId,
-        ownerFor: ({ owner }) => members.get(owners.get(owner))?.id ?? context.uid,
-        nameOf: uid => members.get(uid)?.name ?? 'A teammate',
+        progress: { done: 0, total: plan.stages.reduce((sum, { rows }) => sum + rows.length, 0) },
     };
 };
 
 const writeStep = async (context, job) => {
     const { cursor, progress } = job;
-    const setting = await settingOf(context, job);
-    const { collection, rows } = await filesOf(context, job).load(`steps/${cursor.step}.json`);
+    const { collection, parts } = await filesOf(context, job).load(`steps/${cursor.step}.json`);
     const outcomes = await Promise.allSettled(
-        chunk(rows, ROWS_PER_PART).map((some, part) =>
-            writePart(setting, receiptIdOf(job, cursor.step, part), { collection, rows: some }),
+        parts.map((rows, part) =>
+            writePart(context, job, receiptIdOf(job, cursor.step, part), { collection, rows }),
         ),
     );
     const failure = outcomes.find(({ status }) => status === 'rejected');
@@ -102,7 +84,7 @@ const writeStep = async (context, job) => {
     }
     return {
         cursor: { ...cursor, step: cursor.step + 1, counts },
-        progress: { ...progress, done: progress.done + rows.length },
+        progress: { ...progress, done: progress.done + parts.flat().length },
     };
 };
 

@@ -82,9 +82,11 @@ export const linkCompanies = async (context, rows, { fallbackCompany = FALLBACK_
 
 /** `contactIds` holds the id of the person that each deal's row names, if it names one. */
 export const linkContacts = async (context, rows, marksWithin) => {
-    const people = rows.flatMap(({ values, companyId }, position) => {
+    const people = rows.flatMap(({ values, companyId, companyName }, position) => {
         const { contactName: name, contactEmail: email, owner } = values;
-        return name || email ? [{ position, companyId, values: { name, email, owner } }] : [];
+        return name || email
+            ? [{ position, companyId, companyName, values: { name, email, owner } }]
+            : [];
     });
     const marks = people.map(({ companyId, values: { name, email } }) =>
         marksWithin({ companyId, name: name ?? email, email }),

@@ -64,6 +64,7 @@ export const planImport = async (context, { kind, rows }, choices) => {
         values,
         id: identities[index].id,
         companyId: links?.companies[index]?.id,
+        companyName: links?.companies[index]?.name,
         externalIds: marks[index].externalIds.filter(id => id !== identities[index].id),
     }));
 

@@ -6,7 +6,7 @@ import {
     IMPORT_KIND_LABELS,
     importChoicesSchema,
     MAX_IMPORT_LABELS,
-    recordOf,
+    membersQuery,
 } from '@tackline/domain';
 import { spendAllowance } from '../../core/rateLimit.js';
 import { readOwnUpload } from '../../studio/uploads.js';
@@ -53,7 +53,7 @@ const withTeammates = async (context, owners) => {
     if (context.user.role !== 'owner' || !owners.length) {
         return { owners: [], members: [] };
     }
-    const members = (await context.collection('members').get()).docs.map(recordOf);
+    const members = await context.list(membersQuery());
     return {
         members: members.map(({ id, name }) => ({ id, name })),
         owners: commonest(owners).map(owner => {
