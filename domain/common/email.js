@@ -1,4 +1,4 @@
-const LOCAL_PART = /^[\p{L}\p{N}!#$%&'*+/=?^_`{|}~-]+(\.[\p{L}\p{N}!#$%&'*+/=?^_`{|}~-]+)*$/u;
+const LOCAL_WORD = /^[\p{L}\p{N}\p{M}!#$%&'*+/=?^_`{|}~-]+$/u;
 const HOST_LABEL = /^(?!-)[\p{L}\p{N}\p{M}-]{1,63}$/u;
 
 /** One bare address, as RFC 5321 sizes it: no display name, list, quoting or IP literal. */
@@ -11,10 +11,10 @@ export const isEmail = text => {
     return (
         extra.length === 0 &&
         local.length <= 64 &&
-        LOCAL_PART.test(local) &&
+        local.split('.').every(word => LOCAL_WORD.test(word)) &&
         labels.length > 1 &&
         labels.every(label => HOST_LABEL.test(label) && !label.endsWith('-')) &&
-        /^\D./.test(labels[labels.length - 1])
+        /^(xn--.+|[^\d-]{2,})$/.test(labels[labels.length - 1])
     );
 };
 

@@ -1,3 +1,4 @@
+import { countries } from 'countries-list';
 import { formatCount } from './text.js';
 
 export const MAX_AMOUNT_CENTS = 1_000_000_000 * 100;
@@ -14,21 +15,41 @@ const SYMBOLS = {
     JPY: '¥',
     BRL: 'R$',
 };
-const SCALES = { k: 1e3, m: 1e6, b: 1e9, bn: 1e9 };
-const OTHER_CODES = 'NZD NOK DKK PLN CZK HUF CNY HKD SGD KRW MXN ZAR AED ILS TRY'.split(' ');
-const MARK = `(?:[a-z]{0,2}[$€£¥₹₩₽₺₪]|${[...CURRENCIES, ...OTHER_CODES].join('|')}|kr\\.?|zł|rs\\.?)`;
-const CURRENCY_MARK = new RegExp(`^${MARK}\\s*|\\s*${MARK}$`, 'gi');
+const SCALES = {
+    k: 1e3,
+    m: 1e6,
+    mm: 1e6,
+    mn: 1e6,
+    mio: 1e6,
+    million: 1e6,
+    b: 1e9,
+    bn: 1e9,
+    billion: 1e9,
+};
+const CURRENCY_MARK =
+    /^(([a-z]{1,3} ?)?[$£¥฿\u20a0-\u20bf]|kr|zł|kč|ft|lei|fr|rs|rp|r|руб|円|元|원|euros?|dollars?)\.?$/;
+// A currency, the number, a dash for "and no cents", a scale, a currency.
+const AMOUNT = new RegExp(
+    `^(\\D*?) ?((?:(?<![a-z])[.,])?\\d(?:.*\\d)?)(?:[.,:][-–]{0,2})? ?(?:(${Object.keys(SCALES).join('|')})(?![a-zč])\\.?)? ?(\\D*)$`,
+);
 const GROUPED = /^([1-9]\d{0,2}([.,' ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d+))?$/;
 
 const centsOf = (whole, fraction = '0', scale) =>
     Math.round(Number(`${whole.replace(/\D/g, '') || 0}.${fraction}e2`) * scale);
 
+const isCurrencyMark = mark =>
+    CURRENCY_MARK.test(mark) ||
+    Object.values(countries).some(({ currency }) => currency.includes(mark.toUpperCase()));
+
 /** Reads an amount as people write it. Gives `{ cents }`, or `{ problem }` with the cause. */
 export const readAmount = text => {
     const typed = String(text ?? '')
         .normalize('NFKC')
         .replace(/’/g, "'")
+        // An Arabic or Persian keypad types its own digits.
+        .replace(/[٠-٩۰-۹]/g, digit => digit.charCodeAt(0) % 16)
+        .replace(/\s+/g, ' ')
         .trim();
     if (!typed) {
         return { problem: 'Enter an amount' };
@@ -36,13 +57,13 @@ export const readAmount = text => {
     if (/^\D{0,5}[-−–(]\D{0,5}\d/.test(typed)) {
         return { problem: 'Amount can’t be negative' };
     }
-    const bare = typed.length > 40 ? '' : typed.replace(CURRENCY_MARK, '');
-    const [, digits = '', suffix] = bare.match(/^(.*\d)\s*(k|m|bn?)?$/i) ?? [];
-    const scale = SCALES[suffix?.toLowerCase()] ?? 1;
+    const [, before, digits = '', suffix, after] =
+        (typed.length <= 40 && typed.toLowerCase().match(AMOUNT)) || [];
+    const scale = SCALES[suffix] ?? 1;
     // "1.250" is a thousand and a quarter, but "1.250m" is a million and a quarter.
     const grouped = suffix && /^\d+\.\d+$/.test(digits) ? null : digits.match(GROUPED);
     const ungrouped = digits && digits.match(UNGROUPED);
-    if (!grouped && !ungrouped) {
+    if ((!grouped && !ungrouped) || ![before, after].filter(Boolean).every(isCurrencyMark)) {
         return { problem: 'Enter a number, such as 12,500 or 25k' };
     }
     const cents = grouped

@@ -8,18 +8,23 @@ const PLAIN_LETTERS = {
     æ: 'ae',
     œ: 'oe',
     ß: 'ss',
+    ħ: 'h',
     ı: 'i',
     ς: 'σ',
 };
 const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+// Accents, the vowel marks of Hebrew and Arabic, and the soft hyphen.
+const OPTIONAL_MARK = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]|[\u00ad\u0640]/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 /** Lower case without accents, for comparing what people type. */
 export const foldText = text =>
     String(text ?? '')
+        .replace(/[™℠]/g, ' ')
+        .replace(/[´ʻʼ]/g, '’')
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f]/g, '')
+        .replace(OPTIONAL_MARK, '')
         .normalize('NFC')
         .replace(UNSPLIT_LETTER, letter => PLAIN_LETTERS[letter]);
 

@@ -55,14 +55,25 @@ export const WORLD_REGIONS = {
     'Worldwide|Global': '*AF *AN *AS *EU *NA *OC *SA',
 };
 
+/** Other names in English, and the large markets' in German, French, Spanish, Italian and Dutch. */
 export const COUNTRY_SPELLINGS = {
     AE: 'UAE',
-    CH: 'Suisse|Svizzera',
-    CN: 'PRC|Mainland China',
-    GB: 'UK|Great Britain|Britain',
-    HK: 'Hong Kong SAR',
+    AT: 'Autriche|Oostenrijk',
+    BE: 'Belgien|Belgique|Bélgica|Belgio',
+    CH: 'Suisse|Suiza|Svizzera|Zwitserland',
+    CN: 'PRC|Mainland China|People’s Republic of China|Chine|Cina',
+    DE: 'Allemagne|Alemania|Germania|Duitsland',
+    DK: 'Dänemark|Dinamarca|Danimarca|Denemarken',
+    ES: 'Spanien|Espagne|Spagna|Spanje',
+    FR: 'Frankreich|Francia|Frankrijk',
+    GB: `UK|Great Britain|Britain|Großbritannien|Vereinigtes Königreich|Royaume-Uni|Reino Unido|
+        Regno Unito|Verenigd Koninkrijk`,
+    IT: 'Italien|Italie',
     KR: 'Korea|Korea, Republic of|Korea, South',
-    NL: 'Holland',
+    NL: 'Holland|Niederlande|Pays-Bas|Países Bajos|Paesi Bassi',
+    PL: 'Polen|Pologne|Polonia',
+    SE: 'Schweden|Suède|Suecia|Svezia|Zweden',
+    US: 'Vereinigte Staaten|États-Unis|Estados Unidos|Stati Uniti|Verenigde Staten',
 };
 
 /** Country → its states, each as its postal code and its names. */

@@ -3,6 +3,16 @@ import { homeOfCity, placeKey, placesCalled } from './gazetteer.js';
 
 const NO_PLACE = /^(n a|none|null|unknown|)$/;
 
+const PART_OF_A_PLACE =
+    /^greater |\b((north|south)?(east|west)|north|south)(ern)?\b|\b(central|metro(politan)?|area|region)\b/g;
+
+/** The place that holds an area such as "Greater Boston" or "US West". */
+const placeAround = key => {
+    const core = key.replace(PART_OF_A_PLACE, '').trim();
+    const [place = homeOfCity(core), other] = placesCalled(core);
+    return core && !other ? place : undefined;
+};
+
 const isWide = key => placesCalled(key).some(place => place.kind !== 'state');
 
 /** What the last part means after the others: a state, unless they point to another country. */
@@ -33,7 +43,12 @@ const readAddress = parts => {
     const place = readLast(last, towns);
     if (!place) {
         const [rest] = towns.length ? readAddress(towns) : [];
-        return [{ place: homeOfCity(last) ?? rest?.place, towns: [...(rest?.towns ?? []), last] }];
+        return [
+            {
+                place: homeOfCity(last) ?? rest?.place ?? placeAround(last),
+                towns: [...(rest?.towns ?? []), last],
+            },
+        ];
     }
     const inner = towns[towns.length - 1];
     const state = placesCalled(inner).find(

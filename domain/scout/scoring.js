@@ -1,4 +1,5 @@
 import { wordsOf } from '../common/text.js';
+import { UNSPACED_LETTER } from '../search/terms.js';
 import { regionKeysOf, wantedRegionKeys } from './regions.js';
 
 export const SCORE_POINTS = { industry: 40, employees: 30, region: 20, keyword: 10 };
@@ -8,8 +9,8 @@ export const MATCH_THRESHOLD = 50;
 export const COMPANY_FACTS = ['name', 'industry', 'employees', 'region', 'description'];
 export const ICP_CRITERIA = ['industries', 'employeeMin', 'employeeMax', 'regions', 'keywords'];
 
-// Kana, Han, Hangul and Thai do not mark where a word ends, so each character counts as one.
-const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
+// These scripts do not mark where a word ends, so each character counts as one.
+const UNSPACED = new RegExp(UNSPACED_LETTER.source, `g${UNSPACED_LETTER.flags}`);
 
 /** The words among which keywords are sought. "C++" and "C#" stay apart from "C". */
 export const keywordWords = text =>
@@ -17,14 +18,13 @@ export const keywordWords = text =>
         String(text ?? '')
             .replace(/([a-z])\+\+/gi, '$1plusplus')
             .replace(/\b([a-z])#/gi, '$1sharp')
-            .replace(/[™℠]/g, ' ')
             .replace(UNSPACED, ' $& '),
     );
 
 export const industryKey = industry =>
     wordsOf(industry)
         .filter(word => word !== 'and')
-        .join(' ');
+        .join('');
 
 const numberOf = value => (/^\d/.test(value) && Number.isFinite(+value) ? Number(value) : null);
 
@@ -49,7 +49,10 @@ const askedBy = criteria => ({
 });
 
 const pointsFor = earned =>
-    Object.keys(SCORE_POINTS).reduce((sum, part) => sum + (earned[part] ? SCORE_POINTS[part] : 0), 0);
+    Object.keys(SCORE_POINTS).reduce(
+        (sum, part) => sum + (earned[part] ? SCORE_POINTS[part] : 0),
+        0,
+    );
 
 const profileOf = company => ({
     industry: industryKey(company.industry),

@@ -8,8 +8,16 @@ export const UNSPACED_LETTER =
     /[\u0e00-\u0e7f\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]/u;
 const UNSPACED_RUN = new RegExp(`((?:${UNSPACED_LETTER.source})+)`, UNSPACED_LETTER.flags);
 
-// Marks that people leave out when they type O'Neil, AT&T or Coca-Cola.
-const JOINERS = /['’&-]/g;
+const withoutApostrophes = text => text.replace(/['’´ʻʼ]/g, '');
+
+/** How else people type O'Neil, Coca-Cola, J.P. Morgan, Marks & Spencer and Müller. */
+const SPELLINGS = [
+    word => word,
+    withoutApostrophes,
+    word => withoutApostrophes(word).replace(/[&-]/g, ''),
+    word => word.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1'),
+    word => (word === '&' ? 'and' : word.replace(/[äöü]/gi, '$&e')),
+];
 
 const SEARCHED_FIELDS = {
     companies: ['name', 'domain', 'industry'],
@@ -43,17 +51,18 @@ export const askedTokens = (query, ofWord) => [
     ),
 ];
 
-/** Each word of a text once, and again as it is typed without its joiners. */
+/** Each spelling of each word of a text, once. */
 const spellingsOf = text => {
     const written = String(text ?? '').split(/\s+/);
-    return [...new Set([...written, ...written.map(word => word.replace(JOINERS, ''))])].join(' ');
+    return [...new Set(SPELLINGS.flatMap(spell => written.map(spell)))].join(' ');
 };
 
 /** Every term that finds this text. */
 export const indexTerms = text => [...new Set(offeredTokens(spellingsOf(text), prefixesOf))];
 
 /** The terms that a text must all have to match this query. */
-export const queryTerms = query => askedTokens(query, word => prefixesOf(word).pop());
+export const queryTerms = query =>
+    askedTokens(withoutApostrophes(String(query ?? '')), word => prefixesOf(word).pop());
 
 // A text has a term when one of its tokens starts with it, so matching need not list the prefixes.
 const tokenLine = text => ` ${offeredTokens(spellingsOf(text), word => word).join(' ')}`;

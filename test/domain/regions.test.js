@@ -37,6 +37,10 @@ const CASES = [
     ['Germany, France', 'Germany|France', 'Spain'],
     ['France', 'Germany, France|US/France|Spain & France', 'Paris|Germany, Spain'],
     ['DACH', 'DACH|Europe|EMEA', 'Germany'],
+    ['Greater Seattle Area', 'Washington|US', 'Canada'],
+    ['US West', 'US West|US', 'US East'],
+    ['North Georgia', 'North Georgia', 'Asia'],
+    ['Niederlande', 'NL|Benelux', 'DACH'],
     ['Zone 2', 'zone 2', 'Zone 3'],
 ];
 

@@ -19,6 +19,12 @@ test('queries match word prefixes in any order, without accents, and inside CJK 
         ['示例商业线索', '商业'],
         ['佐々木商事', '々木'],
         ['Coca-Cola', 'cocacola'],
+        ['Müller', 'mueller'],
+        ['Keel™ S.A.', 'keel sa'],
+        ['Wendys', 'wendy’s'],
+        ['Berg-O’Neil', "o'neil"],
+        ['Holt & Sons', 'holt and sons'],
+        ['إِبراهيم', 'ابراهيم'],
         ['Acme Freight', 'frei ac'],
     ]) {
         assert.ok(matchesQuery(text, query), query);

@@ -27,6 +27,13 @@ test('amounts are read as people write them', () => {
         '1.250m': 125000000,
         '2,5K': 250000,
         "CHF 1'000.50": 100050,
+        'Fr. 980.–': 98000,
+        '2,4 Mio. €': 240000000,
+        '7 300 Kč': 730000,
+        'THB 8,000': 800000,
+        'CAD $40 ': 4000,
+        '$.75': 75,
+        '٣٥٠': 35000,
         '1,00,000': 10000000,
         '1500.0000': 150000,
         19.99: 1999,
@@ -47,6 +54,8 @@ test('what is not an amount says why', () => {
         'Call for quote': /number/,
         '1,2,3': /number/,
         '1e5': /number/,
+        '300-': /number/,
+        '40 seats': /number/,
         'Jan 50': /number/,
         '': /Enter an amount/,
     };
@@ -76,7 +85,19 @@ test('short amounts round to one decimal', () => {
 test('a pasted address and a bare domain are one company', () => {
     assert.equal(normalizeDomain(' https://www.Acme.com/about?x=1'), 'acme.com');
     assert.equal(normalizeDomain('a.com.cy'), 'a.com.cy');
-    for (const text of ['', 'acme', 'not a domain', '127.0.0.1', null]) {
+    for (const text of [
+        '<https://acme.com>,',
+        'http//acme.com',
+        'acme.com\u200e',
+        'ａｃｍｅ。com',
+    ]) {
+        assert.equal(normalizeDomain(text), 'acme.com', text);
+    }
+    assert.deepEqual(['keel.github.io', 'www.github.io'].map(normalizeDomain), [
+        'keel.github.io',
+        'github.io',
+    ]);
+    for (const text of ['', 'acme', 'www.acme', 'acme.con', 'not a domain', '127.0.0.1', null]) {
         assert.equal(normalizeDomain(text), null, text);
     }
 });
@@ -85,6 +106,7 @@ test('an email is one bare address', () => {
     assert.ok(isEmail("t.o'neil@example.com"));
     for (const text of [
         'a@b',
+        'a@example.com2',
         'a..b@example.com',
         'a@example.com, b@example.com',
         'a@example.com\n',
