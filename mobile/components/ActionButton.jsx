@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { NEEDS_CONNECTION } from '@tackline/domain';
 import { useOnline } from '../src/hooks/useOnline';
 import { tint, TOUCH_SIZE, usePalette, useStyles } from '../src/theme';
@@ -28,20 +28,22 @@ const ActionButton = ({
         <Tappable
             disabled={Boolean(disabled || busy || cutOff)}
             aria-busy={busy}
+            {...(cutOff && { label: NEEDS_CONNECTION, accessibilityHint: title })}
             style={[styles.button, styles[look], compact && styles.compact, style]}
             {...props}
         >
             {busy && <ActivityIndicator color={palette[INKS[look]]} aria-hidden />}
             {!busy && shownIcon && <Glyph name={shownIcon} tone={INKS[look]} />}
-            <AppText
-                kind={compact ? 'body' : 'row'}
-                bold
-                center
-                tone={INKS[look]}
-                style={styles.title}
-            >
-                {cutOff ? NEEDS_CONNECTION : title}
-            </AppText>
+            <View style={styles.texts}>
+                <AppText kind={compact ? 'body' : 'row'} bold center tone={INKS[look]}>
+                    {title}
+                </AppText>
+                {cutOff && (
+                    <AppText center tone={INKS[look]} style={styles.reason}>
+                        {NEEDS_CONNECTION}
+                    </AppText>
+                )}
+            </View>
         </Tappable>
     );
 };
@@ -57,7 +59,8 @@ const stylesFor = palette => ({
         gap: 8,
     },
     compact: { minHeight: TOUCH_SIZE, borderRadius: 12, paddingHorizontal: 14 },
-    title: { flexShrink: 1 },
+    texts: { flexShrink: 1, paddingVertical: 4 },
+    reason: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
     main: { backgroundColor: palette.purple },
     soft: { backgroundColor: tint(palette.purple) },
     quiet: { minHeight: TOUCH_SIZE },

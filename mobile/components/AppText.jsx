@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 import { useStyles } from '../src/theme';
 
 const TONES = [
@@ -15,7 +15,13 @@ const TONES = [
 ];
 const QUIET_KINDS = { small: 'secondary', label: 'muted' };
 
-/** All text. `kind` is one of the type styles below and `tone` a colour of the palette. */
+// Text follows the reader's size up to double. As on both platforms, large type grows less.
+const MOST_GROWTH = { title: 1.4, figure: 1.5, heading: 1.6, section: 1.7 };
+
+/**
+ * All text. `kind` is one of the type styles below and `tone` a colour of the palette. A limit of
+ * several `lines` grows with the reader's text size, so that as many words fit.
+ */
 const AppText = ({
     kind = 'body',
     tone = QUIET_KINDS[kind] ?? 'text',
@@ -29,7 +35,8 @@ const AppText = ({
     const tones = useStyles(tonesFor);
     return (
         <Text
-            numberOfLines={lines}
+            numberOfLines={lines > 1 ? Math.ceil(lines * PixelRatio.getFontScale()) : lines}
+            maxFontSizeMultiplier={MOST_GROWTH[kind] ?? 2}
             style={[
                 styles[kind],
                 tones[tone],

@@ -5,14 +5,14 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 
 /** A small choice. With `selected` it is a toggle; without, a button. */
-const Chip = ({ text, icon, trailingIcon, selected, ...props }) => {
+const Chip = ({ text, icon, trailingIcon, selected, grow, ...props }) => {
     const styles = useStyles(stylesFor);
     const tone = selected ? 'onFill' : 'text';
     return (
         <Tappable
             role={selected === undefined ? 'button' : 'checkbox'}
             aria-checked={selected}
-            style={styles.target}
+            style={[styles.target, grow && styles.grow]}
             {...props}
         >
             <View style={[styles.chip, selected && styles.selected]}>
@@ -28,9 +28,11 @@ const Chip = ({ text, icon, trailingIcon, selected, ...props }) => {
 
 const stylesFor = palette => ({
     target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+    grow: { flexGrow: 1 },
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: 6,
         paddingHorizontal: 14,
         paddingVertical: 8,

@@ -3,16 +3,11 @@ import { useRecordActions } from '../src/api/records';
 import { useFeedback } from '../src/context/FeedbackContext';
 import { useSession } from '../src/context/SessionContext';
 import { useTask } from '../src/hooks/useTask';
+import { deleteQuestion } from '../src/utils/questions';
 import ActionButton from './ActionButton';
 
 /** Asks, deletes a record and goes back. Only the record's owner sees it. */
-const DeleteButton = ({
-    collection,
-    record,
-    noun,
-    message = 'This can’t be undone.',
-    onDeleted,
-}) => {
+const DeleteButton = ({ collection, record, noun, message, onDeleted }) => {
     const navigation = useNavigation();
     const { uid } = useSession();
     const { confirm, notify } = useFeedback();
@@ -22,13 +17,7 @@ const DeleteButton = ({
         (onDeleted ?? navigation.goBack)();
         notify(`Deleted the ${noun}`);
     });
-    const ask = async () =>
-        (await confirm({
-            title: `Delete this ${noun}?`,
-            message,
-            action: 'Delete',
-            danger: true,
-        })) && remove();
+    const ask = async () => (await confirm(deleteQuestion(noun, message))) && remove();
 
     return record.ownerId === uid ? (
         <ActionButton

@@ -10,7 +10,7 @@ const lettersOf = name =>
 
 const fillOf = name =>
     INITIALS_FILLS[
-        Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0) %
+        Array.from(name).reduce((hash, letter) => (hash * 31 + letter.codePointAt(0)) % 9973, 0) %
             INITIALS_FILLS.length
     ];
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Card from './Card';
+import CheckMark from './CheckMark';
 import Glyph from './Glyph';
 import IconTile from './IconTile';
 import InitialsBadge from './InitialsBadge';
@@ -9,7 +10,8 @@ import Tappable from './Tappable';
 
 /**
  * A row of a list: initials or an `icon`, a title, a subtitle and `pills`. `trailing` stands inside
- * the pressable part; `accessory` is a control of its own beside it.
+ * the pressable part; `accessory` is a control of its own beside it. With `checked` it is a
+ * checkbox.
  */
 const ListCard = ({
     title,
@@ -21,12 +23,18 @@ const ListCard = ({
     trailing,
     accessory,
     stripe,
+    checked,
     ...props
 }) => {
     const Body = props.onPress ? Tappable : View;
+    const tickable = checked !== undefined;
     return (
-        <Card stripe={stripe} style={styles.card}>
-            <Body style={[styles.body, accessory && styles.beforeAccessory]} {...props}>
+        <Card stripe={checked ? 'blue' : stripe} style={styles.card}>
+            <Body
+                style={[styles.body, accessory && styles.beforeAccessory]}
+                {...(tickable && { role: 'checkbox', 'aria-checked': checked })}
+                {...props}
+            >
                 {icon ? <IconTile icon={icon} tone={tone} /> : <InitialsBadge name={initialsOf} />}
                 <View style={styles.texts}>
                     <AppText kind="row" lines={2}>
@@ -44,7 +52,8 @@ const ListCard = ({
                     )}
                 </View>
                 {trailing}
-                {props.onPress && !accessory && props.role !== 'checkbox' && (
+                {tickable && <CheckMark checked={checked} />}
+                {props.onPress && !accessory && !tickable && (
                     <Glyph name="chevron-forward" size={18} tone="muted" />
                 )}
             </Body>

@@ -37,7 +37,7 @@ const LoadState = ({ status, onRetry }) => {
     ) : (
         <EmptyState
             {...STATES[status]}
-            action={status === 'error' ? { title: 'Try again', onPress: onRetry } : undefined}
+            action={status === 'error' ? { title: 'Retry', onPress: onRetry } : undefined}
         />
     );
 };

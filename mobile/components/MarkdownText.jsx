@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
-import { Linking, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 import { clipText } from '@tackline/domain';
 import { useFeedback } from '../src/context/FeedbackContext';
+import { useOpenLink } from '../src/hooks/useOpenLink';
 import { tint, useStyles } from '../src/theme';
 
 /** The text may come from a model or an upload, so drawing it must never reach the network. */
@@ -66,7 +67,8 @@ class LocalRenderer extends Renderer {
 /** Markdown in the app's type. An image shows as its description, and a link asks before it opens. */
 const MarkdownText = ({ text }) => {
     const styles = useStyles(stylesFor);
-    const { confirm, attempt } = useFeedback();
+    const { confirm } = useFeedback();
+    const open = useOpenLink();
     // A renderer numbers its elements, so a fresh one keeps their keys as the text grows.
     const { value, renderer } = useMemo(() => {
         const openLink = async url =>
@@ -74,9 +76,9 @@ const MarkdownText = ({ text }) => {
                 title: 'Open this link?',
                 message: clipText(url, 300),
                 action: 'Open',
-            })) && attempt(() => Linking.openURL(url));
+            })) && open(url);
         return { value: text, renderer: new LocalRenderer(styles, openLink) };
-    }, [text, styles, confirm, attempt]);
+    }, [text, styles, confirm, open]);
 
     return <View style={styles.blocks}>{useMarkdown(value, { renderer, styles })}</View>;
 };

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useStyles } from '../src/theme';
 import AppText from './AppText';
+import CheckMark from './CheckMark';
 import Glyph from './Glyph';
 import IconTile from './IconTile';
 import Tappable from './Tappable';
@@ -32,7 +33,11 @@ const OptionRow = ({ label, hint, value, icon, tone = 'blue', selected, opens, .
                     {value}
                 </AppText>
             )}
-            {selected && <Glyph name="checkmark" size={22} tone="blue" />}
+            {props.role === 'checkbox' ? (
+                <CheckMark checked={selected} />
+            ) : (
+                selected && <Glyph name="checkmark" size={22} tone="blue" />
+            )}
             {opens && <Glyph name="chevron-forward" size={18} tone="muted" />}
         </Tappable>
     );

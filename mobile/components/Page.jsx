@@ -3,16 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, readable, useStyles } from '../src/theme';
-import AppText from './AppText';
-import IconButton from './IconButton';
+import { useStyles } from '../src/theme';
 import OfflineBanner from './OfflineBanner';
+import PageFooter from './PageFooter';
+import PageHeader from './PageHeader';
 
 /**
  * The frame of every screen: header, offline banner, safe areas and room for the keyboard.
  * `leading` replaces the back button; `actions` are up to two `{ icon, label, onPress }`.
+ * `onBack` is for a step that goes back within its screen.
  */
-const Page = ({ title, leading, actions = [], footer, children }) => {
+const Page = ({ title, leading, actions, footer, onBack, children }) => {
     const styles = useStyles(stylesFor);
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
@@ -24,35 +25,18 @@ const Page = ({ title, leading, actions = [], footer, children }) => {
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <View style={[title && styles.top, sides, { paddingTop: insets.top }]}>
                     {Boolean(title) && (
-                        <View style={styles.header}>
-                            {leading === undefined ? (
-                                <IconButton
-                                    icon="chevron-back"
-                                    label="Back"
-                                    onPress={navigation.goBack}
-                                />
-                            ) : (
-                                leading
-                            )}
-                            <AppText
-                                kind="section"
-                                role="heading"
-                                aria-level={1}
-                                lines={1}
-                                style={[styles.title, leading === null && styles.alone]}
-                            >
-                                {title}
-                            </AppText>
-                            {actions.filter(Boolean).map(action => (
-                                <IconButton key={action.label} {...action} />
-                            ))}
-                        </View>
+                        <PageHeader
+                            title={title}
+                            leading={leading}
+                            actions={actions}
+                            onBack={onBack ?? navigation.goBack}
+                        />
                     )}
                 </View>
                 <OfflineBanner />
                 <View style={[styles.fill, sides]}>
                     {children}
-                    {footer && <View style={styles.footer}>{footer}</View>}
+                    <PageFooter>{footer}</PageFooter>
                 </View>
             </KeyboardAvoidingView>
         </View>
@@ -67,10 +51,6 @@ const stylesFor = palette => ({
         borderBottomWidth: StyleSheet.hairlineWidth,
         borderColor: palette.border,
     },
-    header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
-    title: { flex: 1, paddingHorizontal: 4 },
-    alone: { paddingLeft: 10 },
-    footer: { ...readable, gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
 });
 
 export default Page;

@@ -8,8 +8,6 @@ import SearchNotice from './SearchNotice';
 import Segments from './Segments';
 import Sheet from './Sheet';
 
-// The typed text lives inside the sheet: state above it would reach the input a render late,
-// through the sheet's portal, and drop keystrokes.
 const Choices = ({ types, companyId, onPick }) => {
     const [type, setType] = useState(types[0]);
     const [text, setText] = useState('');

@@ -9,7 +9,7 @@ const SearchNotice = ({ search }) => {
         <Notice
             tone="error"
             text="The server didn’t answer, so some results may be missing."
-            action={{ title: 'Try again', onPress: search.refresh }}
+            action={{ title: 'Retry', onPress: search.refresh }}
         />
     ) : null;
 };

@@ -19,7 +19,8 @@ const Segments = ({ options, value, onChange, style }) => {
                     <AppText
                         tone={key === value ? 'onFill' : 'secondary'}
                         lines={1}
-                        maxFontSizeMultiplier={1.4}
+                        adjustsFontSizeToFit
+                        maxFontSizeMultiplier={1.3}
                         style={styles.label}
                     >
                         {label}

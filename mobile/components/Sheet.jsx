@@ -1,10 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedback } from '../src/context/FeedbackContext';
 import { useBackButton } from '../src/hooks/useBackButton';
+import { useKeyboardHeight } from '../src/hooks/useKeyboardHeight';
 import { useLayout } from '../src/hooks/useLayout';
 import { GUTTER, useStyles } from '../src/theme';
+import { DISCARD_QUESTION } from '../src/utils/questions';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -22,25 +25,42 @@ const Backdrop = props => (
     />
 );
 
+const InertBackdrop = props => <Backdrop {...props} pressBehavior="none" accessible={false} />;
+
+// VoiceOver ignores the siblings of a modal view, which here are the screens.
+const Layer = ({ children }) => (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, useStyles(stylesFor).layer]}>
+        {children}
+    </View>
+);
+
 const Background = ({ style }) => <View style={[style, useStyles(stylesFor).background]} />;
 
 const Handle = () => <View style={useStyles(stylesFor).handle} />;
 
 /**
  * A bottom sheet that is open for as long as it is rendered. One that holds an input must be
- * `tall`, which keeps the input clear of the keyboard.
+ * `tall`, which keeps the input clear of the keyboard. While it is `changed`, a swipe or a tap
+ * beside it does not close it, and its button asks first.
+ *
+ * Keep typed text in a form or in a child: state above the sheet reaches an input a render late,
+ * through the portal, which drops keystrokes.
  */
-const Sheet = ({ title, tall, onClose, children }) => {
+const Sheet = ({ title, tall, changed, onClose, children }) => {
     const styles = useStyles(stylesFor);
     const sheet = useRef(null);
     const insets = useSafeAreaInsets();
     const { width, height } = useLayout();
+    const keyboard = useKeyboardHeight();
+    const { confirm } = useFeedback();
+
+    const close = async () => (!changed || (await confirm(DISCARD_QUESTION))) && onClose();
 
     useEffect(() => {
         Keyboard.dismiss();
         sheet.current.present();
     }, []);
-    useBackButton(onClose);
+    useBackButton(close);
 
     return (
         <BottomSheetModal
@@ -54,28 +74,31 @@ const Sheet = ({ title, tall, onClose, children }) => {
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
-            backdropComponent={Backdrop}
+            enablePanDownToClose={!changed}
+            containerComponent={Layer}
+            backdropComponent={changed ? InertBackdrop : Backdrop}
             backgroundComponent={Background}
             handleComponent={Handle}
             style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
             // The library also reports a sheet that closed because it was no longer rendered.
             onDismiss={() => sheet.current && onClose()}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                style={tall && keyboard > 0 && { marginBottom: keyboard + insets.bottom }}
+            >
                 <View
                     role="dialog"
                     aria-modal
                     aria-label={title}
-                    style={[
-                        styles.content,
-                        { paddingBottom: tall ? height * 0.45 : insets.bottom + GUTTER },
-                    ]}
+                    onAccessibilityEscape={close}
+                    style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
                 >
                     <Row style={styles.header}>
                         <AppText kind="section" role="heading" aria-level={2} lines={2} grow>
                             {title}
                         </AppText>
-                        <IconButton icon="close" tone="secondary" label="Close" onPress={onClose} />
+                        <IconButton icon="close" tone="secondary" label="Close" onPress={close} />
                     </Row>
                     {children}
                 </View>
@@ -85,6 +108,7 @@ const Sheet = ({ title, tall, onClose, children }) => {
 };
 
 const stylesFor = palette => ({
+    layer: { pointerEvents: 'box-none' },
     background: {
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,

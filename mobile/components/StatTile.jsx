@@ -4,7 +4,7 @@ import Card from './Card';
 
 const StatTile = ({ figure, caption, tone = 'blue', ...props }) => (
     <Card style={styles.tile} {...props}>
-        <AppText kind="figure" tone={tone} center>
+        <AppText kind="figure" tone={tone} center lines={1} adjustsFontSizeToFit>
             {figure}
         </AppText>
         <AppText kind="small" center>

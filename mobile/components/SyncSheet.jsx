@@ -1,6 +1,5 @@
 import { useSyncState } from '../src/api/syncState';
-import { useFeedback } from '../src/context/FeedbackContext';
-import { useServices } from '../src/context/ServicesContext';
+import { useCopy } from '../src/hooks/useCopy';
 import { useTask } from '../src/hooks/useTask';
 import { describeSetback, describeWrite } from '../src/offline/describeWrite';
 import ActionButton from './ActionButton';
@@ -15,13 +14,9 @@ import Sheet from './Sheet';
 const MOST_SHOWN = 50;
 
 const SetbackCard = ({ setback, onDismiss }) => {
-    const { clipboard } = useServices();
-    const { notify } = useFeedback();
+    const copy = useCopy();
     const { title, text } = describeWrite(setback.write);
-    const [copy] = useTask(async () => {
-        await clipboard.copy(text);
-        notify('Copied');
-    });
+
     return (
         <Card stripe={setback.refused ? 'error' : 'warning'}>
             <AppText kind="row">{title}</AppText>
@@ -30,7 +25,13 @@ const SetbackCard = ({ setback, onDismiss }) => {
                 {text}
             </AppText>
             <Row wrap>
-                <ActionButton look="soft" compact icon="copy" title="Copy text" onPress={copy} />
+                <ActionButton
+                    look="soft"
+                    compact
+                    icon="copy"
+                    title="Copy text"
+                    onPress={() => copy(text)}
+                />
                 <ActionButton
                     look="quiet"
                     compact

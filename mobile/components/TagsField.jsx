@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { clipText, matchesQuery, MAX_NAME_LENGTH, textKey } from '@tackline/domain';
 import Chip from './Chip';
+import ChipCloud from './ChipCloud';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
@@ -48,7 +49,7 @@ const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
                 }
                 {...field}
             />
-            <View style={styles.chips}>
+            <ChipCloud>
                 {settled.map(tag => (
                     <Chip
                         key={tag}
@@ -72,13 +73,9 @@ const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
                         onPress={() => update(withTag(settled, tag), '')}
                     />
                 ))}
-            </View>
+            </ChipCloud>
         </View>
     );
 };
-
-const styles = StyleSheet.create({
-    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});
 
 export default TagsField;

@@ -100,10 +100,10 @@ e2e(
 
         await type(app, 'boats');
         await (await nextHeld()).abort();
-        await app.tap('Try again');
+        await app.tap('Retry');
         await (await nextHeld()).continue();
         await app.sees('Slow Boats');
-        await app.seesNo('Try again');
+        await app.seesNo('Retry');
 
         await app.setAirplaneMode(true);
         await type(app, 'cran harb');

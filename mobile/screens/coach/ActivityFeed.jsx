@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityRow, AppText, RecordList, Section } from '../../components';
 import { useActivities } from '../../src/api/activities';
 import { useSession } from '../../src/context/SessionContext';
-import { dayHeading } from '../copilot/dayHeading';
+import { dayHeading } from '../../src/utils/moments';
 
 const renderRow = ({ activity, heading }) => (
     <>

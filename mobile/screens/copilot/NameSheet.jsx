@@ -1,5 +1,5 @@
 import { chatNameSchema } from '@tackline/domain';
-import { FormField, Sheet, SubmitButton } from '../../components';
+import { FormField, FormSheet } from '../../components';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 
 /** Asks for the name of a folder or a conversation. */
@@ -10,7 +10,7 @@ const NameSheet = ({ title, name = '', onSave, onClose }) => {
         onClose();
     };
     return (
-        <Sheet title={title} tall onClose={onClose}>
+        <FormSheet title={title} form={form} onSubmit={save} onClose={onClose}>
             <FormField
                 form={form}
                 name="name"
@@ -19,8 +19,7 @@ const NameSheet = ({ title, name = '', onSave, onClose }) => {
                 enterKeyHint="done"
                 onSubmitEditing={form.submitWith(save)}
             />
-            <SubmitButton form={form} title="Save" onSubmit={save} />
-        </Sheet>
+        </FormSheet>
     );
 };
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Glyph, Row } from '../../components';
+import { AppText, Card, CheckMark, Glyph, Row } from '../../components';
 
 export const BeforeAndAfter = ({ before, after }) => (
     <Row wrap gap={6}>
@@ -22,7 +22,7 @@ const ProposalCard = ({ label, spoken, ticked, onPress, children }) => (
         style={styles.card}
         onPress={onPress}
     >
-        <Glyph name={ticked ? 'checkbox' : 'square'} size={24} tone={ticked ? 'blue' : 'muted'} />
+        <CheckMark checked={ticked} />
         <View style={styles.content}>
             <AppText kind="label">{label}</AppText>
             {children}

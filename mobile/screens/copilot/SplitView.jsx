@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Pane } from '../../components';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useStyles } from '../../src/theme';
 import ChatView from './ChatView';
 import ConversationList from './ConversationList';
 import FolderSection from './FolderSection';
 import FolderView from './FolderView';
-import Pane from './Pane';
 
 /** A tablet's list beside the open `chat`, whose `key` changes when another one is opened. */
 const SplitView = ({ chat, onOpen, onStarted }) => {

@@ -3,8 +3,8 @@ import { suggestedQuestions } from '@tackline/domain';
 import { ActionButton, AppText, Chip, ChipRow, LoadState, ScrollBody } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
 import { useOnline } from '../../src/hooks/useOnline';
+import { dayHeading } from '../../src/utils/moments';
 import Bubble from './Bubble';
-import { dayHeading } from './dayHeading';
 import Reply from './Reply';
 
 const NEAR_THE_END = 40;

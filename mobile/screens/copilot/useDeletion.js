@@ -1,6 +1,7 @@
 import { NEEDS_CONNECTION } from '@tackline/domain';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useOnline } from '../../src/hooks/useOnline';
+import { deleteQuestion } from '../../src/utils/questions';
 
 /** The props of a menu's Delete row, which closes the menu and asks before it calls `remove`. */
 export const useDeletion = ({ noun, message, remove, onClose, onDeleted }) => {
@@ -14,12 +15,7 @@ export const useDeletion = ({ noun, message, remove, onClose, onDeleted }) => {
         hint: online ? undefined : NEEDS_CONNECTION,
         onPress: async () => {
             onClose();
-            const sure = await confirm({
-                title: `Delete this ${noun}?`,
-                message,
-                action: 'Delete',
-                danger: true,
-            });
+            const sure = await confirm(deleteQuestion(noun, message));
             if (sure && (await attempt(remove))) {
                 onDeleted?.();
             }

@@ -3,21 +3,17 @@ import { documentFromReply, mailFromReply, plainReply, QUICK_ACTIONS } from '@ta
 import { useDocumentActions } from '../../src/api/documents';
 import { useDraftActions } from '../../src/api/drafts';
 import { useFeedback } from '../../src/context/FeedbackContext';
-import { useServices } from '../../src/context/ServicesContext';
+import { useCopy } from '../../src/hooks/useCopy';
 
 /** What can be done with a reply. Each resolves to whether it worked. */
 export const useReplyActions = () => {
     const navigation = useNavigation();
-    const { clipboard } = useServices();
+    const copyText = useCopy();
     const { attempt, notify } = useFeedback();
     const { addDraft } = useDraftActions();
     const { addDocument } = useDocumentActions();
 
-    const copy = reply =>
-        attempt(async () => {
-            await clipboard.copy(plainReply(reply.text));
-            notify('Copied');
-        });
+    const copy = reply => copyText(plainReply(reply.text));
 
     const saveDraft = reply =>
         attempt(async () => {

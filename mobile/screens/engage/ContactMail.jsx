@@ -34,6 +34,7 @@ const CadenceChoiceSheet = ({ contact, onClose }) => {
         <Sheet title={`Enrol ${contact.name}`} onClose={onClose}>
             <ListSection
                 title="Choose a cadence"
+                icon="layers"
                 small
                 list={cadences}
                 empty="Your team has no cadences yet."
@@ -65,6 +66,7 @@ const ContactMail = ({ contact }) => {
             )}
             <ListSection
                 title="Cadences"
+                icon="layers"
                 list={enrollments}
                 empty={contact.email ? 'Not in a cadence.' : 'Add an email address to enrol them.'}
                 action={
@@ -87,6 +89,7 @@ const ContactMail = ({ contact }) => {
             />
             <ListSection
                 title="Mail"
+                icon="mail"
                 list={mail}
                 empty="No mail yet."
                 action={

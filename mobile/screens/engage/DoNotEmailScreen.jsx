@@ -8,14 +8,13 @@ import {
 } from '@tackline/domain';
 import {
     FormField,
+    FormSheet,
     IconButton,
     ListCard,
     Page,
     Pill,
     RecordList,
     SearchBox,
-    Sheet,
-    SubmitButton,
     Toolbar,
 } from '../../components';
 import { useSuppression, useSuppressionActions, useSuppressions } from '../../src/api/suppressions';
@@ -39,15 +38,16 @@ const AddSheet = ({ onClose }) => {
     const { blockAddress } = useSuppressionActions();
     const form = useSchemaForm(blockedAddressSchema, { email: '' });
     return (
-        <Sheet title="Add an address" tall onClose={onClose}>
+        <FormSheet
+            title="Add an address"
+            form={form}
+            submitTitle="Add to the list"
+            needsConnection
+            onSubmit={({ email }) => blockAddress(email).then(onClose)}
+            onClose={onClose}
+        >
             <FormField form={form} name="email" label="Email address" icon="at" kind="email" />
-            <SubmitButton
-                form={form}
-                title="Add to the list"
-                needsConnection
-                onSubmit={({ email }) => blockAddress(email).then(onClose)}
-            />
-        </Sheet>
+        </FormSheet>
     );
 };
 

@@ -21,6 +21,7 @@ import { useSuppression } from '../../src/api/suppressions';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { deleteQuestion } from '../../src/utils/questions';
 import { AnswerCard } from './MessageCards';
 import RewritePanel from './RewritePanel';
 import StepPanel from './StepPanel';
@@ -102,7 +103,7 @@ const DraftEditor = ({ id, draft, start, sending, onSending }) => {
     };
 
     const discard = async () =>
-        (await confirm({ title: 'Delete this draft?', action: 'Delete', danger: true })) &&
+        (await confirm(deleteQuestion('draft'))) &&
         attempt(async () => {
             await save();
             await removeDraft(id);

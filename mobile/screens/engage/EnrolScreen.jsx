@@ -5,7 +5,6 @@ import {
     AppText,
     Card,
     FactRow,
-    Glyph,
     ListCard,
     Page,
     Pill,
@@ -13,11 +12,11 @@ import {
     Row,
     ScrollBody,
     SearchBox,
+    SearchNotice,
     Section,
     StatTile,
     Toolbar,
 } from '../../components';
-import SearchNotice from '../../components/SearchNotice';
 import { useCadenceActions } from '../../src/api/cadences';
 import { useRecordChoices } from '../../src/api/search';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard';
@@ -120,19 +119,11 @@ const EnrolScreen = ({ navigation, route }) => {
                     const on = chosen.includes(contact.id);
                     return (
                         <ListCard
-                            role="checkbox"
-                            aria-checked={on}
+                            checked={on}
                             title={contact.name}
                             subtitle={joinFacts(contact.title, contact.companyName)}
                             pills={!contact.email && <Pill text="No email" tone="warning" />}
-                            trailing={
-                                <Glyph
-                                    name={on ? 'checkmark-circle' : 'ellipse'}
-                                    size={26}
-                                    tone={on ? 'blue' : 'muted'}
-                                />
-                            }
-                            stripe={on ? 'blue' : undefined}
+
                             onPress={() => set([contact.id], !on)}
                         />
                     );

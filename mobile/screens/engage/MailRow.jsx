@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { joinFacts } from '@tackline/domain';
 import { ListCard, Pill, WaitingPill } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
-import { formatMoment, mailLookOf } from './mailLooks';
+import { formatMoment } from '../../src/utils/moments';
+import { mailLookOf } from './mailLooks';
 
 const STRIPES = { failed: 'error', unknown: 'warning' };
 

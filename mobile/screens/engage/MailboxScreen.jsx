@@ -14,7 +14,7 @@ import { useMailbox, useMailboxActions } from '../../src/api/mailbox';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useTask } from '../../src/hooks/useTask';
-import { formatMoment } from './mailLooks';
+import { formatMoment } from '../../src/utils/moments';
 
 const OwnMailbox = ({ mailbox, onEdit }) => {
     const session = useSession();

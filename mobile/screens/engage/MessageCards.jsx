@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDay } from '@tackline/domain';
 import { ActionButton, AppText, Card, InitialsBadge, Pill, Row } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
-import { formatMoment, mailLookOf, OUTCOME_LOOKS } from './mailLooks';
+import { formatMoment } from '../../src/utils/moments';
+import { mailLookOf, OUTCOME_LOOKS } from './mailLooks';
 
 const CONSEQUENCES = {
     away: ({ returnDay }) => `Cadence steps wait until ${formatDay(returnDay)}.`,

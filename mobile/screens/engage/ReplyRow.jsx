@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, Pill } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
-import { formatMoment, OUTCOME_LOOKS } from './mailLooks';
+import { formatMoment } from '../../src/utils/moments';
+import { OUTCOME_LOOKS } from './mailLooks';
 import { authorOf } from './MessageCards';
 
 const ReplyRow = ({ reply }) => {

@@ -1,11 +1,4 @@
-import {
-    dayOf,
-    daysBetween,
-    countOf,
-    formatNearDay,
-    SUPPRESSION_CAUSES,
-    timeOf,
-} from '@tackline/domain';
+import { daysBetween, countOf, formatNearDay, SUPPRESSION_CAUSES } from '@tackline/domain';
 
 const STATES = {
     draft: { text: 'Draft', icon: 'create', tone: 'secondary' },
@@ -35,14 +28,10 @@ export const mailLookOf = mail => OUTCOME_LOOKS[mail.outcome] ?? STATES[mail.sta
 
 export const dueLookOf = (day, today) => {
     if (day < today) {
-        return { text: `${countOf(daysBetween(day, today), 'day')} overdue`, tone: 'error' };
+        return { text: `${countOf(daysBetween(day, today), 'day')} late`, tone: 'error' };
     }
     return { text: `Due ${formatNearDay(day, today).replace(/^To/, 'to')}`, tone: 'blue' };
 };
-
-/** "Yesterday, 14:05", for a session. */
-export const formatMoment = (instant, { timeZone, today }) =>
-    `${formatNearDay(dayOf(instant, timeZone), today)}, ${timeOf(instant, timeZone)}`;
 
 export const stepPlaceOf = ({ currentStep, stepCount }) =>
     `Step ${currentStep + 1} of ${stepCount}`;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSuggestedDeal } from '@tackline/domain';
-import { ListCard, ListSection, Notice, Pill } from '../../components';
+import { ActionButton, ListCard, ListSection, Notice, Pill } from '../../components';
 import { useCompanySignals } from '../../src/api/companies';
 import { useCompanyContacts } from '../../src/api/contacts';
 import { useCompanyDeals } from '../../src/api/deals';
@@ -16,30 +16,41 @@ const useAddAction = (label, route, companyId) => {
     return { title: 'Add', label, icon: 'add', onPress };
 };
 
-export const CompanySignals = ({ company: { id, feed }, mine }) => {
+export const CompanySignals = ({ company: { id, feed }, mine, checking, onCheck }) => {
     const navigation = useNavigation();
     return (
-        <>
-            <ListSection
-                title="Signals"
-                action={
-                    mine && {
-                        title: feed ? 'Following' : 'Follow a feed',
-                        icon: feed ? 'checkmark' : 'add',
-                        onPress: () => navigation.navigate('Feed', { id }),
-                    }
+        <ListSection
+            title="Signals"
+            icon="flash"
+            action={
+                mine && {
+                    title: feed ? 'Following' : 'Follow a feed',
+                    icon: feed ? 'checkmark' : 'add',
+                    onPress: () => navigation.navigate('Feed', { id }),
                 }
-                list={useCompanySignals(id)}
-                empty={feed ? 'Its feed has no items yet.' : 'No news or signals yet.'}
-                renderRow={signal => <SignalRow signal={signal} />}
-            />
-            {feed?.error && (
+            }
+            list={useCompanySignals(id)}
+            empty={feed ? 'Its feed has no items yet.' : 'No news or signals yet.'}
+            renderRow={signal => <SignalRow signal={signal} />}
+        >
+            {Boolean(feed?.error) && (
                 <Notice
                     tone="warning"
                     text={`Its feed couldn’t be read last time. ${feed.error}`}
                 />
             )}
-        </>
+            {feed && (
+                <ActionButton
+                    look="quiet"
+                    compact
+                    icon="refresh"
+                    title="Check the feed now"
+                    busy={checking}
+                    needsConnection
+                    onPress={onCheck}
+                />
+            )}
+        </ListSection>
     );
 };
 
@@ -68,6 +79,7 @@ export const CompanyContacts = ({ company }) => {
     return (
         <ListSection
             title="Contacts"
+            icon="people"
             action={useAddAction('Add contact', 'ContactForm', company.id)}
             list={useCompanyContacts(company.id, { pageSize: 10 })}
             empty="No contacts yet."
@@ -98,6 +110,7 @@ export const CompanyDeals = ({ company }) => {
     return (
         <ListSection
             title="Opportunities"
+            icon="briefcase"
             action={useAddAction('Add opportunity', 'OpportunityForm', company.id)}
             list={{ ...list, rows }}
             empty="No opportunities yet."

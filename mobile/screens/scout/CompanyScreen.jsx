@@ -1,29 +1,30 @@
 import { RefreshControl } from 'react-native';
 import { bestMatch, countOf, formatCount, formatRegion } from '@tackline/domain';
 import {
-    ActionButton,
     ActionTiles,
     Card,
     DeleteButton,
+    DetailBody,
     DetailHero,
     FactRow,
     Page,
     RecordGate,
-    ScrollBody,
+    Section,
 } from '../../components';
 import { useCompany, useCompanyActions } from '../../src/api/companies';
 import { useIcps } from '../../src/api/targets';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
+import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { useShareLink } from '../../src/hooks/useShareLink';
 import { useTask } from '../../src/hooks/useTask';
+import CopilotCard from '../copilot/CopilotCard';
 import NotesSection from '../notes/NotesSection';
 import OwnerRow from '../settings/OwnerRow';
 import { useNaming } from '../target/useNaming';
 import { CompanyContacts, CompanyDeals, CompanySignals } from './CompanyLists';
 import ScorePill from './ScorePill';
 import StatusPills from './StatusPills';
-import { useOpenLink } from './useOpenLink';
 import { useStatusMoves } from './useStatusMoves';
 import WhyThisScore from './WhyThisScore';
 
@@ -31,23 +32,25 @@ const Firmographics = ({ company }) => {
     const openLink = useOpenLink();
     const { industry, employees, region, domain, description } = company;
     return (
-        <Card>
-            <FactRow icon="layers" label="Industry" value={industry} />
-            <FactRow
-                icon="people"
-                label="Employees"
-                value={employees !== null && formatCount(employees)}
-            />
-            <FactRow icon="earth" label="Region" value={formatRegion(region)} />
-            <FactRow
-                icon="globe"
-                label="Website"
-                value={domain}
-                onPress={domain ? () => openLink(`https://${domain}`) : undefined}
-            />
-            <FactRow icon="reader" label="About" value={description} />
-            <OwnerRow collection="companies" record={company} />
-        </Card>
+        <Section title="Details">
+            <Card>
+                <FactRow icon="layers" label="Industry" value={industry} />
+                <FactRow
+                    icon="people"
+                    label="Employees"
+                    value={employees !== null && formatCount(employees)}
+                />
+                <FactRow icon="earth" label="Region" value={formatRegion(region)} />
+                <FactRow
+                    icon="globe"
+                    label="Website"
+                    value={domain}
+                    onPress={domain ? () => openLink(`https://${domain}`) : undefined}
+                />
+                <FactRow icon="reader" label="About" value={description} />
+                <OwnerRow collection="companies" record={company} />
+            </Card>
+        </Section>
     );
 };
 
@@ -68,8 +71,6 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
             notify(added ? `${countOf(added, 'new item')} in its feed` : 'Nothing new in its feed');
         }
     });
-    const ask = action =>
-        navigation.navigate('Chat', { contextType: 'company', contextId: id, action });
 
     return (
         <Page
@@ -83,7 +84,7 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
                 useShareLink('company', id),
             ]}
         >
-            <ScrollBody
+            <DetailBody
                 refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
                 hero={
                     <DetailHero name={company.name} subtitle={company.domain}>
@@ -91,36 +92,33 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
                         <StatusPills record={company} />
                     </DetailHero>
                 }
+                summary={
+                    <>
+                        <ActionTiles
+                            actions={[
+                                ...Object.values(moves),
+                                (mine || !company.ownerId) && {
+                                    label: company.named ? 'Remove from named' : 'Add to named',
+                                    icon: 'star',
+                                    tone: 'warning',
+                                    onPress: () => (company.named ? unname : name)(company),
+                                },
+                            ]}
+                        />
+                        <CopilotCard type="company" id={id} />
+                        <WhyThisScore company={company} />
+                        <Firmographics company={company} />
+                    </>
+                }
             >
-                <ActionButton title="Ask copilot" icon="sparkles" onPress={ask} />
-                <ActionTiles
-                    actions={[
-                        ...Object.values(moves),
-                        (mine || !company.ownerId) && {
-                            label: company.named ? 'Remove from named' : 'Add to named',
-                            icon: 'star',
-                            tone: 'warning',
-                            onPress: () => (company.named ? unname : name)(company),
-                        },
-                        { label: 'Find buyers', icon: 'people', onPress: () => ask('find_buyers') },
-                    ]}
-                />
-                <WhyThisScore company={company} />
-                <Firmographics company={company} />
-                <CompanySignals company={company} mine={mine} />
-                {company.feed && (
-                    <ActionButton
-                        look="soft"
-                        compact
-                        icon="refresh"
-                        title="Check the feed now"
-                        busy={refreshing}
-                        needsConnection
-                        onPress={refresh}
-                    />
-                )}
                 <CompanyContacts company={company} />
                 <CompanyDeals company={company} />
+                <CompanySignals
+                    company={company}
+                    mine={mine}
+                    checking={refreshing}
+                    onCheck={refresh}
+                />
                 <NotesSection targetType="company" target={company} />
                 <DeleteButton
                     collection="companies"
@@ -128,7 +126,7 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
                     noun="company"
                     message="Its contacts, deals, notes and signals go with it. This can’t be undone."
                 />
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

@@ -1,37 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
 import { dialLink, joinFacts } from '@tackline/domain';
 import {
-    ActionButton,
     ActionTiles,
     Card,
     DeleteButton,
+    DetailBody,
     DetailHero,
     FactRow,
     ListSection,
     Page,
     RecordGate,
-    ScrollBody,
+    Section,
 } from '../../components';
 import { useContact, useContactDeals } from '../../src/api/contacts';
 import { usePersonas } from '../../src/api/targets';
 import { useSession } from '../../src/context/SessionContext';
+import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { useShareLink } from '../../src/hooks/useShareLink';
+import CopilotCard from '../copilot/CopilotCard';
 import ContactMail from '../engage/ContactMail';
 import NotesSection from '../notes/NotesSection';
 import DealRow from '../pipeline/DealRow';
 import OwnerRow from '../settings/OwnerRow';
 import ScorePill from './ScorePill';
 import StatusPills from './StatusPills';
-import { useOpenLink } from './useOpenLink';
 import { useStatusMoves } from './useStatusMoves';
 
-const ContactDetail = ({ contact, navigation }) => {
-    const { id, email, phone, matchScore } = contact;
-    const mine = useSession().uid === contact.ownerId;
+const ContactFacts = ({ contact, onWrite, onCall }) => {
+    const navigation = useNavigation();
+    const { email, phone } = contact;
     const persona = usePersonas().rows.find(each => each.id === contact.personaId);
+    return (
+        <Section title="Details">
+            <Card>
+                <FactRow
+                    icon="business"
+                    label="Company"
+                    value={contact.companyName}
+                    onPress={() => navigation.navigate('Company', { id: contact.companyId })}
+                />
+                <FactRow
+                    icon="mail"
+                    label="Email"
+                    value={email}
+                    onPress={email ? onWrite : undefined}
+                />
+                <FactRow icon="call" label="Phone" value={phone} onPress={onCall} />
+                <FactRow
+                    icon="id-card"
+                    label="Persona"
+                    value={persona?.title}
+                    blank={contact.personaId ? 'Unknown' : 'None fits this job title'}
+                />
+                {persona?.painPoints.length > 0 && (
+                    <FactRow
+                        icon="flash"
+                        tone="warning"
+                        label="Likely pain points"
+                        value={joinFacts(...persona.painPoints)}
+                    />
+                )}
+                <OwnerRow collection="contacts" record={contact} />
+            </Card>
+        </Section>
+    );
+};
+
+const ContactDetail = ({ contact, navigation }) => {
+    const { id, phone, matchScore } = contact;
+    const mine = useSession().uid === contact.ownerId;
     const moves = useStatusMoves('contact')(contact);
     const openLink = useOpenLink();
 
-    const write = () => navigation.navigate('Draft', { contactId: id });
+    const write = () => navigation.push('Draft', { contactId: id });
     const call = dialLink(phone) ? () => openLink(dialLink(phone)) : undefined;
 
     return (
@@ -46,62 +87,37 @@ const ContactDetail = ({ contact, navigation }) => {
                 useShareLink('contact', id),
             ]}
         >
-            <ScrollBody
+            <DetailBody
                 hero={
                     <DetailHero name={contact.name} subtitle={contact.title}>
                         <ScorePill score={matchScore} />
                         <StatusPills record={contact} />
                     </DetailHero>
                 }
-            >
-                <ActionButton
-                    title="Ask copilot"
-                    icon="sparkles"
-                    onPress={() =>
-                        navigation.navigate('Chat', { contextType: 'contact', contextId: id })
-                    }
-                />
-                <ActionTiles
-                    actions={[
-                        { label: 'Write email', icon: 'mail', onPress: write },
-                        call && { label: 'Call', icon: 'call', tone: 'blue', onPress: call },
-                        ...Object.values(moves),
-                    ]}
-                />
-                <Card>
-                    <FactRow
-                        icon="business"
-                        label="Company"
-                        value={contact.companyName}
-                        onPress={() => navigation.navigate('Company', { id: contact.companyId })}
-                    />
-                    <FactRow
-                        icon="mail"
-                        label="Email"
-                        value={email}
-                        onPress={email ? write : undefined}
-                    />
-                    <FactRow icon="call" label="Phone" value={phone} onPress={call} />
-                    <FactRow
-                        icon="id-card"
-                        label="Persona"
-                        value={persona?.title}
-                        blank={contact.personaId ? 'Unknown' : 'None fits this job title'}
-                    />
-                    {persona?.painPoints.length > 0 && (
-                        <FactRow
-                            icon="flash"
-                            tone="warning"
-                            label="Likely pain points"
-                            value={joinFacts(...persona.painPoints)}
+                summary={
+                    <>
+                        <ActionTiles
+                            actions={[
+                                { label: 'Write email', icon: 'mail', onPress: write },
+                                call && {
+                                    label: 'Call',
+                                    icon: 'call',
+                                    tone: 'blue',
+                                    onPress: call,
+                                },
+                                ...Object.values(moves),
+                            ]}
                         />
-                    )}
-                    <OwnerRow collection="contacts" record={contact} />
-                </Card>
+                        <CopilotCard type="contact" id={id} />
+                        <ContactFacts contact={contact} onWrite={write} onCall={call} />
+                    </>
+                }
+            >
                 <ListSection
-                    title="Deals"
+                    title="Opportunities"
+                    icon="briefcase"
                     list={useContactDeals(id)}
-                    empty="Not on any deal yet."
+                    empty="Not on any opportunity yet."
                     renderRow={deal => <DealRow deal={deal} />}
                 />
                 <ContactMail contact={contact} />
@@ -112,7 +128,7 @@ const ContactDetail = ({ contact, navigation }) => {
                     noun="contact"
                     message="Their notes go too, and their cadence ends. Sent mail stays."
                 />
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

@@ -1,4 +1,4 @@
-import { Sheet, SubmitButton } from '../../components';
+import { FormSheet } from '../../components';
 import CompanyFactField from './CompanyFactField';
 import { useFactsForm } from './useFactsForm';
 
@@ -6,10 +6,9 @@ import { useFactsForm } from './useFactsForm';
 const FactSheet = ({ company, fact, onClose }) => {
     const { form, save } = useFactsForm(company, onClose);
     return (
-        <Sheet tall title={company.name} onClose={onClose}>
+        <FormSheet title={company.name} form={form} onSubmit={save} onClose={onClose}>
             <CompanyFactField form={form} name={fact} />
-            <SubmitButton form={form} title="Save" onSubmit={save} />
-        </Sheet>
+        </FormSheet>
     );
 };
 

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { formatCount, isJobActive } from '@tackline/domain';
-import { AppText, Meter, Notice } from '../../components';
+import { Meter, Notice } from '../../components';
 import { useScoutActions } from '../../src/api/scout';
 import { useTask } from '../../src/hooks/useTask';
 
@@ -12,7 +11,7 @@ const MatchingProgress = ({ job }) => {
             <Notice
                 tone="error"
                 text="Matching stopped early, so some scores may be out of date."
-                action={{ title: 'Try again', busy, onPress: retry }}
+                action={{ title: 'Retry', busy, onPress: retry }}
             />
         );
     }
@@ -21,17 +20,16 @@ const MatchingProgress = ({ job }) => {
     }
     const { done, total } = job.progress ?? {};
     return (
-        <View style={styles.progress}>
-            <AppText kind="small">
-                {total
+        <Meter
+            label="Finding matches"
+            caption={
+                total
                     ? `Scoring companies, best first: ${formatCount(done)} of ${formatCount(total)}`
-                    : 'Looking for matches…'}
-            </AppText>
-            <Meter label="Finding matches" share={total ? done / total : undefined} />
-        </View>
+                    : 'Looking for matches…'
+            }
+            share={total ? done / total : undefined}
+        />
     );
 };
-
-const styles = StyleSheet.create({ progress: { gap: 6, paddingBottom: 6 } });
 
 export default MatchingProgress;

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import {
     ActionButton,
     AppText,
+    DetailBody,
     DetailHero,
     ListCard,
     Page,
     Pill,
-    ScrollBody,
     Section,
 } from '../../components';
 import { useCompany } from '../../src/api/companies';
@@ -39,29 +39,35 @@ const SuggestionPage = ({ deal }) => {
                 />
             }
         >
-            <ScrollBody
+            <DetailBody
                 hero={
                     <DetailHero name={deal.name} initialsOf={deal.companyName}>
                         <Pill text="Suggested" icon="bulb" tone="warning" />
                         <StatusPills record={deal} />
                     </DetailHero>
                 }
+                summary={
+                    <>
+                        <Section title="Why now">
+                            <SignalRow signal={deal.signal} />
+                            <AppText kind="small">
+                                Nobody on your team has an open deal there. Saving this makes it
+                                yours, in Qualify.
+                            </AppText>
+                        </Section>
+                        <Section title="Company">
+                            <ListCard
+                                title={deal.companyName}
+                                subtitle={company && RECORD_KINDS.company.describe(company)}
+                                trailing={<ScoreBadge score={deal.matchScore} />}
+                                onPress={() =>
+                                    navigation.navigate('Company', { id: deal.companyId })
+                                }
+                            />
+                        </Section>
+                    </>
+                }
             >
-                <Section title="Why now">
-                    <SignalRow signal={deal.signal} />
-                    <AppText kind="small">
-                        Nobody on your team has an open deal there. Saving this makes it yours, in
-                        Qualify.
-                    </AppText>
-                </Section>
-                <Section title="Company">
-                    <ListCard
-                        title={deal.companyName}
-                        subtitle={company && RECORD_KINDS.company.describe(company)}
-                        trailing={<ScoreBadge score={deal.matchScore} />}
-                        onPress={() => navigation.navigate('Company', { id: deal.companyId })}
-                    />
-                </Section>
                 {company && <CompanyContacts company={company} />}
                 {other && (
                     <ActionButton
@@ -71,7 +77,7 @@ const SuggestionPage = ({ deal }) => {
                         onPress={other.onPress}
                     />
                 )}
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

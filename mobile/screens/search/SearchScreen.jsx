@@ -2,15 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { MAX_QUERY_LENGTH, SEARCH_GROUPS } from '@tackline/domain';
-import { Page, SearchBox, Toolbar } from '../../components';
-import MatchCard from '../../components/MatchCard';
-import SearchNotice from '../../components/SearchNotice';
+import { ChoiceChips, MatchCard, Page, SearchBox, SearchNotice, Toolbar } from '../../components';
 import { useRecentQueries } from '../../src/api/recentQueries';
 import { useSearch } from '../../src/api/search';
 import { RECORD_KINDS } from '../../src/utils/recordKinds';
-import GroupChips from './GroupChips';
 import RecentQueries from './RecentQueries';
 import SearchResults from './SearchResults';
+
+const GROUPS = Object.fromEntries(
+    Object.entries(SEARCH_GROUPS).map(([name, { label }]) => [name, label]),
+);
 
 const SearchScreen = ({ navigation }) => {
     const [text, setText] = useState('');
@@ -53,7 +54,13 @@ const SearchScreen = ({ navigation }) => {
                     onChange={type}
                     onSubmitEditing={() => recent.add(text)}
                 />
-                {!idle && <GroupChips value={group} onChange={setGroup} />}
+                {!idle && (
+                    <ChoiceChips
+                        options={GROUPS}
+                        value={group}
+                        onChange={name => setGroup(name ?? null)}
+                    />
+                )}
                 <SearchNotice search={search} />
             </Toolbar>
             {idle ? (

@@ -1,9 +1,19 @@
 import { useWindowDimensions } from 'react-native';
 
 const TABLET_WIDTH = 600;
+const TWO_COLUMNS_WIDTH = 800;
 
-/** Phone or tablet, from the live window, so rotation and split screen are followed. */
+/**
+ * Phone or tablet, from the live window, so rotation and split screen are followed. `columns` is
+ * how many phone-wide columns fit at the reader's text size.
+ */
 export const useLayout = () => {
-    const { width, height } = useWindowDimensions();
-    return { width, height, isTablet: width >= TABLET_WIDTH };
+    const { width, height, fontScale } = useWindowDimensions();
+    return {
+        width,
+        height,
+        fontScale,
+        isTablet: width >= TABLET_WIDTH,
+        columns: width >= TWO_COLUMNS_WIDTH * Math.max(1, fontScale) ? 2 : 1,
+    };
 };

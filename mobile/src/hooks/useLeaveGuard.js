@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFeedback } from '../context/FeedbackContext';
+import { DISCARD_QUESTION } from '../utils/questions';
 
 /** Asks before the back button or a swipe discards changes, unless `mayLeave()` says otherwise. */
 export const useLeaveGuard = (changed, mayLeave) => {
@@ -7,16 +8,7 @@ export const useLeaveGuard = (changed, mayLeave) => {
     const { confirm } = useFeedback();
 
     usePreventRemove(changed, async ({ data }) => {
-        const leave =
-            mayLeave?.() ||
-            (await confirm({
-                title: 'Discard changes?',
-                message: 'What you entered here hasn’t been saved.',
-                action: 'Discard',
-                cancel: 'Keep editing',
-                danger: true,
-            }));
-        if (leave) {
+        if (mayLeave?.() || (await confirm(DISCARD_QUESTION))) {
             navigation.dispatch(data.action);
         }
     });

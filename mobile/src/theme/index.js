@@ -8,6 +8,9 @@ export const TOUCH_SIZE = 44;
 /** Centres content and keeps its lines readable on a tablet. */
 export const readable = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
 
+/** The same for content in two columns. */
+export const spread = { ...readable, maxWidth: 1200 };
+
 /** A colour at 10% strength. */
 export const tint = colour => `${colour}1a`;
 

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { SEARCH_GROUPS } from '@tackline/domain';
-import { Chip, ChipRow } from '../../components';
+import Chip from './Chip';
+import ChipRow from './ChipRow';
 
 // Leaves the end of the chip before in sight.
 const SCROLL_MARGIN = 56;
 
-/** "All" (null) and the six groups. The chosen one scrolls into view. */
-const GroupChips = ({ value, onChange }) => {
+/** A filter: "All" (undefined), or one of `options`, which maps each value to its label. */
+const ChoiceChips = ({ options, value, onChange }) => {
     const row = useRef(null);
     const offsets = useRef({});
 
@@ -16,18 +16,18 @@ const GroupChips = ({ value, onChange }) => {
 
     return (
         <ChipRow ref={row}>
-            <Chip text="All" selected={!value} onPress={() => onChange(null)} />
-            {Object.entries(SEARCH_GROUPS).map(([name, { label }]) => (
+            <Chip text="All" selected={!value} onPress={() => onChange(undefined)} />
+            {Object.entries(options).map(([name, label]) => (
                 <Chip
                     key={name}
                     text={label}
                     selected={name === value}
                     onLayout={({ nativeEvent }) => (offsets.current[name] = nativeEvent.layout.x)}
-                    onPress={() => onChange(name === value ? null : name)}
+                    onPress={() => onChange(name === value ? undefined : name)}
                 />
             ))}
         </ChipRow>
     );
 };
 
-export default GroupChips;
+export default ChoiceChips;
