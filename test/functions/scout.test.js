@@ -59,7 +59,7 @@ test('hiding a company hides its unclaimed records, and naming it brings those b
     await assert.rejects(owner.call('setScoutStatus', { id, status: 'hidden' }), /named account/);
 });
 
-test('only a recent funding, hiring or tech signal without an open deal is a suggestion', async () => {
+test('only a recent funding, hiring or tech signal without an open deal is a suggestion', async t => {
     const signal = (title, days) => ({
         signals: [{ title, publishedAt: Date.now() - days * DAY_MS }],
     });
@@ -80,8 +80,11 @@ test('only a recent funding, hiring or tech signal without an open deal is a sug
         owner.call('setScoutStatus', { type: 'opportunity', id: stale.id, status: 'saved' }),
         /already has an open deal/,
     );
-    await owner.call('refreshCompany', { id });
+    await owner.call('refreshCompany', { id, dealsOnly: true });
     assert.deepEqual(await names(), ['Hiring at Loft 1']);
+    const { mock } = t.mock.method(owner.db, 'runTransaction');
+    await owner.call('refreshCompany', { id: 'loft2.example', dealsOnly: true });
+    assert.equal(mock.callCount(), 0);
 
     await expireSuggestions({ db: owner.db, logger: console, now: () => Date.now() + 2 * DAY_MS });
     assert.deepEqual(await names(), []);

@@ -4,6 +4,7 @@ import { companyIdFor } from '../core/ids.js';
 import { entryIdOf, findHeldCompanies } from './companies.js';
 import { reconcileNow, refreshCompanies } from './reconcile.js';
 import { getClaimable } from './status.js';
+import { invitesSuggestion } from './suggestions.js';
 
 /** Makes a company the caller's named account, creating it from `facts` if the team lacks it. */
 const claimAsNamed = async (context, transaction, company, facts) => {
@@ -51,11 +52,16 @@ export const nameAccount = {
         }),
 };
 
-/** Follows an edit of a company or a change among its deals. It only derives, so anyone may ask. */
+/**
+ * Follows an edit of a company or, with `dealsOnly`, a change among its deals, which matters only
+ * to a suggestion. It only derives, so anyone may ask.
+ */
 export const refreshCompany = {
-    input: v.object({ id: idField() }),
-    run: async (context, { id }) => {
-        await context.get('companies', id);
-        await refreshCompanies(context, [id]);
+    input: v.object({ id: idField(), dealsOnly: v.nullish(v.boolean()) }),
+    run: async (context, { id, dealsOnly }) => {
+        const company = await context.get('companies', id);
+        if (!dealsOnly || invitesSuggestion(company, context.now())) {
+            await refreshCompanies(context, [id]);
+        }
     },
 };

@@ -24,14 +24,15 @@ export const asSuggestion = signal => ({
     suggestedUntil: signal.publishedAt + SUGGESTION_LIFE_MS,
 });
 
+/** Whether a company gets a suggestion while it has no open deal. */
+export const invitesSuggestion = (company, now) =>
+    company.buyingSignal?.publishedAt > now - SUGGESTION_LIFE_MS &&
+    (company.named || company.matchScore >= MATCH_THRESHOLD);
+
 /** The opportunity that Scout should suggest at a company with these deals, or null. */
 export const suggestionFor = (company, deals, { currency, now }) => {
     const signal = company.buyingSignal;
-    const wanted =
-        signal?.publishedAt > now - SUGGESTION_LIFE_MS &&
-        (company.named || company.matchScore >= MATCH_THRESHOLD) &&
-        !deals.some(deal => deal.open);
-    return wanted
+    return invitesSuggestion(company, now) && !deals.some(deal => deal.open)
         ? {
               id: stableId('suggestion', company.id, signal.key),
               ...DEAL_DEFAULTS,

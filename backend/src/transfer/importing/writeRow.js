@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { companyCopies, sameValue } from '@tackline/domain';
+import { invitesSuggestion } from '../../scout/suggestions.js';
 import { CHANGES, differences } from './changes.js';
 
 const MAX_EXTERNAL_IDS = 200;
@@ -13,10 +14,10 @@ export const movesCompany = ({ stored, companyId }) =>
     Boolean(stored && companyId) && companyId !== stored.companyId;
 
 /** What a company's people and its suggestion follow. */
-const followedOf = company => ({
+const followedOf = (company, now) => ({
     ...companyCopies(company),
     hidden: company.status === 'hidden',
-    suggests: company.named && Boolean(company.buyingSignal),
+    suggests: invitesSuggestion(company, now),
 });
 
 /** Writes one row. Gives its `outcome`, any `problem`, and whether a company's records are `stale`. */
@@ -70,8 +71,9 @@ export const writeRow = (setting, writer, collection, row) => {
         ...following,
         externalIds,
     });
-    const stale =
-        collection === 'companies' &&
-        !sameValue(followedOf(stored), followedOf({ ...stored, ...changes, ...following }));
+    const [before, after] = [stored, { ...stored, ...changes, ...following }].map(record =>
+        followedOf(record, context.now()),
+    );
+    const stale = collection === 'companies' && !sameValue(before, after);
     return { outcome: 'updated', problem, stale };
 };
