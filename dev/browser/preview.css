@@ -39,3 +39,8 @@ dialog :is(input, button) {
     padding: 0 12px;
     font: inherit;
 }
+
+/* A phone’s multi-line input grows by itself. */
+textarea {
+    field-sizing: content;
+}
