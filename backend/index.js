@@ -9,6 +9,7 @@ export const {
     verifyCode,
     unsubscribe,
     copilotReply,
+    previewImport,
     billingWebhook,
     runJob,
     matchOnIcpChange,

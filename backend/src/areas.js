@@ -14,8 +14,8 @@ import transfer from './transfer/index.js';
  *
  * - `callables`: `{ access, input, run(context, input) }`, see core/callable.js
  * - `endpoints`: `(services, request, response)`, plain HTTP Functions
- * - `triggers`: `{ on: 'created' | 'written', document, timeoutSeconds, run(services, event) }`
- * - `schedules`: `{ minutes, run(services) }`
+ * - `triggers`: `{ on: 'created' | 'written', document, run(services, event), ...options }`
+ * - `schedules`: `{ minutes, run(services), ...options }`
  * - `jobs`: `(context, job)`, one slice of long work, see jobs/runner.js
  * - `beforeDelete`: `(context, record)` per collection, see records/deleteRecord.js
  * - `onMemberLeaving`: `(context, { uid, heirId })`, clears what the area holds for that person

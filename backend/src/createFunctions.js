@@ -7,6 +7,9 @@ import { runCallable } from './core/callable.js';
 
 const TRIGGER_KINDS = { created: onDocumentCreated, written: onDocumentWritten };
 
+// Unless told otherwise, an instance serves 80 calls at once. Reading a large file takes 0.5 GB.
+const SIZES = { previewImport: { memory: '2GiB', concurrency: 2 } };
+
 // Google's front end appends the caller's address. Earlier entries are the caller's own claims.
 const addressOf = request => request.get('x-forwarded-for')?.split(',').pop().trim();
 
@@ -29,7 +32,7 @@ export const createFunctions = (buildServices, options = {}) => {
         ...Object.fromEntries(
             OWN_FUNCTIONS.map(name => [
                 name,
-                onCall(base, request => serve(name, request.data, request)),
+                onCall({ ...base, ...SIZES[name] }, request => serve(name, request.data, request)),
             ]),
         ),
         ...mapValues(registry.endpoints, run =>
@@ -38,9 +41,10 @@ export const createFunctions = (buildServices, options = {}) => {
         ...mapValues(registry.triggers, ({ on, run, ...trigger }) =>
             TRIGGER_KINDS[on]({ ...base, ...trigger }, event => run(services(), event)),
         ),
-        ...mapValues(registry.schedules, ({ minutes, run }) =>
-            onSchedule({ ...base, timeoutSeconds: 540, schedule: `every ${minutes} minutes` }, () =>
-                run(services()),
+        ...mapValues(registry.schedules, ({ minutes, run, ...sizes }) =>
+            onSchedule(
+                { ...base, ...sizes, timeoutSeconds: 540, schedule: `every ${minutes} minutes` },
+                () => run(services()),
             ),
         ),
     };

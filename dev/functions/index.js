@@ -8,6 +8,7 @@ export const {
     verifyCode,
     unsubscribe,
     copilotReply,
+    previewImport,
     billingWebhook,
     runJob,
     assignOnPersonaChange,

@@ -2,7 +2,13 @@
  * Callables that are deployed as Functions of their own. All others share the Function `api`,
  * which takes `{ name, input }`, so that a rarely used call finds a warm instance.
  */
-export const OWN_FUNCTIONS = ['getSubscription', 'requestCode', 'verifyCode', 'copilotReply'];
+export const OWN_FUNCTIONS = [
+    'getSubscription',
+    'requestCode',
+    'verifyCode',
+    'copilotReply',
+    'previewImport',
+];
 
 /** The Function that serves a callable, and the data to send it. */
 export const routeCall = (name, input) =>

@@ -3,13 +3,18 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { DAY_MS, isJobActive, MINUTE_MS, recordOf } from '@tackline/domain';
 import { contextFor } from '../core/context.js';
 import { asRefusal, Refusal } from '../core/Refusal.js';
+import { workThrough } from '../core/workThrough.js';
 
-/** A slice must end within the lease, or the sweep hands the job to another runner. */
-export const LEASE_MS = 90_000;
+/** A runner that has not renewed its lease for this long is dead, and the sweep takes over. */
+const LEASE_MS = 90_000;
+const RENEW_EVERY_MS = 20_000;
 const RUN_BUDGET_MS = 7 * MINUTE_MS;
 const MAX_ATTEMPTS = 4;
 const KEEP_MS = 30 * DAY_MS;
-const SWEEP_SIZE = 10;
+const SWEEP_SIZE = 200;
+
+/** An instance runs no more jobs at once than this, so that each may take 1 GB of its memory. */
+export const JOBS_AT_ONCE = 4;
 
 /**
  * Creates a job and gives its id; with `writer`, as part of that batch or transaction.
@@ -36,6 +41,9 @@ export const startJob = async (context, type, input = {}, writer) => {
 };
 
 const ended = (state, fields) => ({ state, ...fields, leaseUntil: FieldValue.delete() });
+
+/** Leaves a job to the sweep, behind those that have waited longer. */
+const released = ({ now }) => ({ leaseId: null, leaseUntil: now() });
 
 /** Applies `decide(job)` to an active job in a transaction. Gives the changed job, or null. */
 const changeJob = (services, ref, decide) =>
@@ -73,33 +81,51 @@ const runSlice = async (context, job, deadline) => {
         if (done) {
             return ended('done', { result, progress });
         }
-        const leaseUntil = context.now() < deadline ? context.now() + LEASE_MS : 0;
-        return { cursor, progress, attempts: 1, leaseUntil };
+        const lease =
+            context.now() < deadline
+                ? { attempts: 1, leaseUntil: context.now() + LEASE_MS }
+                : { attempts: 0, ...released(context) };
+        return { cursor, progress, ...lease };
     } catch (error) {
         const { message } = asRefusal(error, context.logger);
-        return error instanceof Refusal ? ended('failed', { error: message }) : { leaseUntil: 0 };
+        return error instanceof Refusal ? ended('failed', { error: message }) : released(context);
     }
 };
 
-/** Runs a job's slices while it holds the lease. A second runner does nothing. */
-export const runJob = async (services, teamId, jobId) => {
+/** Runs a job's slices while it holds the lease, until the deadline. A second runner does nothing. */
+export const runJob = async (
+    services,
+    teamId,
+    jobId,
+    deadline = services.now() + RUN_BUDGET_MS,
+) => {
     const ref = services.db.doc(`teams/${teamId}/jobs/${jobId}`);
     const leaseId = randomUUID();
-    const deadline = services.now() + RUN_BUDGET_MS;
+    const changeHeld = change =>
+        changeJob(services, ref, stored => stored.leaseId === leaseId && change);
+    const renew = () =>
+        changeHeld({ leaseUntil: services.now() + LEASE_MS }).catch(services.logger.warn);
+
     let job = await changeJob(services, ref, stored => claim(stored, leaseId, services.now()));
     const context = job && (await contextFor(services, teamId, job.ownerId));
-    while (job?.state === 'running' && job.leaseUntil > 0) {
+    while (job?.state === 'running' && job.leaseId) {
+        const renewals = setInterval(renew, RENEW_EVERY_MS).unref();
         const change = await runSlice(context, job, deadline);
-        job = await changeJob(services, ref, stored => stored.leaseId === leaseId && change);
+        clearInterval(renewals);
+        job = await changeHeld(change);
     }
 };
 
 /** Revives jobs whose runner died, ran out of time or never started. */
 export const sweepJobs = async services => {
+    const deadline = services.now() + RUN_BUDGET_MS;
     const { docs } = await services.db
         .collectionGroup('jobs')
         .where('leaseUntil', '<=', services.now())
         .limit(SWEEP_SIZE)
+        .select('teamId')
         .get();
-    await Promise.all(docs.map(job => runJob(services, job.get('teamId'), job.id)));
+    await workThrough(services, docs, { atOnce: JOBS_AT_ONCE, deadline }, job =>
+        runJob(services, job.get('teamId'), job.id, deadline),
+    );
 };
