@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { COPILOT_FAILURE, MODEL_REQUESTS_PER_HOUR, replyIdOf } from '@tackline/domain';
 import { askModel, spendModelAllowance } from '../../backend/src/copilot/askModel.js';
-import { messagesOf } from '../../backend/src/copilot/replyWriter.js';
+import { createReplyWriter, messagesOf, replyRef } from '../../backend/src/copilot/replyWriter.js';
 import { writeDirectory } from '../../backend/src/scout/directory.js';
 import { addConversation, addQuestion } from '../../dev/seed/copilot.js';
 import { startModelServer } from '../fakes/modelServer.js';
@@ -128,6 +128,34 @@ test('a Stop that overtakes its question spares the model', async () => {
     await ada.call('stopCopilotReply', input);
     assert.equal(await ada.call('copilotReply', input), null);
     assert.equal(model.prompts.length, asked);
+});
+
+test('a Stop or a first try that arrives after the retry leaves the retry alone', async () => {
+    const input = await newQuestion();
+    let late;
+    model.script = async ({ say, end }) => {
+        model.answers('Late.');
+        say('Second ');
+        await seesWords(input);
+        await ada.call('stopCopilotReply', input);
+        late = await ada.call('copilotReply', input);
+        end('stop', { content: 'try.' });
+    };
+    await ada.call('copilotReply', { ...input, attemptId: 'second' });
+    const { state, text } = await storedReply(input);
+    assert.deepEqual([late, state, text], [null, 'done', 'Second try.']);
+});
+
+test('a retry goes on when the Stop before it lands just as it begins', async () => {
+    const input = await newQuestion();
+    const question = await ada.get(messagesOf(input.conversationId), input.messageId);
+    const earlier = await replyRef(ada, input.conversationId, input.messageId).get();
+    await ada.call('stopCopilotReply', input);
+    await createReplyWriter(ada, question, 'second', earlier).finish({
+        state: 'done',
+        text: 'Yes.',
+    });
+    assert.equal((await storedReply(input)).text, 'Yes.');
 });
 
 test('deleting a conversation in mid-reply leaves nothing of it', async () => {

@@ -2,7 +2,7 @@ import { companyContactsQuery, countOf, personaIdFor, personasQuery } from '@tac
 import { companyIdFor, stableId } from '../core/ids.js';
 import { notFound } from '../core/Refusal.js';
 import { newContact } from '../scout/companies.js';
-import { createPeopleIndex } from '../scout/directory.js';
+import { createPeopleIndex } from '../scout/people.js';
 
 const MAX_CONTACTS = 2000;
 const PEOPLE_PER_PERSONA = 5;

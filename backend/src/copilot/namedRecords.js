@@ -1,4 +1,11 @@
-import { COLLECTION_OF_TYPE, chunk, queryTerms, recordOf, wordsOf } from '@tackline/domain';
+import {
+    COLLECTION_OF_TYPE,
+    chunk,
+    MAX_IN_VALUES,
+    queryTerms,
+    recordOf,
+    wordsOf,
+} from '@tackline/domain';
 import { questionStems } from '../search/stems.js';
 import { withTerms } from '../search/withTerms.js';
 
@@ -9,7 +16,6 @@ const MAX_WORDS = 400;
 const LONGEST_NAME = 6;
 const MAX_WHOLE_NAMES = 60;
 const MAX_PART_NAMES = 5;
-const IN_LIMIT = 30;
 // A part of a name that this many records share names none of them.
 const TOO_COMMON = 8;
 
@@ -70,9 +76,9 @@ const phrasesOf = words => {
 const read = async (query, limit) => (await query.limit(limit).get()).docs.map(recordOf);
 
 const wholeNames = (collection, phrases) =>
-    chunk(phrases.slice(0, MAX_WHOLE_NAMES), IN_LIMIT).map(async group => {
+    chunk(phrases.slice(0, MAX_WHOLE_NAMES), MAX_IN_VALUES).map(async group => {
         const keys = [...new Set(group.map(({ key }) => key))];
-        return (await read(collection.where('nameKey', 'in', keys), IN_LIMIT)).map(record => ({
+        return (await read(collection.where('nameKey', 'in', keys), MAX_IN_VALUES)).map(record => ({
             record,
             whole: true,
             run: group.find(({ key }) => key === record.nameKey).run,

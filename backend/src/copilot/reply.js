@@ -8,7 +8,7 @@ import { findBuyers } from './buyers.js';
 import { readCitations } from './citations.js';
 import { gatherContext } from './context.js';
 import { chatInstructions } from './instructions.js';
-import { blankReply, createReplyWriter, messagesOf, replyRef } from './replyWriter.js';
+import { blankReply, createReplyWriter, isOver, messagesOf, replyRef } from './replyWriter.js';
 
 const HISTORY_LENGTH = 40;
 
@@ -67,11 +67,8 @@ export const copilotReply = {
         if (question.role !== 'user') {
             throw new Refusal('invalid-argument', 'Only a question can be answered.');
         }
-        if (earlier.get('state') === 'done') {
-            return recordOf(earlier);
-        }
-        if (earlier.get('attemptId') === attemptId && earlier.get('state') === 'stopped') {
-            return null;
+        if (isOver(earlier, attemptId)) {
+            return earlier.get('state') === 'done' ? recordOf(earlier) : null;
         }
 
         const writer = createReplyWriter(context, question, attemptId, earlier);
@@ -98,11 +95,11 @@ export const stopCopilotReply = {
         context.db.runTransaction(async transaction => {
             const question = await context.get(messagesOf(conversationId), messageId, transaction);
             const reply = await transaction.get(replyRef(context, conversationId, messageId));
-            if (reply.get('state') !== 'done') {
+            if (!isOver(reply, attemptId)) {
                 const kept =
                     reply.get('attemptId') === attemptId
                         ? reply.data()
-                        : blankReply(context, question, attemptId);
+                        : blankReply(context, question, attemptId, reply);
                 transaction.set(reply.ref, {
                     ...kept,
                     ...context.serverPatch('messages', {}, { state: 'stopped' }),

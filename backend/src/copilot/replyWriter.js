@@ -1,21 +1,24 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { clipText, plainReply, replyIdOf } from '@tackline/domain';
+import { lostRace } from '../core/lostRace.js';
 
 const WRITE_EVERY_MS = 500;
 const PREVIEW_LENGTH = 140;
-const CHANGED_MEANWHILE = [
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.NOT_FOUND,
-];
+const REMEMBERED_ATTEMPTS = 20;
 
 export const messagesOf = conversationId => `conversations/${conversationId}/messages`;
 
 export const replyRef = (context, conversationId, questionId) =>
     context.ref(messagesOf(conversationId), replyIdOf(questionId));
 
-/** The data of an attempt's assistant message, before its first word. */
-export const blankReply = (context, question, attemptId) =>
+/** Calls arrive in any order, so one may find its attempt answered, stopped or replaced by a retry. */
+export const isOver = (reply, attemptId) =>
+    reply.get('state') === 'done' ||
+    (reply.get('attemptId') === attemptId
+        ? reply.get('state') === 'stopped'
+        : reply.get('attemptIds')?.includes(attemptId));
+
+/** The data that an attempt writes over the `earlier` snapshot, before its first word. */
+export const blankReply = (context, question, attemptId, earlier) =>
     context.newRecord('messages', {
         userId: context.uid,
         conversationId: question.conversationId,
@@ -23,6 +26,9 @@ export const blankReply = (context, question, attemptId) =>
         createdAt: question.createdAt + 1,
         action: question.action ?? null,
         attemptId,
+        attemptIds: [...(earlier.get('attemptIds') ?? [question.id]), attemptId].slice(
+            -REMEMBERED_ATTEMPTS,
+        ),
         startedAt: context.now(),
         state: 'streaming',
         reason: null,
@@ -43,7 +49,7 @@ const previewOf = text =>
  */
 export const createReplyWriter = (context, question, attemptId, earlier) => {
     const ended = new AbortController();
-    let lastUpdateTime = earlier.updateTime;
+    let lastUpdateTime;
     let writes = Promise.resolve();
     let waiting = null;
     let pause = null;
@@ -62,9 +68,20 @@ export const createReplyWriter = (context, question, attemptId, earlier) => {
         [{ writeTime: lastUpdateTime }] = await batch.commit();
     };
 
-    const write = (...changes) =>
+    // The attempt that this one replaces, or its Stop, may have written since the snapshot.
+    const begin = reply => {
+        lastUpdateTime = reply.updateTime;
+        const blank = blankReply(context, question, attemptId, reply);
+        return commit(blank, { updatedAt: context.now() }).catch(async error => {
+            const latest = await reply.ref.get();
+            const changed = latest.exists && !lastUpdateTime?.isEqual(latest.updateTime);
+            return changed && !isOver(latest, attemptId) ? begin(latest) : Promise.reject(error);
+        });
+    };
+
+    const inTurn = write =>
         (writes = writes
-            .then(() => !ended.signal.aborted && commit(...changes))
+            .then(() => !ended.signal.aborted && write())
             .catch(error => ended.abort(error)));
 
     const flush = () => {
@@ -72,11 +89,11 @@ export const createReplyWriter = (context, question, attemptId, earlier) => {
         waiting = null;
         pause = fields?.text ? setTimeout(flush, WRITE_EVERY_MS) : null;
         if (pause) {
-            write(fields);
+            inTurn(() => commit(fields));
         }
     };
 
-    write(blankReply(context, question, attemptId), { updatedAt: context.now() });
+    inTurn(() => begin(earlier));
 
     return {
         signal: ended.signal,
@@ -92,9 +109,9 @@ export const createReplyWriter = (context, question, attemptId, earlier) => {
         /** Writes the last state. Gives false when the attempt had been ended from outside. */
         finish: async fields => {
             clearTimeout(pause);
-            await write(fields, fields.text && { preview: previewOf(fields.text) });
+            await inTurn(() => commit(fields, fields.text && { preview: previewOf(fields.text) }));
             const { aborted, reason } = ended.signal;
-            if (aborted && !CHANGED_MEANWHILE.includes(reason.code)) {
+            if (aborted && !lostRace(reason)) {
                 throw reason;
             }
             return !aborted;
