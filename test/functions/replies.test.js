@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { stepDueDay } from '@tackline/domain';
+import { HOUR_MS, stepDueDay } from '@tackline/domain';
+import { createContext } from '../../backend/src/core/context.js';
 import engage from '../../backend/src/engage/index.js';
 import { readInboxes } from '../../backend/src/engage/readInboxes.js';
 import { publicHosts } from '../../backend/src/services/hosts.js';
@@ -8,7 +9,7 @@ import { bounce, messageOf, outOfOffice, reply } from '../../dev/standins/mail/a
 import { WRONG_PASSWORD } from '../../dev/standins/mail/mailServers.js';
 import { mailWorld } from '../support/mailWorld.js';
 import { mailboxAt, STEPS } from '../support/outreach.js';
-import { allRecords, newOwner } from '../support/world.js';
+import { allRecords, eventually, newOwner } from '../support/world.js';
 
 const causesOf = async person =>
     (await allRecords(person, 'suppressions')).map(({ cause }) => cause);
@@ -38,6 +39,56 @@ describe('the shared inbox', { concurrency: 4 }, () => {
         await send({ to: mail.to, threadId: kept.threadId });
         assert.match(sent[0].raw, /^In-Reply-To: <yes@tidewater\.example>/m);
         assert.equal((await ada.get('replies', kept.id)).open, false);
+    });
+
+    test('an unconfirmed answer that counts as sent closes only the replies before it', async t => {
+        const { ada, send, contacted, receive, clock } = await mailWorld(t);
+        const { mail } = await contacted();
+        await receive(reply(mail, { text: 'Before' }));
+        const [{ threadId }] = await allRecords(ada, 'replies');
+        const { id: draftId } = await send({ to: 'dropped@tidewater.example', threadId });
+        clock.now += HOUR_MS;
+        await receive(reply(mail, { text: 'After' }));
+        await ada.call('settleDraft', { draftId, wasSent: true });
+        const waiting = (await allRecords(ada, 'replies')).filter(({ open }) => open);
+        assert.deepEqual(
+            waiting.map(({ ownText }) => ownText),
+            ['After'],
+        );
+    });
+
+    test('an opt-out outlasts an outage, however often sellers refresh during it', async t => {
+        const { ada, contacted, receive, clock } = await mailWorld(t);
+        const { mail } = await contacted();
+        const collection = ada.db.collection.bind(ada.db);
+        const outage = t.mock.method(ada.db, 'collection', path =>
+            path === 'mailTokens' ? assert.fail('Unavailable') : collection(path),
+        );
+        await receive(reply(mail, { text: 'Please remove me from your list.' }));
+        for (let refresh = 0; refresh < 8; refresh += 1) {
+            await receive();
+        }
+        outage.mock.restore();
+        assert.deepEqual(await causesOf(ada), []);
+        clock.now += HOUR_MS;
+        await receive();
+        assert.deepEqual(await causesOf(ada), ['opted_out']);
+    });
+
+    test('sellers who refresh during a read share the one after it', async t => {
+        const inbox = { read: t.mock.fn(async () => ({})) };
+        const { ada } = await mailWorld(t, { inbox });
+        let others;
+        inbox.read.mock.mockImplementationOnce(async () => {
+            const reads = t.mock.method(ada.db, 'getAll').mock;
+            others = Array.from({ length: 4 }, () => ada.call('checkReplies'));
+            const looks = () => reads.calls.filter(call => call.arguments[0].id === 'shared');
+            await eventually(() => assert.ok(looks().length > 2 * others.length));
+            return {};
+        });
+        await ada.call('checkReplies');
+        await Promise.all(others);
+        assert.equal(inbox.read.mock.callCount(), 2);
     });
 
     test('a reply with no In-Reply-To counts, also after the last step', async t => {
@@ -174,6 +225,9 @@ describe('a seller’s own mailbox', { concurrency: 4 }, () => {
         assert.ok(!`${JSON.stringify(rest)}${sealedPassword.data}`.includes(values.password));
 
         const { enrollment } = await enrolled();
+        const formerTeam = createContext(ada, { uid: ada.uid, teamId: 'former' });
+        await engage.onMemberLeaving(formerTeam, { uid: ada.uid, heirId: null });
+        assert.ok((await ref.get()).exists);
         await engage.onMemberLeaving(ada, { uid: ada.uid, heirId: null });
         assert.deepEqual(
             [(await ref.get()).exists, (await current(enrollment)).state],

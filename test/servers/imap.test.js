@@ -6,7 +6,7 @@ import { DAY_MS } from '@tackline/domain';
 import { classifyInbound } from '../../backend/src/engage/classifyInbound.js';
 import { describeMailProblem } from '../../backend/src/engage/mailProblems.js';
 import { createInbox } from '../../backend/src/services/inbox.js';
-import { mailServerAt } from '../../backend/src/services/mail.js';
+import { mailServerAt } from '../../backend/src/services/mailServer.js';
 import { bounce, outOfOffice, reply } from '../../dev/standins/mail/answers.js';
 
 // TEST_IMAP_URL names a server that takes any user with the address's password.
@@ -86,7 +86,7 @@ imapTest('under another UIDVALIDITY, recent mail is read again', async ({ inbox,
 });
 
 imapTest(
-    'a failing message holds up no other, and is given up after three tries',
+    'a failing message holds up no other, and rests after three tries',
     async ({ inbox, add }) => {
         await add(note('broken'));
         await add(note('fine'));

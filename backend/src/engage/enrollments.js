@@ -13,6 +13,8 @@ import {
 } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { startJob } from '../jobs/runner.js';
+import { afterId } from '../records/pages.js';
+import { refuseIfTeammates } from '../records/teammates.js';
 
 const PAGE = 200;
 
@@ -104,14 +106,7 @@ export const removeEnrollments = async (context, enrollments) => {
 /** The `beforeDelete` hook for the records that enrollments name in `field`. */
 export const endEnrollmentsBy = field => async (context, record) => {
     const live = await liveEnrollments(context, field, record.id);
-    const theirs = live.find(enrollment => enrollment.ownerId !== context.uid);
-    if (theirs) {
-        const member = await context.find('members', theirs.ownerId);
-        throw new Refusal(
-            'failed-precondition',
-            `This can’t be deleted while ${member?.name ?? 'a teammate'} has ${theirs.contactName} in ${theirs.cadenceName}.`,
-        );
-    }
+    await refuseIfTeammates(context, live, each => `${each.contactName} in ${each.cadenceName}`);
     return () => removeEnrollments(context, live);
 };
 
@@ -127,8 +122,8 @@ export const replanCadence = {
 export const replanSlice = (context, { input: { cadenceId }, cursor }) =>
     context.db.runTransaction(async transaction => {
         const cadence = await context.find('cadences', cadenceId, transaction);
-        const page = liveQuery(context, 'cadenceId', cadenceId).orderBy('__name__').limit(PAGE);
-        const { docs } = await transaction.get(cursor ? page.startAfter(cursor) : page);
+        const page = afterId(liveQuery(context, 'cadenceId', cadenceId), cursor).limit(PAGE);
+        const { docs } = await transaction.get(page);
         for (const enrollment of cadence ? docs.map(recordOf) : []) {
             const plan = enrollmentPlan(enrollment, cadence);
             if (Object.keys(plan).some(field => !sameValue(plan[field], enrollment[field]))) {

@@ -1,24 +1,12 @@
 import { neverWentOut } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 import { createInbox } from '../services/inbox.js';
-import { createMailer, mailServerAt } from '../services/mail.js';
+import { createMailer } from '../services/mail.js';
+import { mailServerAt } from '../services/mailServer.js';
 import { enrolContacts } from './enrolContacts.js';
-import {
-    changeEnrollment,
-    endEnrollmentsBy,
-    liveEnrollments,
-    removeEnrollments,
-    replanCadence,
-    replanSlice,
-} from './enrollments.js';
-import {
-    connectMailbox,
-    disconnectMailbox,
-    getMailbox,
-    removeMailbox,
-    testMailbox,
-} from './mailboxes.js';
-import { mailTokens } from './mailTokens.js';
+import { changeEnrollment, endEnrollmentsBy, replanCadence, replanSlice } from './enrollments.js';
+import { connectMailbox, disconnectMailbox, getMailbox, testMailbox } from './mailboxes.js';
+import { onMemberLeaving } from './memberLeaving.js';
 import { checkReplies, readInboxes } from './readInboxes.js';
 import { closeReplies } from './replies.js';
 import { rewriteDraft } from './rewriteDraft.js';
@@ -27,26 +15,6 @@ import { settleDraft, sweepSends } from './sendOutcomes.js';
 import { skipStep, snoozeStep } from './steps.js';
 import { allowAddress, blockAddress } from './suppressions.js';
 import { unsubscribe } from './unsubscribe.js';
-
-/** Their mailbox goes, their cadences stop, and their address comes off the mail that stays. */
-const onMemberLeaving = async (context, { uid, heirId }) => {
-    await removeMailbox(context);
-    await removeEnrollments(context, await liveEnrollments(context, 'ownerId', uid));
-
-    const leftovers = heirId
-        ? context
-              .collection('drafts')
-              .where('ownerId', '==', uid)
-              .where('fromOwnMailbox', '==', true)
-        : mailTokens(context).where('teamId', '==', context.teamId);
-    const writer = context.db.bulkWriter();
-    const writes = (await leftovers.select().get()).docs.map(({ ref }) =>
-        heirId
-            ? writer.update(ref, context.serverPatch('drafts', {}, { from: '' }))
-            : writer.delete(ref),
-    );
-    await Promise.all([...writes, writer.close()]);
-};
 
 export default {
     callables: {

@@ -1,12 +1,14 @@
 import { clipText } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
 
+export const isWrongLogin = error => error.code === 'EAUTH' || error.authenticationFailed;
+
 /** An SMTP or IMAP error as a sentence for the seller. */
 export const describeMailProblem = error => {
     if (error instanceof Refusal) {
         return error.message;
     }
-    if (error.code === 'EAUTH' || error.authenticationFailed) {
+    if (isWrongLogin(error)) {
         return 'The mail server didn’t accept the username and password.';
     }
     if (error.responseCode && error.code !== 'ETLS') {

@@ -2,9 +2,10 @@ import { HOUR_MS, mailboxSchema, recordOf } from '@tackline/domain';
 import { spendAllowance } from '../core/rateLimit.js';
 import { Refusal } from '../core/Refusal.js';
 import { createInbox } from '../services/inbox.js';
-import { createMailer, mailServerNamed } from '../services/mail.js';
+import { createMailer } from '../services/mail.js';
+import { mailServerNamed } from '../services/mailServer.js';
 import { openPassword, sealPassword } from './mailboxSecrets.js';
-import { describeMailProblem } from './mailProblems.js';
+import { describeMailProblem, isWrongLogin } from './mailProblems.js';
 
 const TEST_ALLOWANCE = {
     limit: 30,
@@ -17,7 +18,8 @@ export const mailboxes = ({ db }) => db.collection('mailboxes');
 
 export const removeMailbox = context => mailboxes(context).doc(context.uid).delete();
 
-const ownMailboxOf = async context => recordOf(await mailboxes(context).doc(context.uid).get());
+export const ownMailboxOf = async context =>
+    recordOf(await mailboxes(context).doc(context.uid).get());
 
 /** The host is checked on every connection, since its name may point elsewhere by then. */
 const serverOf = async (services, mailbox, protocol) => {
@@ -48,9 +50,8 @@ const tryMailbox = async (context, { password, ...values }) => {
     const sealedPassword = sealPassword(context.settings, context.uid, password);
     const mailbox = { ...values, sealedPassword, id: context.uid };
     const blame = host => error => {
-        const wrongLogin = error.code === 'EAUTH' || error.authenticationFailed;
         throw new Refusal('invalid-argument', describeMailProblem(error), {
-            field: wrongLogin ? 'password' : host,
+            field: isWrongLogin(error) ? 'password' : host,
         });
     };
     await mailerOf(context, mailbox)

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, recordOf } from '@tackline/domain';
 import { spendAllowance } from '../core/rateLimit.js';
 import { Refusal } from '../core/Refusal.js';
+import { workThrough } from '../core/workThrough.js';
 import { inboxOf, mailboxes } from './mailboxes.js';
 import { describeMailProblem } from './mailProblems.js';
 import { receiveMail } from './receiveMail.js';
@@ -26,16 +27,21 @@ const CHECK_ALLOWANCE = {
     message: 'Replies were checked a moment ago. Try again in a minute.',
 };
 
-const takeLease = (services, ref, leaseId) =>
+const takeLease = (services, ref, leaseId, turn) =>
     services.db.runTransaction(async transaction => {
         const mailbox = recordOf(await transaction.get(ref));
         if (!mailbox && ref.id !== SHARED) {
             return null;
         }
-        if (mailbox?.leaseUntil > services.now()) {
+        if (mailbox?.leaseUntil > services.now() || mailbox?.readsEnded >= turn) {
             return BUSY;
         }
-        transaction.set(ref, { leaseId, leaseUntil: services.now() + LEASE_MS }, { merge: true });
+        const lease = {
+            leaseId,
+            leaseUntil: services.now() + LEASE_MS,
+            readsBegun: (mailbox?.readsBegun ?? 0) + 1,
+        };
+        transaction.set(ref, lease, { merge: true });
         return mailbox ?? { id: SHARED };
     });
 
@@ -56,18 +62,27 @@ const readFrom = async (services, mailbox) => {
     }
 };
 
-/** Reads one inbox under its lease. Gives BUSY, the problem that stopped it, or null. */
-const readInbox = async (services, id) => {
+/**
+ * Reads one inbox under its lease, unless the read with the number `turn` has been done. Gives BUSY,
+ * the problem that stopped it, or null.
+ */
+const readInbox = async (services, id, turn = Infinity) => {
     const ref = mailboxes(services).doc(id);
     const leaseId = randomUUID();
-    const mailbox = await takeLease(services, ref, leaseId);
+    const mailbox = await takeLease(services, ref, leaseId, turn);
     if (!mailbox || mailbox === BUSY) {
         return mailbox;
     }
     const result = await readFrom(services, mailbox);
     await services.db.runTransaction(async transaction => {
-        if ((await transaction.get(ref)).get('leaseId') === leaseId) {
-            transaction.update(ref, { ...result, checkedAt: services.now(), leaseUntil: 0 });
+        const stored = (await transaction.get(ref)).data();
+        if (stored?.leaseId === leaseId) {
+            transaction.update(ref, {
+                ...result,
+                checkedAt: services.now(),
+                leaseUntil: 0,
+                readsEnded: stored.readsBegun,
+            });
         }
     });
     return result.problem;
@@ -84,23 +99,29 @@ export const readInboxes = async services => {
     const due = docs
         .map(recordOf)
         .filter(({ problem, checkedAt }) => !problem || checkedAt < services.now() - REST_MS);
-    const waiting = [...new Set([SHARED, ...due.map(({ id }) => id)])];
-    const keepReading = async () => {
-        while (waiting.length && services.now() < deadline) {
-            await readInbox(services, waiting.shift()).catch(services.logger.error);
-        }
-    };
-    await Promise.all(Array.from({ length: READERS }, keepReading));
+    const ids = new Set([SHARED, ...due.map(({ id }) => id)]);
+    await workThrough(services, ids, { atOnce: READERS, deadline }, id => readInbox(services, id));
 };
 
-/** A read that is under way may have missed the newest mail, so this one waits its turn. */
+/**
+ * A read that is under way may have missed the newest mail, so this waits for the next one. All who
+ * wait share that read.
+ */
 const readInTurn = async (services, id) => {
+    const peek = async () => (await mailboxes(services).doc(id).get()).data() ?? {};
+    let mailbox = await peek();
+    const turn = (mailbox.readsBegun ?? 0) + 1;
     for (let wait = 0; wait < WAITS_FOR_LEASE; wait += 1) {
-        const result = await readInbox(services, id);
+        const result =
+            mailbox.leaseUntil > services.now() ? BUSY : await readInbox(services, id, turn);
         if (result !== BUSY) {
             return result;
         }
         await sleep(WAIT_MS);
+        mailbox = await peek();
+        if (mailbox.readsEnded >= turn) {
+            return mailbox.problem;
+        }
     }
     return null;
 };

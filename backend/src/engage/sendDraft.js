@@ -1,4 +1,3 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import {
     DAILY_SEND_LIMIT,
@@ -10,12 +9,12 @@ import {
     UNSENT_STATES,
 } from '@tackline/domain';
 import { parseInput } from '../core/callable.js';
+import { lostRace } from '../core/lostRace.js';
 import { spendAllowance } from '../core/rateLimit.js';
 import { Refusal } from '../core/Refusal.js';
 import { composeMail } from './composeMail.js';
 import { senderOf } from './mailboxes.js';
 import { mailTokens, messageIdFor, newMailToken } from './mailTokens.js';
-import { closeRepliesIn } from './replies.js';
 import { recordFailure, recordSent, SEND_LEASE_MS } from './sendOutcomes.js';
 import { dueStep, stepInput } from './steps.js';
 import { refuseIfSuppressed } from './suppressions.js';
@@ -30,10 +29,7 @@ const DAILY_ALLOWANCE = {
 const wonRace = write =>
     write.then(
         () => true,
-        error =>
-            [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION].includes(error.code)
-                ? false
-                : Promise.reject(error),
+        error => (lostRace(error) ? false : Promise.reject(error)),
     );
 
 const stepFieldsOf = async (context, draft, to) => {
@@ -85,11 +81,7 @@ const deliver = async (context, draft, sender, token) => {
         context.logger.warn(`Sending failed: ${error.code ?? error.message}`);
         return recordFailure(context, draft, error);
     }
-    const result = await recordSent(context, draft.id);
-    if (!draft.step && draft.threadId !== draft.id) {
-        await closeRepliesIn(context, draft.threadId);
-    }
-    return result;
+    return recordSent(context, draft.id);
 };
 
 /**

@@ -8,10 +8,12 @@ import {
     MINUTE_MS,
     recordOf,
 } from '@tackline/domain';
+import { workThrough } from '../core/workThrough.js';
 import { countInCadence, patchEnrollment } from './enrollments.js';
 import { readFailure } from './inbound/failures.js';
 import { describeMailProblem } from './mailProblems.js';
 import { mailOfToken, mailTokens, tokensIn } from './mailTokens.js';
+import { closeRepliesIn } from './replies.js';
 import { afterStep } from './steps.js';
 import { prepareSuppression } from './suppressions.js';
 import { addToThread } from './threads.js';
@@ -22,7 +24,7 @@ export const SEND_LEASE_MS = 3 * MINUTE_MS;
 const UNCONFIRMED =
     'The mail server never confirmed this mail, so it may or may not have gone out.';
 const DEALS_PER_CONTACT = 20;
-const SWEEP_SIZE = 100;
+const SWEEP_SIZE = 1000;
 
 /** A reopened draft `mayHaveGone` on its earlier try, until an answer or the seller settles it. */
 const isInDoubt = ({ state, mayHaveGone }) => state === 'unknown' || Boolean(mayHaveGone);
@@ -69,7 +71,10 @@ export const prepareMailActivity = async (context, transaction, draft, verb, det
     };
 };
 
-/** Marks a mail as sent and moves its enrollment on. A second call changes nothing. */
+/**
+ * Marks a mail as sent, moves its enrollment on, and takes the replies that it answers off Today. A
+ * second call changes nothing.
+ */
 export const recordSent = (context, draftId) =>
     context.db.runTransaction(async transaction => {
         const draft = await context.get('drafts', draftId, transaction);
@@ -80,6 +85,9 @@ export const recordSent = (context, draftId) =>
         const first = await context.find('drafts', draft.threadId, transaction);
         const to = `to ${draft.contactName || draft.to}`;
         const logActivity = await prepareMailActivity(context, transaction, draft, 'sent', to);
+        if (!draft.step && draft.threadId !== draft.id) {
+            await closeRepliesIn(context, transaction, draft.threadId, draft.updatedAt);
+        }
 
         const result = { state: 'sent', error: null };
         patchMail(context, transaction, draft, {
@@ -159,13 +167,11 @@ export const sweepSends = async services => {
         .where('sendingUntil', '<=', services.now())
         .limit(SWEEP_SIZE)
         .get();
-    await Promise.all(
-        docs.map(async ({ id: token }) => {
-            const { context, draft } = await mailOfToken(services, token);
-            if (draft?.messageId?.includes(token)) {
-                await recordFailure(context, draft, { unconfirmed: true });
-            }
-            await endLease(services, services.db.batch(), token).commit();
-        }),
-    );
+    await workThrough(services, docs, { atOnce: 20 }, async ({ id: token }) => {
+        const { context, draft } = await mailOfToken(services, token);
+        if (draft?.messageId?.includes(token)) {
+            await recordFailure(context, draft, { unconfirmed: true });
+        }
+        await endLease(services, services.db.batch(), token).commit();
+    });
 };

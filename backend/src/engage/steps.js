@@ -13,7 +13,7 @@ import {
     stepDraftId,
 } from '@tackline/domain';
 import { Refusal } from '../core/Refusal.js';
-import { writeTombstone } from '../records/tombstones.js';
+import { deleteWithTombstone } from '../records/tombstones.js';
 import { endedRefusal, patchEnrollment } from './enrollments.js';
 
 /** A step is named by its draft's id, so a repeated call cannot fall on the step after it. */
@@ -63,8 +63,7 @@ export const skipStep = {
                         'This step may have gone out already.',
                     );
                 }
-                transaction.delete(context.ref('drafts', draft.id));
-                writeTombstone(context, transaction, 'drafts', draft);
+                deleteWithTombstone(context, transaction, 'drafts', draft);
             }
             const progress = afterStep(context, enrollment, cadence, step);
             patchEnrollment(context, transaction, enrollment, progress);

@@ -21,11 +21,12 @@ export default {
     }),
     start: async ({ router, services, ports, dataFolder }) => {
         const file = `${dataFolder}/mail.json`;
-        const { sent, deliver, stop } = await startMailServers({
+        const { events, sent, inboxes, deliver, stop } = await startMailServers({
             ports,
             state: fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {},
-            onChange: state => fs.writeFileSync(file, JSON.stringify(state)),
         });
+        const save = () => fs.writeFileSync(file, JSON.stringify({ sent, inboxes }));
+        events.on('sent', save).on('delivered', save);
 
         router.get('/sent', (request, response) =>
             response.json(sent.map(({ raw, ...mail }) => mail)),

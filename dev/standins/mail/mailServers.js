@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
@@ -21,10 +21,11 @@ const firstWordOf = address => address.split(/[.+@]/)[0];
 
 /**
  * An SMTP server that keeps what it is given in `sent`, newest first, and passes nothing on; and an
- * IMAP server with an inbox for any address. `onChange` is told of each new message.
+ * IMAP server with an inbox for any address. `events` tells of each message 'sent' or 'delivered'.
  */
-export const startMailServers = async ({ ports = {}, state, onChange } = {}) => {
+export const startMailServers = async ({ ports = {}, state, smtpOptions } = {}) => {
     const { sent = [], inboxes = {} } = state ?? {};
+    const events = new EventEmitter();
     const sockets = new Map();
 
     const inboxOf = address =>
@@ -50,7 +51,7 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
             messageId,
             raw,
         });
-        onChange?.({ sent, inboxes });
+        events.emit('sent', sent[0]);
         if (firstWordOf(to) === DROPPED) {
             sockets.get(remotePort).destroy();
         }
@@ -71,6 +72,7 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
             done(text && Object.assign(new Error(text), { responseCode }));
         },
         onData: (stream, session, done) => keep(stream, session).then(() => done(), done),
+        ...smtpOptions,
     });
     // A client that hangs up must not end this process.
     smtp.on('error', () => {});
@@ -89,11 +91,13 @@ export const startMailServers = async ({ ports = {}, state, onChange } = {}) => 
 
     return {
         ports: { smtp: smtp.server.address().port, imap: imap.address().port },
+        events,
         sent,
+        inboxes,
         inboxOf,
         deliver: ({ to, raw }) => {
             inboxOf(to).messages.push(raw);
-            onChange?.({ sent, inboxes });
+            events.emit('delivered');
         },
         stop: () => new Promise(resolve => imap.close() && smtp.close(resolve)),
     };
