@@ -2,6 +2,8 @@ import { build } from 'esbuild';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { createElement } from 'react';
+import { renderToString } from 'react-dom/server';
 import { appConfigOf } from '../../dev/stack/environment.js';
 import { ROOT } from '../../dev/stack/ports.js';
 import { createFakeConnectivity, createFakeStorage } from '../fakes/device.js';
@@ -10,20 +12,39 @@ import { eventually, unique } from './world.js';
 
 setLogLevel('silent');
 
+const MODULES = [
+    'offline/store',
+    'context/SessionContext',
+    ...['connectFirebase', 'conversations', 'deals', 'drafts', 'notes', 'scout'].map(
+        name => `api/${name}`,
+    ),
+];
+
 // The app's imports have no file endings, so Node needs its data layer bundled.
 const outfile = `${OUTPUT_FOLDER}/store-${process.pid}.js`;
 await build({
     stdin: {
         resolveDir: `${ROOT}mobile/src`,
-        contents: "export * from './offline/store'; export * from './api/connectFirebase';",
+        contents: MODULES.map(name => `export * from './${name}';`).join(''),
     },
-    external: ['firebase', '@tackline/domain', '@tanstack/react-query'],
+    external: ['firebase', 'react', '@tackline/domain', '@tanstack/react-query'],
     bundle: true,
     format: 'esm',
     platform: 'node',
     outfile,
 });
-const { connectFirebase, openStore } = await import(outfile);
+const { connectFirebase, openStore, StoreContext, ...hooks } = await import(outfile);
+
+/** What screens get from the `use…Actions` hooks. */
+const actionsOn = store => {
+    const actions = {};
+    const Screen = () => {
+        const names = Object.keys(hooks).filter(name => /^use.+Actions$/.test(name));
+        Object.assign(actions, ...names.map(name => hooks[name]()));
+    };
+    renderToString(createElement(StoreContext, { value: store }, createElement(Screen)));
+    return actions;
+};
 
 /** The app's real data layer, signed in as a person, on a fake phone's storage and connection. */
 export const openDevice = async (
@@ -41,6 +62,7 @@ export const openDevice = async (
         async relaunch() {
             device.store?.close();
             device.store = await openStore({ firebase, storage, connectivity }, person.uid);
+            device.actions = actionsOn(device.store);
         },
         /** Waits for a record to be on the phone. */
         holds: (collection, id) =>
