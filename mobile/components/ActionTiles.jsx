@@ -11,8 +11,7 @@ const TILE_WIDTH = 64;
 /** A row of shortcuts, each `{ label, icon, tone, onPress }`. Falsy entries are left out. */
 const ActionTiles = ({ actions }) => {
     const styles = useStyles(stylesFor);
-    const { fontScale } = useLayout();
-    const tile = [styles.tile, { flexBasis: fontScale > 1.15 ? '40%' : TILE_WIDTH }];
+    const tile = [styles.tile, { flexBasis: useLayout().largeText ? '40%' : TILE_WIDTH }];
     return (
         <View style={styles.row}>
             {actions.filter(Boolean).map(({ label, icon, tone = 'purple', ...props }) => (

@@ -1,5 +1,5 @@
 import { PixelRatio, StyleSheet, Text } from 'react-native';
-import { useStyles } from '../src/theme';
+import { MOST_TEXT_GROWTH, useStyles } from '../src/theme';
 
 const TONES = [
     'text',
@@ -15,7 +15,7 @@ const TONES = [
 ];
 const QUIET_KINDS = { small: 'secondary', label: 'muted' };
 
-// Text follows the reader's size up to double. As on both platforms, large type grows less.
+// As in both platforms' own apps, large type grows less than the rest.
 const MOST_GROWTH = { title: 1.4, figure: 1.5, heading: 1.6, section: 1.7 };
 
 /**
@@ -36,7 +36,7 @@ const AppText = ({
     return (
         <Text
             numberOfLines={lines > 1 ? Math.ceil(lines * PixelRatio.getFontScale()) : lines}
-            maxFontSizeMultiplier={MOST_GROWTH[kind] ?? 2}
+            maxFontSizeMultiplier={MOST_GROWTH[kind] ?? MOST_TEXT_GROWTH}
             style={[
                 styles[kind],
                 tones[tone],

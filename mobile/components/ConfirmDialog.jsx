@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useLayout } from '../src/hooks/useLayout';
 import { useStyles } from '../src/theme';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
@@ -7,6 +8,7 @@ import Row from './Row';
 
 const ConfirmDialog = ({ title, message, action, cancel = 'Cancel', danger, onAnswer }) => {
     const styles = useStyles(stylesFor);
+    const { height } = useLayout();
     return (
         <Portal>
             <Modal
@@ -16,8 +18,14 @@ const ConfirmDialog = ({ title, message, action, cancel = 'Cancel', danger, onAn
                 contentContainerStyle={styles.surface}
             >
                 <View role="alertdialog" aria-label={title} style={styles.dialog}>
-                    <AppText kind="heading">{title}</AppText>
-                    {Boolean(message) && <AppText tone="secondary">{message}</AppText>}
+                    <ScrollView
+                        style={{ maxHeight: height / 2 }}
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.texts}
+                    >
+                        <AppText kind="heading">{title}</AppText>
+                        {Boolean(message) && <AppText tone="secondary">{message}</AppText>}
+                    </ScrollView>
                     <Row wrap style={styles.buttons}>
                         <ActionButton
                             look="quiet"
@@ -47,6 +55,7 @@ const stylesFor = palette => ({
         backgroundColor: palette.card,
     },
     dialog: { padding: 20, gap: 10 },
+    texts: { gap: 10 },
     buttons: { justifyContent: 'flex-end', marginTop: 8 },
 });
 

@@ -22,7 +22,7 @@ const DetailBody = ({ hero, summary, children, ...props }) => {
 
 const styles = StyleSheet.create({
     content: { padding: GUTTER, gap: 20 },
-    beside: { ...spread, flexDirection: 'row', gap: 24 },
+    beside: { ...spread, flexDirection: 'row', alignItems: 'flex-start', gap: 24 },
     column: { gap: 20 },
     half: { flex: 1 },
 });

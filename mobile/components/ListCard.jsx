@@ -63,7 +63,7 @@ const ListCard = ({
 };
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
+    card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
     body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
     beforeAccessory: { paddingRight: 4 },
     texts: { flex: 1, gap: 2 },

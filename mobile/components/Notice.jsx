@@ -29,7 +29,7 @@ const Notice = ({ text, tone = 'blue', icon = TONE_ICONS[tone], action }) => (
 
 const styles = StyleSheet.create({
     notice: { padding: 12, borderRadius: 12 },
-    action: { marginVertical: -10, paddingHorizontal: 4 },
+    action: { maxWidth: '45%', marginVertical: -10, paddingHorizontal: 4 },
 });
 
 export default Notice;

@@ -18,7 +18,7 @@ const Section = ({ title, small, action, children }) => (
 
 const styles = StyleSheet.create({
     section: { gap: 10 },
-    action: { marginVertical: -10, paddingHorizontal: 4, gap: 2 },
+    action: { maxWidth: '60%', marginVertical: -10, paddingHorizontal: 4, gap: 4 },
 });
 
 export default Section;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { usePalette, useStyles } from '../src/theme';
+import { MOST_TEXT_GROWTH, usePalette, useStyles } from '../src/theme';
 import FieldFrame, { fieldStylesFor } from './FieldFrame';
 import Glyph from './Glyph';
 import IconButton from './IconButton';
@@ -70,6 +70,7 @@ const TextField = ({
                         onBlur?.(event);
                     }}
                     multiline={Boolean(rows)}
+                    maxFontSizeMultiplier={MOST_TEXT_GROWTH}
                     secureTextEntry={kind === 'password' && !revealed}
                     placeholderTextColor={palette.muted}
                     style={[

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { ScrollBody, TabPage } from '../../components';
 import { useLayout } from '../../src/hooks/useLayout';
+import { spread } from '../../src/theme';
 import ActivityFeed from './ActivityFeed';
 import DayOverview from './DayOverview';
 
-const TWO_COLUMNS_WIDTH = 900;
-
 const CoachScreen = () => (
     <TabPage title="Coach">
-        {useLayout().width >= TWO_COLUMNS_WIDTH ? (
+        {useLayout().columns > 1 ? (
             <View style={styles.columns}>
                 <View style={styles.overview}>
                     <ScrollBody>
@@ -26,9 +25,9 @@ const CoachScreen = () => (
 );
 
 const styles = StyleSheet.create({
-    columns: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 1200, alignSelf: 'center' },
-    overview: { flex: 3 },
-    feed: { flex: 2 },
+    columns: { ...spread, flex: 1, flexDirection: 'row' },
+    overview: { flex: 5, marginRight: -8 },
+    feed: { flex: 4 },
 });
 
 export default CoachScreen;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
 import {
     countOf,
     DEFAULT_CURRENCY,
@@ -12,14 +11,10 @@ import {
 import { Row, StatTile } from '../../components';
 import { useTeam } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
-import { useLayout } from '../../src/hooks/useLayout';
-
-const NARROW_WIDTH = 360;
 
 /** Each further currency gets a line of its own. With `orMore`, the phone lacks some of the deals. */
 const SumTile = ({ deals, caption, tone, orMore }) => {
     const navigation = useNavigation();
-    const narrow = useLayout().width < NARROW_WIDTH;
     const home = useTeam().record?.currency ?? DEFAULT_CURRENCY;
     const [main, ...others] = totalOfDeals(deals ?? [], home).sums.map(
         ({ amount, currency }) => formatMoneyShort(amount, currency) + (orMore ? '+' : ''),
@@ -27,7 +22,7 @@ const SumTile = ({ deals, caption, tone, orMore }) => {
     return (
         <StatTile
             tone={tone}
-            figure={<Text style={narrow && styles.narrow}>{deals ? main : '–'}</Text>}
+            figure={deals ? main : '–'}
             caption={[...others.map(sum => `+ ${sum}`), caption].join('\n')}
             onPress={() => navigation.navigate('Pipeline')}
         />
@@ -40,7 +35,7 @@ const FigureTiles = ({ figures }) => {
     const { open, closing, won } = figures ?? {};
     const orMore = open?.length >= OFFLINE_OPEN_DEALS;
     return (
-        <Row>
+        <Row wrap>
             <SumTile
                 deals={open}
                 orMore={orMore}
@@ -56,7 +51,5 @@ const FigureTiles = ({ figures }) => {
         </Row>
     );
 };
-
-const styles = StyleSheet.create({ narrow: { fontSize: 17 } });
 
 export default memo(FigureTiles);

@@ -53,7 +53,10 @@ const GreetingCard = ({ waiting }) => {
     const [part, setPart] = useState(() => partOfDay(timeZone));
     useTick(() => setPart(partOfDay(timeZone)));
     return (
-        <Tappable style={styles.card} onPress={() => navigation.navigate('Engage')}>
+        <Tappable
+            style={styles.card}
+            onPress={() => navigation.navigate('Engage', { show: 'today' })}
+        >
             <View aria-hidden style={styles.course}>
                 <Course />
             </View>
@@ -81,7 +84,7 @@ const stylesFor = palette => ({
         backgroundColor: palette.purple,
         overflow: 'hidden',
     },
-    course: { position: 'absolute', top: 0, right: 0 },
+    course: { position: 'absolute', bottom: 0, right: 0 },
     summary: { flexShrink: 1 },
 });
 

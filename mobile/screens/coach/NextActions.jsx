@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, IconTile, ListSection } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
 import { tint, useStyles } from '../../src/theme';
 
 const byId =
@@ -35,6 +36,7 @@ const KINDS = {
 const ActionRow = ({ action }) => {
     const styles = useStyles(stylesFor);
     const navigation = useNavigation();
+    const { largeText } = useLayout();
     const { icon, tone, go } = KINDS[action.kind];
     return (
         <Card
@@ -42,7 +44,7 @@ const ActionRow = ({ action }) => {
             style={styles.row}
             onPress={() => navigation.navigate(...go(action.record))}
         >
-            <IconTile icon={icon} tone={tone} size={36} />
+            {!largeText && <IconTile icon={icon} tone={tone} size={36} />}
             <View style={styles.texts}>
                 <AppText bold lines={2}>
                     {action.title}
@@ -62,17 +64,18 @@ const ActionRow = ({ action }) => {
 
 const renderAction = action => <ActionRow action={action} />;
 
-const NextActions = ({ actions, status, shown }) => {
+const NextActions = ({ actions, waiting: { status, refresh }, shown }) => {
     const [all, setAll] = useState(false);
     return (
         <ListSection
             title="Next best actions"
-            list={{ rows: all ? actions : actions.slice(0, shown), status }}
+            icon="checkmark-done"
+            list={{ rows: all ? actions : actions.slice(0, shown), status, refresh }}
             renderRow={renderAction}
             empty="You’re all caught up. Replies, due steps, deals at risk and fresh signals will show here."
             action={
                 actions.length > shown && {
-                    title: all ? 'Show fewer' : `Show ${actions.length - shown} more`,
+                    title: all ? 'Show less' : `Show ${actions.length - shown} more`,
                     onPress: () => setAll(!all),
                 }
             }

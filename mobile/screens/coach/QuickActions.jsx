@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { QUICK_ACTIONS } from '@tackline/domain';
 import { AppText, Card, IconTile, Tappable } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
 import { QUICK_ACTION_LOOKS } from '../copilot/quickActionLooks';
 
 // Five fit across the smallest phone. With larger text they wrap.
@@ -9,7 +10,7 @@ const TILE_WIDTH = 54;
 
 const QuickActions = () => {
     const navigation = useNavigation();
-    const { fontScale } = useWindowDimensions();
+    const { fontScale } = useLayout();
     return (
         <Card role="group" aria-label="Quick actions" style={styles.card}>
             {Object.entries(QUICK_ACTIONS).map(([action, { label }]) => (

@@ -15,7 +15,7 @@ const BuyerRow = ({ id }) => {
             <ListCard
                 title={contact.name}
                 subtitle={`${contact.title}\n${contact.email ?? 'No address on record'}`.trim()}
-                pills={saved && <Pill text="Saved" icon="checkmark" tone="success" />}
+                pills={saved && <Pill text="Saved" icon="bookmark" tone="success" />}
                 accessory={
                     !saved && (
                         <ActionButton

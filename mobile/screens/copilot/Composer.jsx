@@ -3,7 +3,7 @@ import { formatCount, MAX_QUESTION_LENGTH, NEEDS_CONNECTION } from '@tackline/do
 import { IconButton, Notice } from '../../components';
 import { useUnsentQuestion } from '../../src/api/conversations';
 import { useOnline } from '../../src/hooks/useOnline';
-import { tint, usePalette, useStyles } from '../../src/theme';
+import { MOST_TEXT_GROWTH, tint, usePalette, useStyles } from '../../src/theme';
 import { useDictation } from './useDictation';
 
 const TOO_LONG = `A question can have at most ${formatCount(MAX_QUESTION_LENGTH)} characters. Upload longer texts in Studio.`;
@@ -43,6 +43,7 @@ const Composer = ({ draftKey, busy, onAsk, onStop }) => {
                         placeholder={listening ? 'Listening…' : 'Ask the copilot'}
                         placeholderTextColor={palette.muted}
                         multiline
+                        maxFontSizeMultiplier={MOST_TEXT_GROWTH}
                         value={text}
                         onChangeText={type}
                         style={styles.input}
@@ -94,8 +95,6 @@ const stylesFor = palette => ({
         color: palette.text,
         outlineWidth: 0,
         outlineStyle: 'solid',
-        // A phone's input grows by itself. A browser's has to be told.
-        fieldSizing: 'content',
     },
 });
 

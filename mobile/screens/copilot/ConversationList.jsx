@@ -29,7 +29,7 @@ const ConversationRow = memo(({ conversation, current, onOpen, onMenu }) => {
             }
             accessory={
                 <IconButton
-                    icon="ellipsis-vertical"
+                    icon="ellipsis-horizontal"
                     size={18}
                     tone="secondary"
                     label={`Options for ${title}`}

@@ -64,16 +64,14 @@ const DebriefReview = ({ deal, heading, proposal, onBack, onSaved }) => {
     return (
         <Page
             title="Debrief"
+            onBack={onBack}
             footer={
-                <>
-                    <ActionButton
-                        title={`Apply ${countOf(count, 'update')}`}
-                        disabled={count === 0}
-                        busy={applying}
-                        onPress={apply}
-                    />
-                    <ActionButton look="quiet" compact title="Edit my words" onPress={onBack} />
-                </>
+                <ActionButton
+                    title={`Apply ${countOf(count, 'update')}`}
+                    disabled={count === 0}
+                    busy={applying}
+                    onPress={apply}
+                />
             }
         >
             <ScrollBody gap={10}>
@@ -111,6 +109,7 @@ const DebriefReview = ({ deal, heading, proposal, onBack, onSaved }) => {
                         <AppText>{draft.body}</AppText>
                     </ProposalCard>
                 )}
+                <ActionButton look="quiet" compact title="Edit my words" onPress={onBack} />
             </ScrollBody>
             {sheets}
         </Page>

@@ -34,21 +34,13 @@ const DebriefWords = ({ deal, heading, form, text, onProposal, onSaved }) => {
         <Page
             title="Debrief"
             footer={
-                <>
-                    <SubmitButton
-                        form={form}
-                        icon="sparkles"
-                        title="Suggest updates"
-                        needsConnection
-                        onSubmit={propose}
-                    />
-                    <ActionButton
-                        look="quiet"
-                        compact
-                        title="Save as a note"
-                        onPress={form.submitWith(saveNote)}
-                    />
-                </>
+                <SubmitButton
+                    form={form}
+                    icon="sparkles"
+                    title="Suggest updates"
+                    needsConnection
+                    onSubmit={propose}
+                />
             }
         >
             <ScrollBody gap={14}>
@@ -59,7 +51,7 @@ const DebriefWords = ({ deal, heading, form, text, onProposal, onSaved }) => {
                     label="How did the meeting go?"
                     placeholder={EXAMPLE}
                     hint="Nothing changes until you have checked the suggestions."
-                    rows={8}
+                    rows={6}
                     onChange={type}
                 />
                 {dictation.notice && <Notice {...dictation.notice} />}
@@ -68,6 +60,12 @@ const DebriefWords = ({ deal, heading, form, text, onProposal, onSaved }) => {
                     icon={dictation.listening ? 'stop-circle' : 'mic'}
                     title={dictation.listening ? 'Stop dictating' : 'Dictate'}
                     onPress={dictation.toggle}
+                />
+                <ActionButton
+                    look="quiet"
+                    compact
+                    title="Save as a note"
+                    onPress={form.submitWith(saveNote)}
                 />
             </ScrollBody>
         </Page>

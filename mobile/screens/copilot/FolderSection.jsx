@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, OptionRow, Section } from '../../components';
+import { Card, EmptyNote, OptionRow, Section } from '../../components';
 import { useChatActions, useFolders } from '../../src/api/conversations';
 import NameSheet from './NameSheet';
 
@@ -31,7 +31,10 @@ const FolderSection = ({ onOpen }) => {
                         )}
                     </Card>
                 ) : (
-                    <AppText tone="muted">Keep conversations together by account or topic.</AppText>
+                    <EmptyNote
+                        icon="folder"
+                        text="Keep conversations together by account or topic."
+                    />
                 )}
             </Section>
             <Section title="Conversations" />

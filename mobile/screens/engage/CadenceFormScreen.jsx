@@ -55,7 +55,13 @@ const CadenceForm = ({ cadence }) => {
             {cadence?.counts?.enrolled > 0 && (
                 <Notice text="Changes apply to the steps that people haven’t had yet. No step is sent twice." />
             )}
-            <FormField form={form} name="name" label="Name" icon="layers" />
+            <FormField
+                form={form}
+                name="name"
+                label="Name"
+                icon="layers"
+                hint="Only your team sees it."
+            />
             {fields.map(({ key }, index) => (
                 <StepFields
                     key={key}

@@ -1,21 +1,11 @@
 import { useState } from 'react';
 import { fillCadenceStep, unfilledTagProblem } from '@tackline/domain';
-import { AppText, Card, Notice, RecordField, Sheet } from '../../components';
+import { AppText, Notice, RecordField, Sheet } from '../../components';
 import { useContact } from '../../src/api/contacts';
 import { useRecordChoices } from '../../src/api/search';
 import { useTeam } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
-
-export const StepCard = ({ index, dayOffset, subject, body, children }) => (
-    <Card>
-        <AppText kind="label">{`Step ${index + 1} · Day ${dayOffset}`}</AppText>
-        <AppText kind="row" tone={subject ? 'text' : 'muted'}>
-            {subject || (index ? 'In the first mail’s thread' : 'No subject')}
-        </AppText>
-        <AppText selectable>{body}</AppText>
-        {children}
-    </Card>
-);
+import StepCard from './StepCard';
 
 /** The steps as one of the team's contacts would get them. */
 const CadencePreviewSheet = ({ cadence, onClose }) => {
@@ -55,7 +45,7 @@ const CadencePreviewSheet = ({ cadence, onClose }) => {
                         <AppText kind="small" tone="muted">
                             {footer.filter(Boolean).join('\n')}
                         </AppText>
-                        {held && (
+                        {Boolean(held) && (
                             <Notice tone="warning" text={`This step would be held. ${held}`} />
                         )}
                     </StepCard>

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@tackline/domain';
 import {
     ActionButton,
     Card,
-    Chip,
-    ChipRow,
+    ChoiceChips,
     DeleteButton,
+    DetailBody,
     DetailHero,
     ListSection,
     Page,
     RecordGate,
     Row,
-    ScrollBody,
     Section,
     Segments,
     StatTile,
@@ -20,12 +20,14 @@ import {
 import { useCadence, useCadenceEnrollments } from '../../src/api/cadences';
 import { useMemberNames } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
+import { useLayout } from '../../src/hooks/useLayout';
 import OwnerRow from '../settings/OwnerRow';
-import CadencePreviewSheet, { StepCard } from './CadencePreviewSheet';
+import CadencePreviewSheet from './CadencePreviewSheet';
 import { COUNT_TONES, describeCadence } from './CadenceRow';
 import EnrollmentRow from './EnrollmentRow';
 import EnrollmentSheet from './EnrollmentSheet';
 import PostalAddressCard from './PostalAddressCard';
+import StepCard from './StepCard';
 
 const PARTS = { people: 'People', steps: 'Steps' };
 const STATES = { active: 'Active', paused: 'Paused', replied: 'Replied', finished: 'Finished' };
@@ -37,19 +39,11 @@ const People = ({ cadence }) => {
     const enrollments = useCadenceEnrollments(cadence.id, state && [state]);
     return (
         <>
-            <ChipRow>
-                {Object.entries(STATES).map(([key, label]) => (
-                    <Chip
-                        key={key}
-                        text={label}
-                        selected={key === state}
-                        onPress={() => setState(key === state ? undefined : key)}
-                    />
-                ))}
-            </ChipRow>
+            <ChoiceChips options={STATES} value={state} onChange={setState} />
             <ListSection
                 title={STATES[state] ?? 'Everyone'}
                 small
+                icon="people"
                 list={enrollments}
                 empty={state ? 'No one matches this filter.' : 'No one is enrolled yet.'}
                 renderRow={enrollment => (
@@ -76,7 +70,7 @@ const Steps = ({ cadence }) => (
         {cadence.steps.map(({ id, ...step }, index) => (
             <StepCard key={id} index={index} {...step} />
         ))}
-        <Section title="About" small>
+        <Section title="Details">
             <Card>
                 <OwnerRow collection="cadences" record={cadence} />
             </Card>
@@ -93,6 +87,7 @@ const Steps = ({ cadence }) => (
 const CadencePage = ({ cadence }) => {
     const navigation = useNavigation();
     const { uid } = useSession();
+    const wide = useLayout().columns > 1;
     const [part, setPart] = useState('people');
     const [previewing, setPreviewing] = useState(false);
     const open = route => () => navigation.navigate(route, { id: cadence.id });
@@ -117,24 +112,41 @@ const CadencePage = ({ cadence }) => {
                 />
             }
         >
-            <ScrollBody
-                gap={12}
-                hero={<DetailHero name={cadence.name} subtitle={describeCadence(cadence)} />}
+            <DetailBody
+                hero={
+                    <DetailHero
+                        name={cadence.name}
+                        subtitle={describeCadence(cadence)}
+                        icon="layers"
+                        tone="indigo"
+                    />
+                }
+                summary={
+                    <View style={styles.part}>
+                        <PostalAddressCard />
+                        <Row>
+                            {Object.entries(COUNT_TONES).map(([name, tone]) => (
+                                <StatTile
+                                    key={name}
+                                    figure={formatCount(cadence.counts?.[name] ?? 0)}
+                                    caption={name}
+                                    tone={tone}
+                                />
+                            ))}
+                        </Row>
+                        {wide && <Steps cadence={cadence} />}
+                    </View>
+                }
             >
-                <PostalAddressCard />
-                <Row>
-                    {Object.entries(COUNT_TONES).map(([name, tone]) => (
-                        <StatTile
-                            key={name}
-                            figure={formatCount(cadence.counts?.[name] ?? 0)}
-                            caption={name}
-                            tone={tone}
-                        />
-                    ))}
-                </Row>
-                <Segments options={PARTS} value={part} onChange={setPart} />
-                {part === 'people' ? <People cadence={cadence} /> : <Steps cadence={cadence} />}
-            </ScrollBody>
+                <View style={styles.part}>
+                    {!wide && <Segments options={PARTS} value={part} onChange={setPart} />}
+                    {wide || part === 'people' ? (
+                        <People cadence={cadence} />
+                    ) : (
+                        <Steps cadence={cadence} />
+                    )}
+                </View>
+            </DetailBody>
             {previewing && (
                 <CadencePreviewSheet cadence={cadence} onClose={() => setPreviewing(false)} />
             )}
@@ -147,5 +159,7 @@ const CadenceScreen = ({ route }) => (
         {cadence => <CadencePage cadence={cadence} />}
     </RecordGate>
 );
+
+const styles = StyleSheet.create({ part: { gap: 12 } });
 
 export default CadenceScreen;

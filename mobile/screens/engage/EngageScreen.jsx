@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SENT_LOG_STATES, UNSENT_STATES } from '@tackline/domain';
 import { ActionButton, Notice, RecordList, Segments, TabPage, Toolbar } from '../../components';
 import { useCadences } from '../../src/api/cadences';
@@ -40,13 +40,14 @@ const EMPTY_STATES = {
 const drawMail = mail => <MailRow mail={mail} />;
 
 const MailList = ({ states, ...props }) => (
-    <RecordList list={useOwnMail(states)} renderRow={drawMail} {...props} />
+    <RecordList grid list={useOwnMail(states)} renderRow={drawMail} {...props} />
 );
 
 const CadenceList = props => {
     const navigation = useNavigation();
     return (
         <RecordList
+            grid
             list={useCadences()}
             renderRow={cadence => (
                 <CadenceRow
@@ -79,10 +80,18 @@ const CheckButton = () => {
     );
 };
 
-const EngageScreen = ({ navigation }) => {
+const EngageScreen = ({ navigation, route }) => {
     const [segment, setSegment] = useState('today');
     const { checkReplies } = useMailboxActions();
     const problem = useMailbox().record?.own?.problem;
+
+    const asked = route.params?.show;
+    useEffect(() => {
+        if (asked) {
+            setSegment(asked);
+            navigation.setParams({ show: undefined });
+        }
+    }, [asked, navigation]);
 
     const add =
         segment === 'cadences'
@@ -100,7 +109,7 @@ const EngageScreen = ({ navigation }) => {
 
     return (
         <TabPage title="Engage" action={add}>
-            <Toolbar>
+            <Toolbar grid>
                 <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
                 {Boolean(problem) && (
                     <Notice

@@ -1,14 +1,51 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { MAX_INSTRUCTION_TO_REWRITE, REWRITE_STYLES } from '@tackline/domain';
-import { ActionButton, Chip, Notice, Row, Sheet, TextField } from '../../components';
+import { ActionButton, Chip, ChipCloud, Notice, Sheet, TextField } from '../../components';
 import { useDraftActions } from '../../src/api/drafts';
 import { useTask } from '../../src/hooks/useTask';
+
+/** `typed` is a ref, so that the seller's own instruction is still there after a failure. */
+const Instructions = ({ typed, onChoose }) => {
+    const [own, setOwn] = useState(typed.current);
+    const type = text => {
+        typed.current = text;
+        setOwn(text);
+    };
+    return (
+        <>
+            <ChipCloud>
+                {Object.entries(REWRITE_STYLES).map(([label, instruction]) => (
+                    <Chip
+                        key={label}
+                        icon="sparkles"
+                        text={label}
+                        onPress={() => onChoose(instruction)}
+                    />
+                ))}
+            </ChipCloud>
+            <TextField
+                label="Or say how"
+                placeholder="Mention that we met at the trade fair"
+                rows={3}
+                maxLength={MAX_INSTRUCTION_TO_REWRITE}
+                value={own}
+                onChange={type}
+            />
+            <ActionButton
+                title="Rewrite"
+                disabled={!own.trim()}
+                needsConnection
+                onPress={() => onChoose(own)}
+            />
+        </>
+    );
+};
 
 /** Rewrites the form's message. Undo steps back through the texts that were replaced. */
 const RewritePanel = ({ form }) => {
     const { rewriteDraft } = useDraftActions();
     const [asking, setAsking] = useState(false);
-    const [own, setOwn] = useState('');
+    const typed = useRef('');
     const [replaced, setReplaced] = useState([]);
 
     const [rewrite, busy] = useTask(async instruction => {
@@ -43,30 +80,7 @@ const RewritePanel = ({ form }) => {
             />
             {asking && (
                 <Sheet title="Rewrite with copilot" tall onClose={() => setAsking(false)}>
-                    <Row wrap>
-                        {Object.entries(REWRITE_STYLES).map(([label, instruction]) => (
-                            <Chip
-                                key={label}
-                                icon="sparkles"
-                                text={label}
-                                onPress={() => rewrite(instruction)}
-                            />
-                        ))}
-                    </Row>
-                    <TextField
-                        label="Or say how"
-                        placeholder="Mention that we met at the trade fair"
-                        rows={3}
-                        maxLength={MAX_INSTRUCTION_TO_REWRITE}
-                        value={own}
-                        onChange={setOwn}
-                    />
-                    <ActionButton
-                        title="Rewrite"
-                        disabled={!own.trim()}
-                        needsConnection
-                        onPress={() => rewrite(own)}
-                    />
+                    <Instructions typed={typed} onChoose={rewrite} />
                 </Sheet>
             )}
         </>

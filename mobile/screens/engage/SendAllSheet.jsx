@@ -72,10 +72,11 @@ const SendAllSheet = ({ enrollments, onClose }) => {
                     {DAILY_SEND_LIMIT} mails a day.
                 </AppText>
             ) : (
-                <>
-                    <AppText kind="row" aria-live="polite">{`${sent} of ${total} sent`}</AppText>
-                    <Meter label="Progress" share={tried.length / total} />
-                </>
+                <Meter
+                    label="Progress"
+                    caption={`${sent} of ${total} sent`}
+                    share={tried.length / total}
+                />
             )}
             <ActionButton {...buttons[phase]} />
             {enrollments.map(enrollment => {

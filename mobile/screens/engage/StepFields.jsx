@@ -1,8 +1,15 @@
 import { useRef } from 'react';
 import { MERGE_TAGS, mergeTagText } from '@tackline/domain';
-import { AppText, Card, Chip, FormField, IconButton, IconTile, Row } from '../../components';
-
-const ROW_GAP = { rowGap: 0 };
+import {
+    AppText,
+    Card,
+    Chip,
+    ChipCloud,
+    FormField,
+    IconButton,
+    IconTile,
+    Row,
+} from '../../components';
 
 /** One step of the cadence form. A chip puts its merge tag where the cursor last was. */
 const StepFields = ({ form, index, onRemove }) => {
@@ -70,16 +77,17 @@ const StepFields = ({ form, index, onRemove }) => {
                         : undefined
                 }
             />
-            <Row wrap gap={6} style={ROW_GAP}>
+            <ChipCloud>
                 {MERGE_TAGS.map(tag => (
                     <Chip
                         key={tag.name}
                         text={tag.label}
+                        icon="add"
                         label={`Insert ${tag.label.toLowerCase()} in step ${number}`}
                         onPress={() => insert(tag)}
                     />
                 ))}
-            </Row>
+            </ChipCloud>
         </Card>
     );
 };

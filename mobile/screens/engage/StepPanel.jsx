@@ -6,6 +6,7 @@ import { useCadenceActions, useEnrollment } from '../../src/api/cadences';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useServices } from '../../src/context/ServicesContext';
 import { useSession } from '../../src/context/SessionContext';
+import { useOnline } from '../../src/hooks/useOnline';
 import { useTask } from '../../src/hooks/useTask';
 import { usePalette } from '../../src/theme';
 import { stepPlaceOf } from './mailLooks';
@@ -18,6 +19,7 @@ const StepPanel = ({ enrollmentId, draftId, beforeSkip }) => {
     const navigation = useNavigation();
     const { DatePicker } = useServices();
     const { dark } = usePalette();
+    const online = useOnline();
     const { today } = useSession();
     const { confirm, notify } = useFeedback();
     const { skipStep, snoozeStep } = useCadenceActions();
@@ -59,14 +61,14 @@ const StepPanel = ({ enrollmentId, draftId, beforeSkip }) => {
                         label: 'Snooze',
                         icon: 'alarm',
                         tone: 'warning',
-                        disabled: busy,
+                        disabled: busy || !online,
                         onPress: () => setChoosing('span'),
                     },
                     {
                         label: 'Skip step',
                         icon: 'play-skip-forward',
                         tone: 'blue',
-                        disabled: busy,
+                        disabled: busy || !online,
                         onPress: skip,
                     },
                 ]}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { describeSuppression, replySubject, UNSENT_STATES } from '@tackline/domain';
 import {
     ActionButton,
-    ActionTiles,
     AppText,
-    Card,
+    Chip,
+    ChipCloud,
     Notice,
     Page,
     Pill,
@@ -12,35 +13,34 @@ import {
     ScrollBody,
 } from '../../components';
 import { useDraftActions, useThread } from '../../src/api/drafts';
+import { useRecord } from '../../src/api/live';
 import { useSuppression, useSuppressionActions } from '../../src/api/suppressions';
 import { useMemberNames } from '../../src/api/team';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useTask } from '../../src/hooks/useTask';
+import { RECORD_KINDS } from '../../src/utils/recordKinds';
+import DecisionCard from './DecisionCard';
 import { mailLookOf } from './mailLooks';
 import MailRow from './MailRow';
 import { AnswerCard, SentCard } from './MessageCards';
 
 const momentOf = message => message.receivedAt ?? message.sentAt ?? message.updatedAt;
 
-const DecisionCard = ({ mail }) => {
-    const { settleDraft } = useDraftActions();
-    const [decide, busy] = useTask(wasSent => settleDraft(mail.id, wasSent));
-    const button = { compact: true, needsConnection: true, disabled: busy };
+const LinkChip = ({ type, id }) => {
+    const navigation = useNavigation();
+    const { collection, icon, route } = RECORD_KINDS[type];
+    const { record } = useRecord(collection, id);
     return (
-        <Card stripe="warning">
-            <AppText kind="row">Did this go out?</AppText>
-            <AppText tone="secondary">
-                {mail.error} If you send it again, they may get it twice.
-            </AppText>
-            <ActionButton {...button} title="Count it as sent" onPress={() => decide(true)} />
-            <ActionButton
-                {...button}
-                look="soft"
-                title="Reopen to send again"
-                onPress={() => decide(false)}
+        record && (
+            <Chip
+                text={record.name}
+                label={`Open ${record.name}`}
+                icon={icon}
+                trailingIcon="chevron-forward"
+                onPress={() => navigation.navigate(route, { id })}
             />
-        </Card>
+        )
     );
 };
 
@@ -57,6 +57,8 @@ const ThreadPage = ({ mail }) => {
 
     const { threadId, contactId, opportunityId, companyId } = mail;
     const own = mail.ownerId === uid;
+    const answerable = mail.state === 'sent' && !suppression;
+    const waiting = replies.rows.some(reply => reply.open);
     const messages = [
         mail,
         ...others.rows.filter(({ id }) => id !== mail.id),
@@ -109,15 +111,29 @@ const ThreadPage = ({ mail }) => {
     return (
         <Page
             title={mail.state === 'sent' ? 'Thread' : 'Mail'}
+            actions={[answerable && { icon: 'ban', label: 'Do not email', onPress: block }]}
             footer={
-                own &&
-                mail.state === 'sent' &&
-                !suppression && (
-                    <ActionButton
-                        icon="arrow-undo"
-                        title={lastReply ? 'Reply' : 'Follow up'}
-                        onPress={answer}
-                    />
+                (waiting || (own && answerable)) && (
+                    <Row wrap>
+                        {waiting && (
+                            <ActionButton
+                                look="soft"
+                                icon="checkmark-done"
+                                title="Mark done"
+                                busy={closing}
+                                style={styles.button}
+                                onPress={markDone}
+                            />
+                        )}
+                        {own && answerable && (
+                            <ActionButton
+                                icon="arrow-undo"
+                                title={lastReply ? 'Reply' : 'Follow up'}
+                                style={styles.button}
+                                onPress={answer}
+                            />
+                        )}
+                    </Row>
                 )
             }
         >
@@ -135,37 +151,12 @@ const ThreadPage = ({ mail }) => {
                 {suppression && (
                     <Notice tone="warning" icon="ban" text={describeSuppression(suppression)} />
                 )}
-                <ActionTiles
-                    actions={[
-                        replies.rows.some(reply => reply.open) && {
-                            label: 'Mark done',
-                            icon: 'checkmark-done',
-                            tone: 'success',
-                            disabled: closing,
-                            onPress: markDone,
-                        },
-                        contactId && {
-                            label: 'Contact',
-                            icon: 'person',
-                            tone: 'indigo',
-                            onPress: () => navigation.navigate('Contact', { id: contactId }),
-                        },
-                        opportunityId && {
-                            label: 'Deal',
-                            icon: 'briefcase',
-                            tone: 'blue',
-                            onPress: () =>
-                                navigation.navigate('Opportunity', { id: opportunityId }),
-                        },
-                        mail.state === 'sent' &&
-                            !suppression && {
-                                label: 'Do not email',
-                                icon: 'ban',
-                                tone: 'error',
-                                onPress: block,
-                            },
-                    ]}
-                />
+                {Boolean(contactId || opportunityId) && (
+                    <ChipCloud>
+                        <LinkChip type="contact" id={contactId} />
+                        <LinkChip type="opportunity" id={opportunityId} />
+                    </ChipCloud>
+                )}
                 {['offline', 'error'].includes(replies.status) && (
                     <Notice
                         tone="warning"
@@ -185,5 +176,7 @@ const ThreadPage = ({ mail }) => {
         </Page>
     );
 };
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default ThreadPage;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DAILY_SEND_LIMIT, joinFacts } from '@tackline/domain';
-import { IconButton, ListCard, Pill, RecordList, Section } from '../../components';
+import { IconButton, ListCard, Pill, RecordList, Section, WaitingPill } from '../../components';
 import { useDealActions } from '../../src/api/deals';
 import { useTodayItems } from '../../src/api/today';
 import { useFeedback } from '../../src/context/FeedbackContext';
@@ -20,7 +21,7 @@ const NextStepRow = ({ deal }) => {
 
     const complete = async () => {
         await completeNextStep(deal);
-        notify('Marked as done', {
+        notify('Step done', {
             action: {
                 label: 'Set next step',
                 onPress: () => navigation.navigate('NextStep', { id: deal.id }),
@@ -35,7 +36,12 @@ const NextStepRow = ({ deal }) => {
             title={title}
             subtitle={joinFacts(deal.name, deal.companyName)}
             stripe={look.tone}
-            pills={<Pill {...look} />}
+            pills={
+                <>
+                    <Pill {...look} />
+                    {deal.waiting && <WaitingPill />}
+                </>
+            }
             accessory={
                 <IconButton
                     icon="checkmark-circle"
@@ -49,9 +55,19 @@ const NextStepRow = ({ deal }) => {
     );
 };
 
-const ROWS = { heading: Section, reply: ReplyRow, enrollment: StepRow, deal: NextStepRow };
+const Heading = props => (
+    <View style={styles.heading}>
+        <Section small {...props} />
+    </View>
+);
+
+const ROWS = { heading: Heading, reply: ReplyRow, enrollment: StepRow, deal: NextStepRow };
 
 const kindOf = row => row.kind;
+
+const spanHeadings = (layout, row, index, columns) => {
+    layout.span = row.kind === 'heading' ? columns : 1;
+};
 
 const drawRow = ({ kind, props }) => {
     const Drawn = ROWS[kind];
@@ -64,7 +80,7 @@ const groupOf = (title, kind, records, action) =>
               {
                   id: title,
                   kind: 'heading',
-                  props: { title: joinFacts(title, records.length), small: true, action },
+                  props: { title: joinFacts(title, records.length), action },
               },
               ...records.map(record => ({ id: record.id, kind, props: { [kind]: record } })),
           ]
@@ -91,11 +107,15 @@ const TodayList = props => {
                 list={{ ...list, rows }}
                 renderRow={drawRow}
                 getItemType={kindOf}
+                grid
+                overrideItemLayout={spanHeadings}
                 {...props}
             />
             {sending && <SendAllSheet enrollments={sending} onClose={() => setSending(null)} />}
         </>
     );
 };
+
+const styles = StyleSheet.create({ heading: { paddingTop: 8, paddingBottom: 2 } });
 
 export default TodayList;

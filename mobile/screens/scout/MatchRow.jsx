@@ -17,15 +17,14 @@ const MatchRow = ({ type, record, icpName, personaTitle, ownerName, movesOf, onO
 
     return (
         <SwipeCard
-            key={record.id}
             title={record.name}
             subtitle={suggested ? record.signal.title : describe(record)}
             initialsOf={type === 'opportunity' ? record.companyName : record.name}
             {...(suggested && SIGNAL_LOOKS[record.signal.kind])}
             pills={
                 <>
-                    {icpName && <Pill text={icpName} tone="purple" />}
-                    {personaTitle && <Pill text={personaTitle} icon="id-card" />}
+                    {Boolean(icpName) && <Pill text={icpName} tone="purple" />}
+                    {Boolean(personaTitle) && <Pill text={personaTitle} icon="id-card" />}
                     {suggested && <Pill text="Suggested" icon="bulb" tone="warning" />}
                     <StatusPills record={record} ownerName={ownerName} />
                 </>
@@ -50,7 +49,7 @@ const MatchRow = ({ type, record, icpName, personaTitle, ownerName, movesOf, onO
 };
 
 const styles = StyleSheet.create({
-    side: { alignItems: 'center', paddingTop: 14, paddingRight: 6 },
+    side: { alignItems: 'center', paddingTop: 14, paddingLeft: 4, paddingRight: 6 },
 });
 
 export default memo(MatchRow);

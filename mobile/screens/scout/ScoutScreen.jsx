@@ -111,13 +111,14 @@ const ScoutScreen = ({ navigation }) => {
                 onPress: () => navigation.navigate('AddCompany'),
             }}
         >
-            <Toolbar>
+            <Toolbar grid>
                 <Segments options={SEGMENTS} value={type} onChange={setType} />
                 <ScoutFilters icps={icps} filters={filters} onChange={setChosen} />
                 <MatchingProgress job={job} />
             </Toolbar>
             <RecordList
                 key={[type, filters.status, filters.icpId].join()}
+                grid
                 list={list}
                 renderRow={renderRow}
                 header={header()}

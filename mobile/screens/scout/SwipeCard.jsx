@@ -52,13 +52,13 @@ const SwipeCard = ({ right, left, onPress, ...card }) => {
     const reveal = useAnimatedStyle(() => ({ opacity: offset.get() === 0 ? 0 : 1 }));
 
     return (
-        <View>
+        <View style={styles.fill}>
             <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.hints, reveal]}>
                 {right && <Hint side="start" {...right} />}
                 {left && <Hint side="end" {...left} />}
             </Animated.View>
             <GestureDetector gesture={pan} touchAction="pan-y">
-                <Animated.View style={slide}>
+                <Animated.View style={[styles.fill, slide]}>
                     <ListCard
                         // With a mouse, the end of a swipe is also a click.
                         onPress={() => Date.now() - swipedAt.current > PRESS_GUARD_MS && onPress()}
@@ -75,6 +75,7 @@ const SwipeCard = ({ right, left, onPress, ...card }) => {
 };
 
 const styles = StyleSheet.create({
+    fill: { flexGrow: 1 },
     hints: { flexDirection: 'row', borderRadius: 14, overflow: 'hidden' },
     hint: { flex: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 22 },
     start: { alignItems: 'flex-start' },

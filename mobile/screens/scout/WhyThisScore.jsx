@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useIcps } from '../../src/api/targets';
 import { useSession } from '../../src/context/SessionContext';
+import { useLayout } from '../../src/hooks/useLayout';
 import { usePalette } from '../../src/theme';
 import { icpTexts } from '../target/icpTexts';
 import FactSheet from './FactSheet';
@@ -61,11 +62,12 @@ const ScoreBar = ({ parts, tone }) => {
 const Part = ({ part, outcome, company, icp, onFill }) => {
     const { label, found } = PARTS[part];
     const { text, icon, tone } = OUTCOMES[outcome];
+    const { largeText } = useLayout();
     const value = found(company, icp);
     const wanted = icpTexts(icp)[part];
     return (
         <Row gap={12}>
-            <IconTile icon={icon} tone={tone} size={32} round />
+            {!largeText && <IconTile icon={icon} tone={tone} size={32} round />}
             <View style={styles.texts}>
                 <AppText bold lines={2}>
                     {value ? `${label}: ${value}` : label}

@@ -35,7 +35,7 @@ const QueryRow = ({ query, onChoose, onRemove }) => {
 /** What Search shows while its box is empty. */
 const RecentQueries = ({ recent: { queries, remove, clear }, onChoose }) =>
     queries && (
-        <ScrollBody keyboardDismissMode="on-drag">
+        <ScrollBody grid keyboardDismissMode="on-drag">
             {queries.length > 0 ? (
                 <Section
                     small

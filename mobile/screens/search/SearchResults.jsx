@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { GROUP_PREVIEW_SIZE, SEARCH_GROUPS } from '@tackline/domain';
 import { EmptyState, LoadState, RecordList, ScrollBody, Section } from '../../components';
+import { useLayout } from '../../src/hooks/useLayout';
 
 const noResults = ({ query, status }) => ({
     icon: 'search',
@@ -13,24 +15,34 @@ const noResults = ({ query, status }) => ({
 const AllGroups = ({ search, renderResult, onGroup }) => {
     const found = Object.entries(search.groups).filter(([, records]) => records.length > 0);
     const loading = search.status === 'loading';
+    const { columns } = useLayout();
+    const renderGroup = ([name, records]) => (
+        <Section
+            key={name}
+            small
+            title={SEARCH_GROUPS[name].label}
+            action={
+                records.length > GROUP_PREVIEW_SIZE && {
+                    title: 'More',
+                    label: `More ${name}`,
+                    onPress: () => onGroup(name),
+                }
+            }
+        >
+            {records.slice(0, GROUP_PREVIEW_SIZE).map(record => renderResult(name, record))}
+        </Section>
+    );
     return (
-        <ScrollBody keyboardDismissMode="on-drag">
-            {found.map(([name, records]) => (
-                <Section
-                    key={name}
-                    small
-                    title={SEARCH_GROUPS[name].label}
-                    action={
-                        records.length > GROUP_PREVIEW_SIZE && {
-                            title: 'More',
-                            label: `More ${name}`,
-                            onPress: () => onGroup(name),
-                        }
-                    }
-                >
-                    {records.slice(0, GROUP_PREVIEW_SIZE).map(record => renderResult(name, record))}
-                </Section>
-            ))}
+        <ScrollBody grid keyboardDismissMode="on-drag">
+            <View style={styles.columns}>
+                {Array.from({ length: columns }, (unused, column) => (
+                    <View key={column} style={styles.column}>
+                        {found
+                            .filter((group, index) => index % columns === column)
+                            .map(renderGroup)}
+                    </View>
+                ))}
+            </View>
             {loading && <LoadState status="loading" />}
             {!loading && found.length === 0 && <EmptyState {...noResults(search)} />}
         </ScrollBody>
@@ -39,6 +51,7 @@ const AllGroups = ({ search, renderResult, onGroup }) => {
 
 const OneGroup = ({ search, group, renderResult, onGroup }) => (
     <RecordList
+        grid
         list={{
             ...search,
             rows: search.groups[group],
@@ -58,5 +71,10 @@ const SearchResults = props => {
     const Results = props.group ? OneGroup : AllGroups;
     return <Results key={`${props.group} ${props.search.query}`} {...props} />;
 };
+
+const styles = StyleSheet.create({
+    columns: { flexDirection: 'row', gap: 16 },
+    column: { flex: 1, gap: 20 },
+});
 
 export default SearchResults;

@@ -45,7 +45,7 @@ const SearchScreen = ({ navigation }) => {
 
     return (
         <Page title="Search">
-            <Toolbar>
+            <Toolbar grid>
                 <SearchBox
                     label="Search everything"
                     autoFocus

@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { dayOf, formatDay, normalizeDomain, SIGNAL_KIND_LABELS } from '@tackline/domain';
 import {
     ActionButton,
@@ -12,8 +11,8 @@ import {
     ScrollBody,
 } from '../../components';
 import { useSignalRecord } from '../../src/api/search';
-import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
+import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { SIGNAL_LOOKS } from '../../src/utils/recordKinds';
 
 // A feed chooses the address, so it may open a web page and nothing else.
@@ -21,7 +20,7 @@ const WEB_ADDRESS = /^https?:\/\//i;
 
 const SignalDetail = ({ signal, navigation }) => {
     const { timeZone } = useSession();
-    const { attempt } = useFeedback();
+    const openLink = useOpenLink();
     const { icon, tone } = SIGNAL_LOOKS[signal.kind];
     const { companyId, publishedAt, url } = signal;
     const hasSource = WEB_ADDRESS.test(url);
@@ -59,7 +58,7 @@ const SignalDetail = ({ signal, navigation }) => {
                         icon="open"
                         role="link"
                         needsConnection
-                        onPress={() => attempt(() => Linking.openURL(url))}
+                        onPress={() => openLink(url)}
                     />
                 )}
                 <ActionButton

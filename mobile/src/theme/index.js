@@ -5,6 +5,9 @@ export const GUTTER = 16;
 export const READABLE_WIDTH = 720;
 export const TOUCH_SIZE = 44;
 
+/** Text follows the reader's text size up to this factor. */
+export const MOST_TEXT_GROWTH = 2;
+
 /** Centres content and keeps its lines readable on a tablet. */
 export const readable = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
 
