@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { zoneOffset } from './zoneOffset.js';
 
 // An instant is a number of milliseconds. A day is a 'YYYY-MM-DD' string and has no time zone.
 
@@ -11,7 +11,7 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const utcDay = instant => new Date(instant).toISOString().slice(0, 10);
 
 const wallClock = (instant, timeZone) =>
-    new Date(instant + tzOffset(timeZone, new Date(instant)) * MINUTE_MS).toISOString();
+    new Date(instant + zoneOffset(timeZone, instant)).toISOString();
 
 export const isDay = text =>
     /^\d{4}-\d{2}-\d{2}$/.test(text) &&
@@ -33,8 +33,12 @@ export const dayOf = (instant, timeZone) => wallClock(instant, timeZone).slice(0
 export const timeOf = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
 
 export const startOfDay = (day, timeZone) => {
-    const [year, month, date] = day.split('-').map(Number);
-    return new TZDate(year, month - 1, date, timeZone).getTime();
+    const midnight = Date.parse(day);
+    // When the clocks change, the day starts by the offset from before or from after.
+    const [early, late] = [-DAY_MS, DAY_MS]
+        .map(shift => midnight - zoneOffset(timeZone, midnight + shift))
+        .sort((a, b) => a - b);
+    return dayOf(early, timeZone) === day ? early : late;
 };
 
 export const addDays = (day, count) => utcDay(Date.parse(day) + count * DAY_MS);
