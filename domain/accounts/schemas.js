@@ -11,8 +11,6 @@ import {
 import { CURRENCIES } from '../common/money.js';
 import { inviteCodeField, signInCodeField } from './codes.js';
 
-export const THEMES = ['system', 'light', 'dark'];
-
 export const newPasswordField = v.pipe(
     v.string(),
     v.minLength(8, 'Use at least 8 characters'),

@@ -7,7 +7,7 @@ import { formatCount } from './text.js';
 // The building blocks of every form's and every callable's schema.
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_TAGS = 30;
+const MAX_TAGS = 30;
 
 const BAD_EMAIL = 'Enter a valid email address';
 

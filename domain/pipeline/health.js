@@ -2,7 +2,7 @@ import { DAY_MS, daysBetween } from '../common/dates.js';
 import { countOf } from '../common/text.js';
 import { isOpenStage } from './stages.js';
 
-export const QUIET_DEAL_DAYS = 14;
+const QUIET_DEAL_DAYS = 14;
 
 const daysLate = (day, today) => day && day < today && countOf(daysBetween(day, today), 'day');
 

@@ -10,7 +10,7 @@ import {
 import { STAGES } from './stages.js';
 
 export const MAX_NOTE_LENGTH = 10_000;
-export const MAX_NEXT_STEP_LENGTH = 500;
+const MAX_NEXT_STEP_LENGTH = 500;
 export const MAX_LOST_REASON_LENGTH = 500;
 export const MAX_DEAL_CONTACTS = 100;
 

@@ -5,7 +5,7 @@ import { clipText } from '../common/text.js';
 import { SOURCE_EXTENSIONS } from './files.js';
 
 export const MAX_DOCUMENT_LENGTH = 100_000;
-export const MAX_SOURCE_DESCRIPTION_LENGTH = 5000;
+const MAX_SOURCE_DESCRIPTION_LENGTH = 5000;
 /** How much of a source's text is kept in passages: about 1,500 pages. */
 export const MAX_SOURCE_TEXT_LENGTH = 4_000_000;
 

@@ -25,8 +25,7 @@ export const UPLOAD_TYPES = {
 export const IMAGE_EXTENSIONS = ['png', 'jpg', 'jpeg', 'gif', 'webp', 'heic', 'heif'];
 export const SOURCE_EXTENSIONS = ['pdf', 'docx', 'txt', ...IMAGE_EXTENSIONS];
 
-export const UNSUPPORTED_SOURCE =
-    'This type of file isn’t supported. Choose a PDF, DOCX, TXT or image.';
+const UNSUPPORTED_SOURCE = 'This type of file isn’t supported. Choose a PDF, DOCX, TXT or image.';
 
 /** No segment starts with a dot and none needs escaping, so a key cannot leave its folder. */
 export const isFileKey = key => /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/.test(key);

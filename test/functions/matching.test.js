@@ -5,11 +5,20 @@ import { bestMatch, icpsQuery, MATCH_THRESHOLD } from '@tackline/domain';
 import { contextFor } from '../../backend/src/core/context.js';
 import { candidateSpecs } from '../../backend/src/scout/candidates.js';
 import { writeDirectory } from '../../backend/src/scout/directory.js';
+import { directoryChanged } from '../../backend/src/scout/matching.js';
 import { matchCompanies } from '../../backend/src/scout/matchJob.js';
 import { loft, lofts, match, SAILS, scoutingTeam, snapshotOf } from './scoutWorld.js';
 import { csvOf } from '../support/transfer.js';
 import { importFile } from '../support/transferJobs.js';
-import { addCompany, addContact, addDeal, addIcp, allRecords } from '../support/world.js';
+import {
+    addCompany,
+    addContact,
+    addDeal,
+    addIcp,
+    allRecords,
+    runJobs,
+    setPlan,
+} from '../support/world.js';
 
 const scoresOf = companies =>
     Object.fromEntries(companies.map(each => [each.domain, [each.matchScore, each.matchedIcpId]]));
@@ -232,4 +241,19 @@ test('a saved person or suggestion that an import moved to another company stays
         ['Spar', 'Spar'],
     );
     assert.deepEqual(await moved(), before);
+});
+
+test('a lapsed team gets a new directory’s matches only when it renews', async () => {
+    const owner = await scoutingTeam([]);
+    await setPlan(owner, owner.teamId, 'expired');
+    await writeDirectory(owner, lofts(1));
+    await directoryChanged(owner);
+    for (const [plan, count] of [
+        ['expired', 0],
+        ['active', 1],
+    ]) {
+        await setPlan(owner, owner.teamId, plan);
+        await runJobs(owner);
+        assert.equal((await allRecords(owner, 'companies')).length, count);
+    }
 });

@@ -11,10 +11,14 @@ import { checkCode, sendCode } from './codes.js';
 
 const CLOCK_SLACK_MS = 50;
 
-const patchUser = async (context, uid, fields) => {
+/** Notes that a login's address is proved. Firebase lets a login change that without us. */
+const markVerified = async (context, { uid, email }, fields) => {
     const user = await context.find('users', uid);
     if (user) {
-        await context.ref('users', uid).update(context.serverPatch('users', user, fields));
+        const emailVerified = user.emailVerified || user.email === email;
+        await context
+            .ref('users', uid)
+            .update(context.serverPatch('users', user, { ...fields, emailVerified }));
     }
 };
 
@@ -24,7 +28,7 @@ const patchUser = async (context, uid, fields) => {
  */
 const reclaim = async (
     context,
-    { uid, emailVerified },
+    { uid, email, emailVerified },
     password = randomBytes(32).toString('base64'),
 ) => {
     await context.auth.updateUser(uid, { password });
@@ -32,7 +36,7 @@ const reclaim = async (
     const signInsValidFrom = Math.floor(context.now() / 1000) + 1;
     await sleep(signInsValidFrom * 1000 - context.now() + CLOCK_SLACK_MS);
     await context.auth.revokeRefreshTokens(uid);
-    await patchUser(context, uid, { signInsValidFrom, emailVerified: true });
+    await markVerified(context, { uid, email }, { signInsValidFrom });
     if (!emailVerified) {
         await removeMailbox(createContext(context, { uid }));
         await context.auth.updateUser(uid, { emailVerified: true });
@@ -97,6 +101,6 @@ export const confirmAddress = {
         }
         await (await checkCode(context, email, code)).use();
         await context.auth.updateUser(context.uid, { emailVerified: true });
-        await patchUser(context, context.uid, { emailVerified: true });
+        await markVerified(context, { uid: context.uid, email });
     },
 };

@@ -1,19 +1,12 @@
 import { defaultHeir, isJobActive, membersQuery, recordOf } from '@tackline/domain';
 import { contextFor } from '../core/context.js';
 import { findLogin } from '../core/logins.js';
+import { deleteAll, patchPage, untilNoneLeft } from '../records/pages.js';
+import { discardOwnFiles } from '../studio/temporaryFiles.js';
 import { codeRef } from './codes.js';
 import { teamInvites } from './invites.js';
-import { clearLeaver, deletePage, patchPage, runLeavingHooks } from './leaving.js';
+import { clearLeaver, pause, runLeavingHooks } from './leaving.js';
 import { passTeam } from './membership.js';
-
-const untilNoneLeft = async step => {
-    let more = true;
-    while (more) {
-        more = await step();
-    }
-};
-
-const deleteAll = query => untilNoneLeft(() => deletePage(query));
 
 const stripHistory = async ({ collection, uid }) => {
     const patchAll = (name, field, fields) =>
@@ -23,18 +16,28 @@ const stripHistory = async ({ collection, uid }) => {
     await patchAll('activities', 'ownerId', { ownerId: null });
     await patchAll('tombstones', 'ownerId', { ownerId: null });
     const { docs } = await collection('jobs').where('type', '==', 'handOverRecords').get();
-    await Promise.all(
-        docs
-            .filter(
-                job => !isJobActive(job.data()) && Object.values(job.get('input')).includes(uid),
-            )
-            .map(job => job.ref.delete()),
-    );
+    const isSpent = ({ input, ...job }) =>
+        input.uid === uid || (input.heirId === uid && !isJobActive(job));
+    await Promise.all(docs.filter(job => isSpent(job.data())).map(job => job.ref.delete()));
+};
+
+/** Cancels the team's jobs, and waits out the slices that are under way. Gives how many were. */
+const stopJobs = async ({ collection, now }) => {
+    const { docs } = await collection('jobs').where('state', '==', 'running').get();
+    await deleteAll(collection('jobs'));
+    while (docs.some(job => job.get('leaseUntil') > now())) {
+        await pause();
+    }
+    return docs.length;
 };
 
 const eraseTeam = async person => {
     const { db, teamId } = person;
+    // Its own record goes first, or deleting its ICPs would start matching.
+    await person.ref('teams', teamId).delete();
+    await untilNoneLeft(() => stopJobs(person));
     await runLeavingHooks(person, null);
+    await discardOwnFiles(person);
     await person.files.removeAll(`teams/${teamId}/`);
     await deleteAll(teamInvites(person));
     await db.recursiveDelete(person.ref('teams', teamId));

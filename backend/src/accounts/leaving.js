@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FieldValue } from 'firebase-admin/firestore';
 import { isJobActive } from '@tackline/domain';
 import { contextFor } from '../core/context.js';
+import { deletePage, patchPage } from '../records/pages.js';
+import { discardOwnFiles } from '../studio/temporaryFiles.js';
 import { personalFolder } from '../studio/uploads.js';
 
-const PAGE = 400;
 const PAUSE_MS = 2000;
 
 /** What a leaver owns in the team goes to the heir, but for what is history and what is private. */
@@ -13,28 +13,7 @@ const PRIVATE = ['jobs', 'replies'];
 
 const ownedBy = (context, name, uid) => context.collection(name).where('ownerId', '==', uid);
 
-/** Sets `fields` on a page of what the query finds, which must stop it matching. Gives the count. */
-export const patchPage = async (query, fields) => {
-    const { docs } = await query.select().limit(PAGE).get();
-    if (docs.length) {
-        const batch = query.firestore.batch();
-        docs.forEach(({ ref }) =>
-            batch.update(ref, { ...fields, syncedAt: FieldValue.serverTimestamp() }),
-        );
-        await batch.commit();
-    }
-    return docs.length;
-};
-
-/** Deletes a page of what the query finds, with everything beneath it. Gives the count. */
-export const deletePage = async query => {
-    const { docs } = await query
-        .select()
-        .limit(PAGE / 4)
-        .get();
-    await Promise.all(docs.map(({ ref }) => query.firestore.recursiveDelete(ref)));
-    return docs.length;
-};
+export const pause = () => sleep(PAUSE_MS);
 
 export const runLeavingHooks = async (leaver, heirId) => {
     for (const hook of leaver.registry.onMemberLeaving) {
@@ -63,16 +42,22 @@ export const clearLeaver = async (leaver, heirId) => {
         return false;
     }
     if (stillWorking) {
-        await sleep(PAUSE_MS);
+        await pause();
         return false;
     }
-    await leaver.files.removeAll(personalFolder(leaver));
-    return !(await anyDone([
-        ...PRIVATE.map(name => deletePage(ownedBy(leaver, name, uid))),
+    const personal = [
+        ...PRIVATE.map(name => ownedBy(leaver, name, uid)),
         ...['folders', 'conversations'].map(name =>
-            deletePage(leaver.collection(name).where('teamId', '==', teamId)),
+            leaver.collection(name).where('teamId', '==', teamId),
         ),
-    ]));
+    ];
+    if (await anyDone(personal.map(deletePage))) {
+        return false;
+    }
+    // Files go last, so that a file store that is down holds nothing else up.
+    await discardOwnFiles(leaver);
+    await leaver.files.removeAll(personalFolder(leaver));
+    return true;
 };
 
 export const handOverRecords = async (context, { input: { uid, heirId } }) => {

@@ -1,6 +1,8 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { isPlanLive } from '@tackline/domain';
+import { isPlanLive, recordOf } from '@tackline/domain';
+import { createContext } from '../core/context.js';
 import { Refusal } from '../core/Refusal.js';
+import { startJob } from '../jobs/runner.js';
 
 /** A plan as it is stored, on a team and on each of its members' user records. */
 export const storedPlan = ({ subscriptionStatus, trialEndsAt }) => ({
@@ -8,15 +10,25 @@ export const storedPlan = ({ subscriptionStatus, trialEndsAt }) => ({
     trialEndsAt: subscriptionStatus === 'trial' ? Timestamp.fromMillis(trialEndsAt) : null,
 });
 
+const ownerOf = (services, team) =>
+    createContext(services, { teamId: team.id, uid: team.get('ownerId') });
+
+/** Starts a job for a team's owner, given the team's snapshot: now, or once it has a live plan. */
+export const startJobWhenLive = (services, team, type) =>
+    isPlanLive(recordOf(team), services.now())
+        ? startJob(ownerOf(services, team), type)
+        : team.ref.update({ deferredJobs: FieldValue.arrayUnion(type) });
+
 /**
  * Sets a team's plan and copies it to its members, whose records the rules read. An event that is
  * older than the last one applied changes nothing. Gives whether it was applied.
  */
 export const writePlan = async (
-    { db },
+    services,
     transaction,
     { teamId, status, trialEndsAt, occurredAt },
 ) => {
+    const { db } = services;
     const team = await transaction.get(db.collection('teams').doc(teamId));
     if (!team.exists) {
         throw new Refusal('not-found', `There is no team ${teamId}.`);
@@ -31,6 +43,13 @@ export const writePlan = async (
     };
     transaction.update(team.ref, { ...plan, planChangedAt: occurredAt });
     users.docs.forEach(user => transaction.update(user.ref, plan));
+    const deferred = team.get('deferredJobs');
+    if (deferred && isPlanLive({ subscriptionStatus: status, trialEndsAt }, services.now())) {
+        transaction.update(team.ref, { deferredJobs: FieldValue.delete() });
+        await Promise.all(
+            deferred.map(type => startJob(ownerOf(services, team), type, {}, transaction)),
+        );
+    }
     return true;
 };
 

@@ -4,6 +4,7 @@ import {
     COLLECTION_OF_TYPE,
     defaultHeir,
     idField,
+    isPlanLive,
     joinTeamSchema,
     membersQuery,
     REASSIGNABLE_COLLECTIONS,
@@ -20,6 +21,8 @@ import { foundTeam, moveTo, passTeam } from './membership.js';
 const refuse = message => new Refusal('failed-precondition', message);
 
 const HAND_OVER_FIRST = 'Hand the team over to a teammate before you leave it.';
+const RENEW_FIRST =
+    'You own a team that has other members. Renew its plan on the web, then hand it over to one of them.';
 
 const startHandOver = (context, transaction, uid, heirId) =>
     startJob(
@@ -46,7 +49,7 @@ export const joinTeam = {
                 throw refuse('You’re already on this team.');
             }
             if (heir && user.role === 'owner') {
-                throw refuse(HAND_OVER_FIRST);
+                throw refuse(isPlanLive(user, context.now()) ? HAND_OVER_FIRST : RENEW_FIRST);
             }
             const unhosted = heir ? [] : (await transaction.get(teamInvites(context))).docs;
             [ref, ...unhosted.map(invite => invite.ref)].forEach(each => transaction.delete(each));

@@ -1,5 +1,5 @@
 import { HOUR_MS, ICP_CRITERIA } from '@tackline/domain';
-import { createContext } from '../core/context.js';
+import { startJobWhenLive } from '../accounts/plans.js';
 import { spendAllowance } from '../core/rateLimit.js';
 import { startJob } from '../jobs/runner.js';
 import { pagesOf } from '../records/pages.js';
@@ -19,19 +19,12 @@ export const rematch = {
     },
 };
 
-/** Starts matching for every team. Gives how many there are. */
+/** Starts matching for every team. One without a live plan is matched when it gets one. */
 export const directoryChanged = async services => {
-    let count = 0;
-    for await (const teams of pagesOf(services.db.collection('teams').select('ownerId'), 200)) {
-        await Promise.all(
-            teams.map(team =>
-                startJob(
-                    createContext(services, { teamId: team.id, uid: team.get('ownerId') }),
-                    'match',
-                ),
-            ),
-        );
-        count += teams.length;
+    const all = services.db
+        .collection('teams')
+        .select('ownerId', 'subscriptionStatus', 'trialEndsAt');
+    for await (const teams of pagesOf(all, 200)) {
+        await Promise.all(teams.map(team => startJobWhenLive(services, team, 'match')));
     }
-    return count;
 };

@@ -2,7 +2,7 @@ import { createFileStore } from '../services/files.js';
 import { draftBrandVoice } from './brandVoice.js';
 import { discardGeneration, generate, generateDocument } from './generate.js';
 import { addSource, indexDocument, readSource, removeSourceFile, rereadSource } from './sources.js';
-import { discardOwnFiles, sweepTemporaryFiles } from './temporaryFiles.js';
+import { sweepTemporaryFiles } from './temporaryFiles.js';
 import { getFileUrl, removeUpload, startUpload } from './uploads.js';
 
 export default {
@@ -20,7 +20,6 @@ export default {
     jobs: { readSource, generate },
     schedules: { sweepUploads: { minutes: 60, run: sweepTemporaryFiles } },
     beforeDelete: { documents: removeSourceFile },
-    onMemberLeaving: discardOwnFiles,
     services: { files: createFileStore },
     secrets: ['FILES_SECRET_KEY'],
     unindexed: { documents: ['text', 'description', 'fieldTimes'] },

@@ -181,3 +181,14 @@ test('a password reset ends other sign-ins, and a weak password does not spend t
     assert.ok(await passwordWorks(email, 'a fresh start'));
     await assert.rejects(before('getSubscription'), { code: 'unauthenticated' });
 });
+
+test('a code for a login’s new address does not verify the one that it signed up with', async () => {
+    const { services, register, callPublic, codeFor } = accountWorld();
+    const registrant = await register();
+    await registrant.call('completeSignUp', NAMES);
+    const { email } = newLogin();
+    await services.auth.updateUser(registrant.uid, { email });
+    await callPublic('requestCode', { email });
+    await callPublic('verifyCode', { email, code: codeFor(email), endOtherSignIns: true });
+    assert.equal((await registrant.user()).emailVerified, false);
+});

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { activityAbout } from '@tackline/domain';
 import commands from '../../../backend/admin/accounts.js';
+import { registry } from '../../../backend/src/areas.js';
 import { findLogin } from '../../../backend/src/core/logins.js';
+import { LEASE_MS, runJob, startJob } from '../../../backend/src/jobs/runner.js';
 import { personalFolder } from '../../../backend/src/studio/uploads.js';
 import {
     addCompany,
@@ -10,6 +13,7 @@ import {
     addDeal,
     addRecord,
     allRecords,
+    eventually,
     newLogin,
     newOwner,
     newSeller,
@@ -143,6 +147,7 @@ test('a team goes with its only member', async () => {
     const owner = await newOwner(services, { name: NAME });
     const { fileKey } = await work(owner);
     await owner.call('inviteMember', newLogin());
+    await services.db.collection('feeds').add({ teamId: owner.teamId, companyId: 'acme.example' });
 
     await erase(services, owner);
     assert.deepEqual(
@@ -150,4 +155,21 @@ test('a team goes with its only member', async () => {
         [],
     );
     assert.equal(await services.files.read(fileKey), null);
+});
+
+test('a job that is under way leaves nothing in a team that is erased', async t => {
+    const { services, wait } = accountWorld();
+    const owner = await newOwner(services, { name: NAME });
+    let erasing;
+    t.mock.method(registry.jobs, 'match', async (context, job) => {
+        erasing = erase(services, owner);
+        await eventually(async () => assert.equal(await context.find('jobs', job.id), null));
+        await Promise.race([erasing, sleep(1000)]);
+        await addCompany(context, { name: 'Late' });
+        return { done: true };
+    });
+    await runJob(services, owner.teamId, await startJob(owner, 'match'));
+    wait(LEASE_MS);
+    await erasing;
+    assert.deepEqual(await allRecords(owner, 'companies'), []);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@tackline/domain';
+import { uploadFile } from '../../../dev/seed/files.js';
 import {
     addCompany,
     addDeal,
@@ -97,6 +98,9 @@ test('an owner hands the team over before leaving it, and their records stay', a
     const company = await addCompany(leaver, { name: 'Acme' });
     const details = await invite(leaver);
 
+    await setPlan(services, leaver.teamId, 'expired');
+    await assert.rejects(leaver.call('joinTeam', details), /Renew its plan/);
+    await setPlan(services, leaver.teamId, 'active');
     await assert.rejects(leaver.call('joinTeam', details), /Hand the team over/);
     await assert.rejects(
         leaver.call('removeMember', { memberId: leaver.uid, heirId: successor.uid }),
@@ -180,4 +184,27 @@ test('removal ends access at once, and the chosen heir gets every record', async
     ];
     assert.equal(records.filter(record => record.ownerId === heir.uid).length, 451);
     assert.deepEqual(await dumpDatabase(leaver.ref('users', leaver.uid)), []);
+});
+
+test('a leaver’s records are handed over while the file store is down', async t => {
+    const { services, owner } = await withTeam();
+    const leaver = await newSeller(owner);
+    const { id } = await addCompany(leaver, { name: 'Acme' });
+    await leaver.call('startUpload', { extension: 'txt', size: 5 });
+    t.mock.method(services.files, 'remove', () => Promise.reject(new Error('Down')));
+    t.mock.method(services.logger, 'error', () => {});
+
+    await owner.call('removeMember', { memberId: leaver.uid, heirId: owner.uid });
+    await runJobs(owner);
+    assert.equal((await owner.get('companies', id)).ownerId, owner.uid);
+});
+
+test('leaving one team spares what the person has uploaded in the next', async () => {
+    const { services, invite } = await withTeam();
+    const former = await newOwner(services);
+    const mover = await newSeller(former);
+    await mover.call('joinTeam', await invite(mover));
+    const key = await uploadFile(mover, 'list.csv', Buffer.from('Name'));
+    await runJobs(former);
+    assert.ok((await mover.call('getFileUrl', { key })).url);
 });
