@@ -23,23 +23,32 @@ const ActionButton = ({
     const styles = useStyles(stylesFor);
     const palette = usePalette();
     const cutOff = !useOnline() && needsConnection;
+    const ink = cutOff ? 'secondary' : INKS[look];
     const shownIcon = cutOff ? 'cloud-offline' : icon;
     return (
         <Tappable
             disabled={Boolean(disabled || busy || cutOff)}
             aria-busy={busy}
-            {...(cutOff && { label: NEEDS_CONNECTION, accessibilityHint: title })}
-            style={[styles.button, styles[look], compact && styles.compact, style]}
+
+            style={[
+                styles.button,
+                styles[look],
+                compact && styles.compact,
+                cutOff && styles.legible,
+                cutOff && look !== 'quiet' && styles.grey,
+                style,
+            ]}
             {...props}
+            {...(cutOff && { label: `${title}. ${NEEDS_CONNECTION}` })}
         >
-            {busy && <ActivityIndicator color={palette[INKS[look]]} aria-hidden />}
-            {!busy && shownIcon && <Glyph name={shownIcon} tone={INKS[look]} />}
+            {busy && <ActivityIndicator color={palette[ink]} aria-hidden />}
+            {!busy && shownIcon && <Glyph name={shownIcon} tone={ink} />}
             <View style={styles.texts}>
-                <AppText kind={compact ? 'body' : 'row'} bold center tone={INKS[look]}>
+                <AppText kind={compact ? 'body' : 'row'} bold center tone={ink}>
                     {title}
                 </AppText>
                 {cutOff && (
-                    <AppText center tone={INKS[look]} style={styles.reason}>
+                    <AppText center tone={ink} style={styles.reason}>
                         {NEEDS_CONNECTION}
                     </AppText>
                 )}
@@ -66,6 +75,8 @@ const stylesFor = palette => ({
     quiet: { minHeight: TOUCH_SIZE },
     dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.outline },
     danger: { backgroundColor: tint(palette.error) },
+    legible: { opacity: 1 },
+    grey: { backgroundColor: palette.border },
 });
 
 export default ActionButton;

@@ -5,19 +5,17 @@ import AppText from './AppText';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-// Four fit across the smallest phone. With larger text they stand in pairs.
-const TILE_WIDTH = 64;
-
 /** A row of shortcuts, each `{ label, icon, tone, onPress }`. Falsy entries are left out. */
 const ActionTiles = ({ actions }) => {
     const styles = useStyles(stylesFor);
-    const tile = [styles.tile, { flexBasis: useLayout().largeText ? '40%' : TILE_WIDTH }];
+    const shown = actions.filter(Boolean);
+    const inPairs = useLayout().largeText || shown.length <= 2;
     return (
         <View style={styles.row}>
-            {actions.filter(Boolean).map(({ label, icon, tone = 'purple', ...props }) => (
-                <Tappable key={label} style={tile} {...props}>
+            {shown.map(({ label, icon, tone = 'purple', ...props }) => (
+                <Tappable key={label} style={[styles.tile, inPairs && styles.broad]} {...props}>
                     <Glyph name={icon} size={22} tone={tone} />
-                    <AppText kind="small" tone="text" bold center>
+                    <AppText kind="small" tone="text" bold center style={styles.label}>
                         {label}
                     </AppText>
                 </Tappable>
@@ -28,8 +26,11 @@ const ActionTiles = ({ actions }) => {
 
 const stylesFor = palette => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    label: { flexShrink: 1 },
+    broad: { flexBasis: '40%', flexDirection: 'row', justifyContent: 'center', gap: 8 },
     tile: {
         flexGrow: 1,
+        flexBasis: 64,
         alignItems: 'center',
         gap: 4,
         paddingVertical: 12,

@@ -1,8 +1,11 @@
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
 
-/** Ties a field to a form. `as` is any field that takes `value`, `onChange` and `error`. */
-const FormField = ({ form, name, as: Field = TextField, ...props }) => {
+/**
+ * Ties a field to a form. `as` is any field that takes `value`, `onChange` and `error`. The return
+ * key moves on to the field named `next`.
+ */
+const FormField = ({ form, name, next, as: Field = TextField, ...props }) => {
     const { field, fieldState } = useController({ control: form.control, name });
     return (
         <Field
@@ -10,6 +13,11 @@ const FormField = ({ form, name, as: Field = TextField, ...props }) => {
             onChange={field.onChange}
             error={fieldState.error?.message ?? fieldState.error?.root?.message}
             {...(Field === TextField && { ref: field.ref, onBlur: field.onBlur })}
+            {...(next && {
+                enterKeyHint: 'next',
+                submitBehavior: 'submit',
+                onSubmitEditing: () => form.setFocus(next),
+            })}
             {...props}
         />
     );

@@ -7,7 +7,7 @@ const Tappable = ({ label, role = 'button', style, disabled, onPress, ...props }
         aria-label={label}
         disabled={disabled}
         onPress={onPress && (() => onPress())}
-        style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+        style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
         {...props}
     />
 );

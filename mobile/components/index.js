@@ -42,6 +42,7 @@ export { default as RecordList } from './RecordList';
 export { default as RecordPickerSheet } from './RecordPickerSheet';
 export { default as Row } from './Row';
 export { default as ScrollBody } from './ScrollBody';
+export { default as SearchableSheet } from './SearchableSheet';
 export { default as SearchBox } from './SearchBox';
 export { default as SearchNotice } from './SearchNotice';
 export { default as Section } from './Section';

@@ -10,18 +10,18 @@ const STEPS = {
     },
     OpportunityForm: {
         label: 'Add an opportunity',
-        hint: 'Track a deal that you’re already working on',
+        hint: 'Track a deal that is under way',
         icon: 'briefcase',
         tone: 'success',
     },
     Transfer: {
         label: 'Bring your CRM data',
-        hint: 'Import companies, contacts and deals from a file',
+        hint: 'Import a CSV or Excel file',
         icon: 'swap-vertical',
     },
     CadenceForm: {
         label: 'Write a cadence',
-        hint: 'A series of mails that stops at the first reply',
+        hint: 'Follow up until they reply',
         icon: 'layers',
         tone: 'indigo',
     },

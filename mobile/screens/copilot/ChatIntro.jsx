@@ -1,7 +1,9 @@
-import { QUICK_ACTIONS, suggestedQuestions } from '@tackline/domain';
+import { clipText, QUICK_ACTIONS, suggestedQuestions } from '@tackline/domain';
 import { Card, EmptyState, OptionRow, ScrollBody, Section } from '../../components';
 import { useOnline } from '../../src/hooks/useOnline';
 import { PICKER_TITLES, QUICK_ACTION_LOOKS } from './quickActionLooks';
+
+const NAME_LENGTH = 40;
 
 /** A conversation before its first question: a quick action's prompt, or questions to start with. */
 const ChatIntro = ({ chip, action, onAsk, onChoose }) => {
@@ -25,7 +27,9 @@ const ChatIntro = ({ chip, action, onAsk, onChoose }) => {
                     <EmptyState
                         icon="sparkles"
                         title={
-                            chip.contextName ? `Ask about ${chip.contextName}` : 'How can I help?'
+                            chip.contextName
+                                ? `Ask about ${clipText(chip.contextName, NAME_LENGTH)}`
+                                : 'How can I help?'
                         }
                         hint={
                             chip.contextName

@@ -154,6 +154,7 @@ const DraftEditor = ({ id, draft, start, sending, onSending }) => {
                 <FormField
                     form={form}
                     name="to"
+                    next="subject"
                     label="To"
                     icon={isStep ? 'lock-closed' : 'at'}
                     kind="email"
@@ -163,6 +164,7 @@ const DraftEditor = ({ id, draft, start, sending, onSending }) => {
                 <FormField
                     form={form}
                     name="subject"
+                    next="body"
                     label="Subject"
                     icon="text"
                     maxLength={MAX_SUBJECT_LENGTH}

@@ -80,7 +80,14 @@ const MailboxForm = ({ mailbox }) => {
             submitTitle="Connect"
             needsConnection
         >
-            <FormField form={form} name="address" label="Email address" icon="at" kind="email" />
+            <FormField
+                form={form}
+                name="address"
+                next="password"
+                label="Email address"
+                icon="at"
+                kind="email"
+            />
             <FormField
                 form={form}
                 name="password"

@@ -65,6 +65,7 @@ const StepFields = ({ form, index, onRemove }) => {
             <FormField
                 {...field('subject', 'Subject')}
                 {...takesTags('subject')}
+                next={`steps.${index}.body`}
                 hint={index > 0 ? 'Leave it empty to stay in the first mail’s thread.' : undefined}
             />
             <FormField

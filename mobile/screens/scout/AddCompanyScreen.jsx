@@ -10,14 +10,19 @@ const OUTCOMES = {
     existing: ['Your team already has this company', { tone: 'blue' }],
 };
 
-const AddCompanyScreen = ({ navigation }) => {
+/** Opens the company once it is added, or with `thenBack` returns to where it was wanted. */
+const AddCompanyScreen = ({ navigation, route }) => {
     const { addCompany } = useCompanyActions();
     const { notify } = useFeedback();
     const form = useSchemaForm(manualCompanySchema, { name: '', domain: '' });
 
     const save = async values => {
         const { id, outcome } = await addCompany(values);
-        navigation.replace('Company', { id });
+        if (route.params?.thenBack) {
+            navigation.goBack();
+        } else {
+            navigation.replace('Company', { id });
+        }
         notify(...OUTCOMES[outcome]);
     };
 
@@ -29,7 +34,14 @@ const AddCompanyScreen = ({ navigation }) => {
             submitTitle="Add company"
             needsConnection
         >
-            <FormField form={form} name="name" label="Name" icon="business" kind="name" />
+            <FormField
+                form={form}
+                name="name"
+                next="domain"
+                label="Name"
+                icon="business"
+                kind="name"
+            />
             <FormField
                 form={form}
                 name="domain"

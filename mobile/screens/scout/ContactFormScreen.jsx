@@ -23,16 +23,31 @@ const ContactForm = ({ contact, companyId, onSaved }) => {
             onSubmit={save}
             needsConnection={!contact}
         >
-            <FormField form={form} name="name" label="Name" icon="person" kind="name" />
+            <FormField
+                form={form}
+                name="name"
+                next="title"
+                label="Name"
+                icon="person"
+                kind="name"
+            />
             <FormField
                 form={form}
                 name="title"
+                next="email"
                 label="Job title"
                 icon="id-card"
                 kind="name"
                 hint="Decides which of your personas they get."
             />
-            <FormField form={form} name="email" label="Email" icon="mail" kind="email" />
+            <FormField
+                form={form}
+                name="email"
+                next="phone"
+                label="Email"
+                icon="mail"
+                kind="email"
+            />
             <FormField form={form} name="phone" label="Phone" icon="call" kind="phone" />
         </FormPage>
     );

@@ -17,7 +17,7 @@ import {
 import { useIcps } from '../../src/api/targets';
 import { useSession } from '../../src/context/SessionContext';
 import { useLayout } from '../../src/hooks/useLayout';
-import { usePalette } from '../../src/theme';
+import { TOUCH_SIZE, usePalette } from '../../src/theme';
 import { icpTexts } from '../target/icpTexts';
 import FactSheet from './FactSheet';
 import ScoreBadge from './ScoreBadge';
@@ -75,17 +75,17 @@ const Part = ({ part, outcome, company, icp, onFill }) => {
                 <AppText kind="small" lines={3}>
                     {wanted ? `Looking for ${wanted}` : 'Not part of this ICP'}
                 </AppText>
+                {outcome === 'unknown' && onFill && (
+                    <ActionButton
+                        look="quiet"
+                        compact
+                        title="Fill in"
+                        label={`Fill in ${label.toLowerCase()}`}
+                        style={styles.fill}
+                        onPress={() => onFill(PARTS[part].fact)}
+                    />
+                )}
             </View>
-            {outcome === 'unknown' && onFill && (
-                <ActionButton
-                    look="quiet"
-                    compact
-                    title="Fill in"
-                    label={`Fill in ${label.toLowerCase()}`}
-                    style={styles.fill}
-                    onPress={() => onFill(PARTS[part].fact)}
-                />
-            )}
             <View>
                 <Pill
                     tone={tone}
@@ -174,7 +174,13 @@ const styles = StyleSheet.create({
     card: { gap: 14 },
     texts: { flex: 1 },
     share: { height: 6, borderRadius: 3 },
-    fill: { paddingHorizontal: 4, marginHorizontal: -4 },
+    fill: {
+        alignSelf: 'flex-start',
+        paddingHorizontal: 0,
+        minWidth: TOUCH_SIZE,
+        justifyContent: 'flex-start',
+        marginVertical: -8,
+    },
 });
 
 export default WhyThisScore;
