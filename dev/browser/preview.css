@@ -15,6 +15,11 @@ body,
     display: flex;
 }
 
+/* A phone detaches the tabs that are not in front. A browser only puts them behind. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+    visibility: hidden;
+}
+
 dialog {
     padding: 20px;
     border: 0;

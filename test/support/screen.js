@@ -1,4 +1,9 @@
-const exactly = name => ({ name, exact: true });
+const escaped = text => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+
+/** A control's whole name, or all but the detail that follows it: "Profile. Name and signature". */
+const named = name => ({
+    name: typeof name === 'string' ? new RegExp(`^${escaped(name)}(\\. .*)?$`) : name,
+});
 
 /** What a person can see and do on a Playwright page. Screens under the top one do not count. */
 export const screenOf = page => {
@@ -11,8 +16,8 @@ export const screenOf = page => {
     const control = name =>
         ['tab', 'radio', 'checkbox', 'link', 'switch']
             .reduce(
-                (found, role) => found.or(page.getByRole(role, exactly(name))),
-                page.getByRole('button', exactly(name)),
+                (found, role) => found.or(page.getByRole(role, named(name))),
+                page.getByRole('button', named(name)),
             )
             .last();
 
