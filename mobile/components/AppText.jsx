@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     label: { fontSize: 11, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
     bold: { fontWeight: '700' },
     center: { textAlign: 'center' },
-    grow: { flex: 1 },
+    grow: { flex: 1, minWidth: 0 },
 });
 
 export default AppText;

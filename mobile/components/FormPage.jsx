@@ -4,19 +4,30 @@ import Page from './Page';
 import ScrollBody from './ScrollBody';
 import SubmitButton from './SubmitButton';
 
-/** A page for a form from `useSchemaForm`. Its button stays above the keyboard. */
-const FormPage = ({ form, onSubmit, submitTitle = 'Save', needsConnection, children, ...page }) => {
+/** A page for a form from `useSchemaForm`. Its `note` and button stay above the keyboard. */
+const FormPage = ({
+    form,
+    onSubmit,
+    submitTitle = 'Save',
+    needsConnection,
+    note,
+    children,
+    ...page
+}) => {
     const { isDirty } = useFormState({ control: form.control });
     useLeaveGuard(isDirty, form.isSaving);
     return (
         <Page
             footer={
-                <SubmitButton
-                    form={form}
-                    onSubmit={onSubmit}
-                    title={submitTitle}
-                    needsConnection={needsConnection}
-                />
+                <>
+                    {note}
+                    <SubmitButton
+                        form={form}
+                        onSubmit={onSubmit}
+                        title={submitTitle}
+                        needsConnection={needsConnection}
+                    />
+                </>
             }
             {...page}
         >

@@ -4,6 +4,7 @@ import AppText from './AppText';
 import CheckMark from './CheckMark';
 import Glyph from './Glyph';
 import IconTile from './IconTile';
+import Row from './Row';
 import Tappable from './Tappable';
 
 /** A row of a menu or of Settings, for a flush Card. With `selected` it is one of several choices. */
@@ -13,26 +14,28 @@ const OptionRow = ({ label, hint, value, icon, tone = 'blue', selected, opens, .
         <Tappable
             role={selected === undefined ? 'button' : 'radio'}
             aria-checked={selected}
-            label={value ? `${label}: ${value}` : label}
-            accessibilityHint={hint}
+            label={[value ? `${label}: ${value}` : label, hint].filter(Boolean).join('. ')}
             style={styles.row}
             {...props}
         >
             {icon && <IconTile icon={icon} tone={tone} size={34} />}
             <View style={styles.texts}>
-                <AppText
-                    tone={tone === 'error' && selected === undefined ? 'error' : 'text'}
-                    style={styles.label}
-                >
-                    {label}
-                </AppText>
+                <Row>
+                    <AppText
+                        tone={tone === 'error' && selected === undefined ? 'error' : 'text'}
+                        grow
+                        style={styles.label}
+                    >
+                        {label}
+                    </AppText>
+                    {Boolean(value) && (
+                        <AppText tone="muted" lines={1} style={styles.value}>
+                            {value}
+                        </AppText>
+                    )}
+                </Row>
                 {Boolean(hint) && <AppText kind="small">{hint}</AppText>}
             </View>
-            {Boolean(value) && (
-                <AppText tone="muted" lines={1} style={styles.value}>
-                    {value}
-                </AppText>
-            )}
             {props.role === 'checkbox' ? (
                 <CheckMark checked={selected} />
             ) : (
@@ -58,7 +61,7 @@ const stylesFor = palette => ({
     },
     texts: { flex: 1 },
     label: { fontWeight: '600' },
-    value: { maxWidth: '45%' },
+    value: { maxWidth: '55%' },
 });
 
 export default OptionRow;

@@ -19,8 +19,7 @@ const Segments = ({ options, value, onChange, style }) => {
                     <AppText
                         tone={key === value ? 'onFill' : 'secondary'}
                         lines={1}
-                        adjustsFontSizeToFit
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={1.25}
                         style={styles.label}
                     >
                         {label}
@@ -34,6 +33,7 @@ const Segments = ({ options, value, onChange, style }) => {
 const stylesFor = palette => ({
     track: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         padding: 2,
         borderRadius: 12,
         borderWidth: 1,

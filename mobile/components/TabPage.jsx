@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../src/context/SessionContext';
 import { TOUCH_SIZE } from '../src/theme';
 import Glyph from './Glyph';
@@ -41,9 +41,11 @@ const TabPage = ({ action, children, ...page }) => {
     return (
         <Page
             leading={
-                <Tappable label="Menu" style={styles.menu} onPress={() => setMenuOpen(true)}>
-                    <Glyph name="menu" size={24} tone="text" />
-                    <InitialsBadge name={user.name} size={30} />
+                <Tappable onPress={() => setMenuOpen(true)}>
+                    <View role="img" aria-label="Menu" style={styles.menu}>
+                        <Glyph name="menu" size={24} tone="text" />
+                        <InitialsBadge name={user.name} size={30} />
+                    </View>
                 </Tappable>
             }
             actions={[

@@ -13,8 +13,11 @@ const holds = (tags, tag) => tags.some(other => textKey(other) === textKey(tag))
 const withTag = (tags, text) =>
     textKey(text) && !holds(tags, text) ? [...tags, clipText(text.trim(), MAX_NAME_LENGTH)] : tags;
 
-/** A list of short texts. What is still in the input counts too, so saving never drops it. */
-const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
+/**
+ * A list of short texts. What is still in the input counts too, so saving never drops it. When
+ * `commaSeparated`, a comma or a semicolon ends a text.
+ */
+const TagsField = ({ value, onChange, suggestions = [], commaSeparated, ...field }) => {
     const [{ typed, counted }, setInput] = useState({ typed: '', counted: false });
     const settled = counted ? value.slice(0, -1) : value;
 
@@ -24,6 +27,11 @@ const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
         onChange(next);
     };
     const settle = () => update(value, '');
+    const type = text => {
+        const parts = commaSeparated ? text.split(/[,;]/) : [text];
+        const rest = parts.pop();
+        update(parts.reduce(withTag, settled), rest);
+    };
 
     const offered = suggestions
         .filter(tag => !holds(settled, tag) && (!typed.trim() || matchesQuery(tag, typed)))
@@ -33,7 +41,7 @@ const TagsField = ({ value, onChange, suggestions = [], ...field }) => {
         <View>
             <TextField
                 value={typed}
-                onChange={text => update(settled, text)}
+                onChange={type}
                 onSubmitEditing={settle}
                 submitBehavior="submit"
                 enterKeyHint="done"

@@ -17,7 +17,7 @@ const Form = ({ onSubmit }) => {
     return (
         <>
             <FormField form={form} name="amount" label="Amount" />
-            <FormField form={form} name="tags" as={TagsField} label="Tags" />
+            <FormField form={form} name="tags" as={TagsField} label="Tags" commaSeparated />
             <SubmitButton form={form} title="Save" onSubmit={onSubmit} />
         </>
     );
@@ -48,6 +48,15 @@ test('a tag that is still in the input is saved too', async () => {
     expect(onSubmit).toHaveBeenCalledWith({ amount: 2500000, tags: ['Retail', 'Energy'] });
 });
 
+test('a comma ends a tag', async () => {
+    const onSubmit = jest.fn();
+    await renderWithKit(<Form onSubmit={onSubmit} />);
+    await type('Amount', '1');
+    await type('Tags', 'fleet, cold chain;Fleet,, docks');
+    await save();
+    expect(onSubmit).toHaveBeenCalledWith({ amount: 100, tags: ['fleet', 'cold chain', 'docks'] });
+});
+
 test('a failed save says why and keeps what was typed', async () => {
     await renderWithKit(<Form onSubmit={() => Promise.reject(offlineError())} />);
     await type('Amount', '12');
@@ -59,7 +68,7 @@ test('a failed save says why and keeps what was typed', async () => {
 test('a button that needs the server is off while offline', async () => {
     const { connectivity } = await renderWithKit(<ActionButton title="Send" needsConnection />);
     act(() => connectivity.set(false));
-    expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Send. Needs connection' })).toBeDisabled();
 });
 
 test('the stored theme is used', async () => {
