@@ -27,7 +27,7 @@ const SCALES = {
     billion: 1e9,
 };
 const CURRENCY_MARK =
-    /^(([a-z]{1,3} ?)?[$£¥฿\u20a0-\u20bf]|kr|zł|kč|ft|lei|fr|rs|rp|r|руб|円|元|원|euros?|dollars?)\.?$/;
+    /^(([a-z]{1,3} ?)?[$£¥€₹₩₽₺₪₱₦₫₴฿]|kr|zł|kč|ft|lei|fr|rs|rp|r|руб|円|元|원|euros?|dollars?)\.?$/;
 // A currency, the number, a dash for "and no cents", a scale, a currency.
 const AMOUNT = new RegExp(
     `^(\\D*?) ?((?:(?<![a-z])[.,])?\\d(?:.*\\d)?)(?:[.,:][-–]{0,2})? ?(?:(${Object.keys(SCALES).join('|')})(?![a-zč])\\.?)? ?(\\D*)$`,
@@ -44,7 +44,7 @@ const isCurrencyMark = mark =>
 
 /** Reads an amount as people write it. Gives `{ cents }`, or `{ problem }` with the cause. */
 export const readAmount = text => {
-    const typed = String(text ?? '')
+    const typed = String((typeof text === 'number' ? text.toFixed(2) : text) ?? '')
         .normalize('NFKC')
         .replace(/’/g, "'")
         // An Arabic or Persian keypad types its own digits.

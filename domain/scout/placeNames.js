@@ -73,6 +73,7 @@ export const COUNTRY_SPELLINGS = {
     NL: 'Holland|Niederlande|Pays-Bas|Países Bajos|Paesi Bassi',
     PL: 'Polen|Pologne|Polonia',
     SE: 'Schweden|Suède|Suecia|Svezia|Zweden',
+    TW: 'Taiwan, Province of China',
     US: 'Vereinigte Staaten|États-Unis|Estados Unidos|Stati Uniti|Verenigde Staten',
 };
 

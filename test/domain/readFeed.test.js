@@ -65,3 +65,12 @@ test('a stray ampersand is read, while a cut-off or endless feed is refused with
     await assert.rejects(read(rss(item).slice(0, -40)), /cut off or damaged/);
     await assert.rejects(read(rss(item.repeat(10_001))), /over 10,000 items/);
 });
+
+test('a date may be written as on a web page, and a title loses its control characters', async () => {
+    const items = await read(
+        rss('<item><title>New\vyard</title><pubDate>August 2nd, 2027 - 3:00pm</pubDate></item>'),
+    );
+    assert.deepEqual(items, [
+        { title: 'New yard', url: null, publishedAt: Date.UTC(2027, 7, 2, 15) },
+    ]);
+});

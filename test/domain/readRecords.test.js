@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { MAX_IMPORT_ROWS, MAX_UPLOAD_BYTES, scoreCompany } from '@tackline/domain';
 import { guardCell, unguardCell } from '../../backend/src/transfer/csv.js';
@@ -274,4 +274,60 @@ test('a guarded cell starts no formula, and reads back as it was', () => {
         }),
         { seed: 10, numRuns: 500 },
     );
+});
+
+test('a heading’s unit and a column’s other values decide what a number is', async () => {
+    for (const [heading, cells, cents] of [
+        ['amount_cents', ['4550'], 4550],
+        ['value_k', ['4.5'], 450_000],
+        ['T&M value', ['45'], 4500],
+        ['Value per m', ['45'], 4500],
+        ['Amount', ['666,667', '20,5'], 66_667],
+        ['Amount', ['666,667', '20'], 66_666_700],
+    ]) {
+        const { values } = await columnOf('opportunities', 'amount', heading, cells);
+        assert.equal(values[0], cents, `${heading}: ${cells}`);
+    }
+    const currencies = await columnOf('opportunities', 'currency', 'Amount', ['9 Kč', 'Fr. 9.–']);
+    assert.deepEqual(currencies.values, ['CZK', 'CHF']);
+    const sizes = await columnOf('companies', 'employees', 'Employees (000s)', ['2.125']);
+    assert.deepEqual(sizes.values, [2125]);
+});
+
+test('a column about the record’s upkeep is not taken for a field that it looks like', async () => {
+    const deals = await readRecords(
+        csvOf('ID,Amount,Created', '7,90,2027-01-05 10:00 UTC'),
+        'opportunities',
+    );
+    assert.deepEqual([deals.records[0].name, deals.records[0].closeDate], ['Deal 7', null]);
+    const contacts = await columnOf('contacts', 'email', 'Added by', ['ben@keel.example']);
+    assert.deepEqual(contacts.values, [null]);
+});
+
+test('a deal with several associated companies goes under the first', async () => {
+    const { values } = await columnOf('opportunities', 'companyName', 'Associated Company', [
+        'Keel;Tide',
+    ]);
+    assert.deepEqual(values, ['Keel']);
+});
+
+test('a workbook may count its days from 1904, and have a chart for a sheet', async () => {
+    for (const flag of ['1', 'true']) {
+        const files = unzipSync(
+            workbookOf({
+                Deals: [
+                    ['Deal', 'Close date'],
+                    ['Refit', new Date('2023-03-13')],
+                ],
+            }),
+        );
+        files['xl/workbook.xml'] = strToU8(
+            strFromU8(files['xl/workbook.xml']).replace(
+                '<sheets>',
+                `<workbookPr date1904="${flag}"/><sheets><sheet name="Chart" sheetId="9" r:id="c"/>`,
+            ),
+        );
+        const { records } = await readRecords(zipSync(files), 'opportunities');
+        assert.equal(records[0].closeDate, '2027-03-14', flag);
+    }
 });

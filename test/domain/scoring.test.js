@@ -63,3 +63,10 @@ test('an ICP’s ceiling counts only the criteria that it sets', () => {
     assert.equal(icpCeiling(icp), 100);
     assert.equal(icpCeiling({ employeeMin: 10, keywords: ['AI'], industries: [' '] }), 40);
 });
+
+test('an industry matches whether it is written as one word or two', () => {
+    assert.equal(
+        scoreCompany({ industry: 'Ship-Building' }, { industries: ['shipbuilding'] }).score,
+        40,
+    );
+});

@@ -42,6 +42,36 @@ const FILES = {
             'Ben,Keelworks,Refit,Closed Won,600,"1,200.00",100,3/14/2027,1/2/2027',
         ],
     },
+    Dynamics: {
+        companies: [
+            'Account Name,Address 1: Country/Region,Website,Industry,No. of Staff',
+            'Keelworks,Norway,keel.example,Marine,120',
+        ],
+        opportunities: [
+            'Topic,Potential Customer,Est. revenue,Est. close date,Sales Stage,Status',
+            'Refit,Keelworks,1200,3/14/2027,Close,Won',
+        ],
+    },
+    'a CRM in French': {
+        companies: [
+            'Nom de l’entreprise;Site internet;Secteur d’activité;Effectifs;Pays/Région',
+            'Keelworks;keel.example;Marine;110 à 130;Norway',
+        ],
+        contacts: [
+            'Prénom;Nom;Fonction / Rôle;Pour écrire;Nom du compte',
+            'Ada;Keel;CFO;ada@keel.example;Keelworks',
+        ],
+        opportunities: [
+            'Nom de la transaction;Phase de la transaction;Date de fermeture;Montant HT;Entreprise associée',
+            'Refit;Gagnée;14/03/2027;1 200,00;Keelworks',
+        ],
+    },
+    'a sheet in German': {
+        opportunities: [
+            'Projekt;Kunde;Wert in TEUR;Status;Abschluss',
+            'Refit;Keelworks;1,2;gewonnen;14. Mrz 27',
+        ],
+    },
     HubSpot: {
         companies: [
             'Record ID,Company name,Company owner,Company Domain Name,Country/Region,Industry,Number of Employees',

@@ -44,6 +44,11 @@ test('a text file reads the same however it was saved', async () => {
     }
 });
 
+test('English in UTF-8 keeps its one sign from outside ASCII', async () => {
+    const text = 'The plan and the support come to €9 for each of the seats';
+    assert.deepEqual(await extractText(Buffer.from(text), 'notes.txt'), { text });
+});
+
 test('text whose first letters are the signature of another type is still text', async () => {
     for (const text of ['BMW cut its delays.', 'Our free trial lasts 30 days.', 'GIFT guide']) {
         assert.deepEqual(await extractText(Buffer.from(text), 'notes.txt'), { text });

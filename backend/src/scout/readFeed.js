@@ -1,5 +1,5 @@
-import { isUtf8 } from 'node:buffer';
 import { clipText, formatCount } from '@tackline/domain';
+import { decodeText } from '../core/decodeText.js';
 import { Refusal } from '../core/Refusal.js';
 import { webAddress } from './signals.js';
 
@@ -37,6 +37,8 @@ const ZONES = {
 const instantOf = text => {
     const date = text
         .replace(/^\p{L}+\.?,\s*/u, '')
+        // "January 5th, 2027 - 10:00am"
+        .replace(/(?<=\d)(st|nd|rd|th| - |(?=[ap]m))/gi, ' ')
         .replace(/\b[A-Z]{3,4}$/, zone => ZONES[zone] ?? zone);
     const zoned = /(Z|[A-Z]T|UTC|:\d\d(\.\d+)?\s*(GMT)?[+-]\d\d(:?\d\d)?|\))$/i.test(date);
     const asUtc = /\dT\d/.test(date) ? `${date}Z` : `${date} UTC`;
@@ -45,11 +47,9 @@ const instantOf = text => {
 
 /** XML is UTF-8 unless it names another encoding. As on the web, Latin-1 means Windows-1252. */
 const statedEncoding = bytes =>
-    isUtf8(bytes)
-        ? 'utf-8'
-        : String.fromCharCode(...bytes.subarray(0, 200))
-              .match(/<\?xml[^>]+encoding=["'](?!utf|us-ascii)([\w-]+)/i)?.[1]
-              .replace(/^iso-8859-1$/i, 'windows-1252');
+    String.fromCharCode(...bytes.subarray(0, 200))
+        .match(/<\?xml[^>]+encoding=["'](?!utf|us-ascii)([\w-]+)/i)?.[1]
+        .replace(/^iso-8859-1$/i, 'windows-1252');
 
 const pageLink = links => links?.find(link => (link.rel ?? 'alternate') === 'alternate')?.href;
 
@@ -92,13 +92,10 @@ const ITEMS = {
  * null for a missing address or date. Relative links are resolved against the feed's `address`.
  */
 export const readFeed = async (bytes, address) => {
-    const [{ parseFeed }, { compile }, { default: chardet }, { default: iconv }] =
-        await Promise.all([
-            import('feedsmith'),
-            import('html-to-text'),
-            import('chardet'),
-            import('iconv-lite'),
-        ]);
+    const [{ parseFeed }, { compile }] = await Promise.all([
+        import('feedsmith'),
+        import('html-to-text'),
+    ]);
 
     const fromHtml = compile(AS_ONE_LINE);
 
@@ -107,13 +104,13 @@ export const readFeed = async (bytes, address) => {
         const text = whole.slice(0, MAX_MARKUP_LENGTH);
         const html = /<\/\w+>|<(br|img|p)\b/i.test(text) ? text : text.replace(/</g, '&lt;');
         return fromHtml(html)
-            .replace(/[ \t\r\n]+/g, ' ')
+            .replace(/[ \p{Cc}]+/gu, ' ')
             .trim();
     };
 
     let parsed;
     try {
-        const text = iconv.decode(bytes, statedEncoding(bytes) ?? chardet.detect(bytes));
+        const text = await decodeText(bytes, statedEncoding(bytes));
         parsed =
             text.match(/<(item|entry)[\s>]/g)?.length > MAX_ITEMS
                 ? null

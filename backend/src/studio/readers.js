@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { decodeText } from '../core/decodeText.js';
 
 const MAX_DOCX_XML_BYTES = 50 * 2 ** 20;
 
@@ -64,12 +65,8 @@ const readDocx = async bytes => {
 };
 
 const readTxt = async bytes => {
-    const [{ default: chardet }, { default: iconv }] = await Promise.all([
-        import('chardet'),
-        import('iconv-lite'),
-    ]);
     try {
-        const text = iconv.decode(bytes, chardet.detect(bytes));
+        const text = await decodeText(bytes);
         const noise = text.length - text.replace(/[^\P{Cc}\s]|[\p{Co}\ufffd]/gu, '').length;
         return noise > 1 + text.length / 50 ? { reason: 'unreadable' } : { text };
     } catch {

@@ -5,7 +5,7 @@ import { unguardCell } from '../csv.js';
 // cell that only says that it is blank.
 
 const PLACEHOLDER =
-    /^([-–—?.]+|n\/?a|n\.a\.|nan|null|none|undefined|unknown|\(no value\)|\[not provided\]|\\N)$/i;
+    /^([$€£]? ?[-–—?.]+ ?€?|n\/?a|n\.a\.|nan|null|none|undefined|unknown|\(no value\)|\[not provided\]|\\N)$/i;
 const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof|sir|rev|herr|frau|m|mme|mlle|sr|sra)\.?$/i;
 const UNTIDY = /[^!-~ ]|^ | $| {2}/;
 const INVISIBLE = /[^\P{Cc}\s]|[\u200b\ufeff]/gu;
@@ -65,7 +65,7 @@ export const readExternalId = unlessRounded(text => {
 
 const countIn = text => {
     const [, digits, thousands] = text.match(/^(\d[\d.,']*(?:e\+?\d+)?)(k)?$/) ?? [];
-    const grouped = /^\d{1,3}(([.,'])\d{2,3})*[.,']\d{3}([.,]0{1,2})?$/.test(digits);
+    const grouped = !thousands && /^\d{1,3}(([.,'])\d{2,3})*[.,']\d{3}([.,]0{1,2})?$/.test(digits);
     const plain = grouped
         ? digits.replace(/[.,]0{1,2}$/, '').replace(/\D/g, '')
         : digits?.replace(',', '.');
@@ -80,10 +80,10 @@ export const readHeadcount = text => {
         .replace(/^(self.employed|myself only)$/, '1')
         .replace(/^(<|under|less than|fewer than|up to)/, '1-')
         .replace(
-            /\(\d{4}\)$|employees?|people|staff|ftes?|\+|^(>|~|over|about|approx\.?|ca\.)|\s/g,
+            /\(\d{4}\)|\[\w{1,3}\]|employees?|people|staff|ftes?|mitarbeiter|salariés|empleados|\+|^(>|~|over|about|approx\.?|ca\.)|\s/g,
             '',
         )
-        .split(/[-–—]|to/)
+        .split(/[-–—]|to|bis|à/)
         .map(countIn);
     const [low, high = low] = ends;
     if (ends.length <= 2 && low <= high && high <= MAX_HEADCOUNT) {

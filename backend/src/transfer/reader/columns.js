@@ -16,7 +16,11 @@ const mostly = (texts, test) => texts.filter(test).length > texts.length / 2;
 const isReadBy = read => text => !read(text).problem;
 
 const isWords = text =>
-    /\p{L}/u.test(text) && text.length < 80 && !/@|^https?:|^www\./i.test(text) && !isCode(text);
+    /\p{L}/u.test(text) &&
+    text.length < 80 &&
+    !/@|^https?:|^www\./i.test(text) &&
+    !isCode(text) &&
+    !/^\d{4}-\d\d-\d\d/.test(text);
 
 const isCode = text => /^\S*\d\S*\d\S*\d\S*$/.test(text);
 
@@ -61,6 +65,9 @@ const TELLTALES = {
     opportunities: { closeDate: text => /\D/.test(text) && looksLikeDate(text), name: isWords },
     signals: {},
 };
+
+/** Columns that look like a field's, but are about the record's upkeep or about someone else. */
+const ABOUT_OTHERS = /creat|updat|modif|owner|assign|assistant|manager|\bby\b/i;
 
 const NAMING_FIELDS = {
     companies: ['name'],
@@ -130,12 +137,17 @@ export const suggestMapping = (kind, columns) => {
 
     const fullest = Math.max(...columns.map(({ texts }) => texts.length));
     const guessed = !hasNames(kind, mapping);
-    for (const [field, test] of Object.entries(guessed ? TELLTALES[kind] : {})) {
+    const telltales = Object.entries(TELLTALES[kind]).filter(
+        ([field]) => guessed || field === 'email',
+    );
+    for (const [field, test] of telltales) {
         take(
             field,
-            ({ texts }) =>
+            ({ heading, texts }) =>
+                !ABOUT_OTHERS.test(heading) &&
                 mostly(texts, test) &&
                 (field !== 'name' || new Set(texts).size > fullest / 2) &&
+                (field !== 'email' || new Set(texts).size > texts.length / 2) &&
                 (MUST_HOLD[field]?.(texts) ?? true),
         );
     }
@@ -175,9 +187,12 @@ export const guessKind = columns => {
     const dealSigns = [
         deal.amount && !/revenue|funding|raised|market/i.test(headingOf(deal.amount)),
         deal.stage && (deal.closeDate || mostly(columns[deal.stage[0]].texts, guessStage)),
-        deal.closeDate,
+        deal.closeDate || deal.lostReason,
     ].filter(Boolean).length;
-    if (/deal|opp|potential/i.test(headingOf(deal.name)) || dealSigns >= (hasPeople ? 3 : 2)) {
+    if (
+        /deal|opp|potential/i.test(headingOf(deal.name ?? (!hasPeople && deal.externalId))) ||
+        dealSigns >= (hasPeople ? 3 : 2)
+    ) {
         return 'opportunities';
     }
     if (!hasPeople && !person.name && !person.email && listsSignals(columns)) {

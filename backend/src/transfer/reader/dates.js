@@ -6,6 +6,9 @@ const TIME = /(t|,? (at )?)\d{1,2}:\d\d.*$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[日.]?|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4}|\d\d)\.?$/;
 
+// German and Dutch spreadsheets shorten March by its consonants.
+const MARCH = /\bmr[zt]\b/;
+
 let monthNames;
 
 /** The month that a word names or abbreviates, from 1; 0 for any other word. */
@@ -36,7 +39,9 @@ const dayOfNumber = number => {
 };
 
 const dayInWords = text => {
-    const month = (text.match(/\p{L}+/gu) ?? []).map(monthOfWord).findLast(Boolean);
+    const month = (text.replace(MARCH, 'mar').match(/\p{L}+/gu) ?? [])
+        .map(monthOfWord)
+        .findLast(Boolean);
     const numbers = text.match(/\d+/g) ?? [];
     if (!month || numbers.length !== 2) {
         return null;

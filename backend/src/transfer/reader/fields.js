@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { idField, isClosedStage, MAX_NAME_LENGTH, textKey } from '@tackline/domain';
-import { amountReader, currencyIn } from './amounts.js';
+import { amountReader, currencyIn, scaleIn } from './amounts.js';
 import {
     isHonorific,
     readEmail,
@@ -82,9 +82,13 @@ const READERS = {
     companyId: always(readRecordId),
     externalId: always(readExternalId),
     companyExternalId: always(readExternalId),
+    // HubSpot lists all of a record's companies in one cell.
+    companyName: ({ heading }) =>
+        /^associated/i.test(heading) ? text => line(text.split(';')[0]) : line,
     domain: domainReader,
     companyDomain: domainReader,
-    employees: always(readHeadcount),
+    employees: ({ heading }) =>
+        scaleIn(heading) === 'k' ? text => readHeadcount(`${text}k`) : readHeadcount,
     state: stateReader,
     description: always(textUpTo(5000)),
     title: ({ kind }) =>

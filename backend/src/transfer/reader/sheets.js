@@ -1,5 +1,5 @@
-import { isUtf8 } from 'node:buffer';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, uploadSizeProblem } from '@tackline/domain';
+import { decodeText } from '../../core/decodeText.js';
 import { Refusal } from '../../core/Refusal.js';
 import { badFile, tooManyRows } from './refusals.js';
 import { HEADER_SEARCH_ROWS, tableLikeness } from './table.js';
@@ -44,17 +44,11 @@ const separatorOf = (parse, text) => {
 };
 
 const readCsv = async bytes => {
-    const [{ detect }, { default: iconv }, { parse }] = await Promise.all([
-        import('chardet'),
-        import('iconv-lite'),
-        import('csv-parse/sync'),
-    ]);
-    // Asked about English UTF-8 with an accent or two, chardet answers Latin-1.
-    const encoding = isUtf8(bytes) ? 'utf8' : detect(bytes);
-    if (!iconv.encodingExists(encoding)) {
+    const { parse } = await import('csv-parse/sync');
+    const decoded = await decodeText(bytes).catch(() => {
         throw badFile('This file’s text encoding isn’t supported. Save it as CSV UTF-8.');
-    }
-    const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+    });
+    const text = decoded.replace(/\r\n?/g, '\n');
     if (text.slice(0, 1000).split('\0').length > Math.min(text.length, 1000) / 10 + 1) {
         throw badFile('This file doesn’t read as text. Save it as CSV UTF-8 or XLSX.');
     }

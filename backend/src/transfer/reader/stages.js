@@ -4,15 +4,15 @@ import { textKey } from '@tackline/domain';
 const SIGNS = [
     [
         'closed_lost',
-        /\b(closed ?)?(lost|loss)\b|\b(dead|abandoned|cancell?ed|declined|rejected|churned|(dis|un|not )qualified|no decision|not (interested|won)|verloren|perdue?|perdid[oa])\b/,
+        /\b(closed ?)?(lost|loss)\b|\b(dead|abandoned|cancell?ed|declined|rejected|churned|(dis|un|not )qualified|no decision|not (interested|won)|verloren|perdue?|perdid[oa]|pers[oa]|forlorad|tapt)\b/,
     ],
     [
         'closed_won',
-        /\b(closed ?)?won\b|^(\d+ )?(contract |deal )?(signed|win|sold|paid|invoiced|customer)$|\b(gewonnen|gagnee?|ganad[oa]|ganho)\b/,
+        /\b(closed ?)?won\b|^(\d+ )?(contract |deal )?(signed|win|sold|paid|invoiced|customer)$|\b(gewonnen|gagnee?|ganad[oa]|ganho|vint[oa]|vunne[nt])\b/,
     ],
     [
         'negotiate',
-        /nego[tc]|contract|legal|procurement|verbal|commit|closing|signature|bought ?in|verhandl/,
+        /nego[tc]|contract|legal|procurement|verbal|commit|closing|^close$|signature|bought ?in|verhandl|onderhandel/,
     ],
     [
         'propose',
@@ -20,7 +20,7 @@ const SIGNS = [
     ],
     [
         'discover',
-        /discover|analys|proposition|decision ?makers?|qualified ?to ?buy|needs|demo|evaluat|engag|trial|pilot|\bpoc\b|scoping|develop|^(meeting )?scheduled$|meeting/,
+        /discover|analys|proposition|decision ?makers?|qualified ?to ?buy|needs|demo|evaluat|engag|trial|pilot|\bpoc\b|proof of|scoping|develop|^(meeting )?scheduled$|meeting/,
     ],
     [
         'qualify',
