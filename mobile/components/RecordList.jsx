@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../src/hooks/useLayout';
 import { useOnline } from '../src/hooks/useOnline';
 import { useTask } from '../src/hooks/useTask';
 import { GUTTER, readable } from '../src/theme';
+import AppText from './AppText';
 import EmptyState from './EmptyState';
 import LoadState from './LoadState';
 
@@ -12,13 +14,35 @@ const FOLLOW_THE_TOP = { disabled: true };
 
 const idOf = row => row.id;
 
-/** A recycling list over what `useList` gives, with paging, pull to refresh and every state. */
-const RecordList = ({ list, renderRow, header, empty, onRefresh = list.refresh, ...props }) => {
-    const online = useOnline();
+const More = () =>
+    useOnline() ? (
+        <LoadState status="loading" />
+    ) : (
+        <AppText kind="small" center>
+            The rest loads when you’re back online.
+        </AppText>
+    );
+
+/**
+ * A recycling list over what `useList` gives, with paging, pull to refresh and every state. A `grid`
+ * has two columns where they fit.
+ */
+const RecordList = ({
+    list,
+    renderRow,
+    header,
+    empty,
+    grid,
+    onRefresh = list.refresh,
+    ...props
+}) => {
+    const paired = useLayout().columns > 1 && grid;
     const [refresh, refreshing] = useTask(onRefresh);
     const renderItem = useCallback(
-        ({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>,
-        [renderRow],
+        ({ item, index }) => (
+            <View style={paired ? styles.half : styles.cell}>{renderRow(item, index)}</View>
+        ),
+        [renderRow, paired],
     );
 
     return (
@@ -27,7 +51,11 @@ const RecordList = ({ list, renderRow, header, empty, onRefresh = list.refresh, 
             keyExtractor={idOf}
             renderItem={renderItem}
             ListHeaderComponent={
-                header && <View style={[styles.cell, styles.header]}>{header}</View>
+                header && (
+                    <View style={[paired ? styles.across : styles.cell, styles.header]}>
+                        {header}
+                    </View>
+                )
             }
             ListEmptyComponent={
                 list.status === 'ready' ? (
@@ -36,14 +64,15 @@ const RecordList = ({ list, renderRow, header, empty, onRefresh = list.refresh, 
                     <LoadState status={list.status} onRetry={refresh} />
                 )
             }
-            ListFooterComponent={list.hasMore && online ? <LoadState status="loading" /> : null}
+            ListFooterComponent={list.hasMore ? More : null}
             onEndReached={list.hasMore ? list.loadMore : undefined}
             onEndReachedThreshold={1.5}
             onRefresh={onRefresh && refresh}
             refreshing={refreshing}
             maintainVisibleContentPosition={FOLLOW_THE_TOP}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            numColumns={paired ? 2 : 1}
+            contentContainerStyle={paired ? styles.pairs : styles.content}
             {...props}
         />
     );
@@ -52,6 +81,9 @@ const RecordList = ({ list, renderRow, header, empty, onRefresh = list.refresh, 
 const styles = StyleSheet.create({
     content: { paddingTop: 10, paddingBottom: GUTTER },
     cell: { ...readable, paddingHorizontal: GUTTER, paddingBottom: 10 },
+    pairs: { paddingTop: 10, paddingBottom: GUTTER, paddingHorizontal: GUTTER - 5 },
+    across: { paddingHorizontal: 5, paddingBottom: 10 },
+    half: { flexGrow: 1, paddingHorizontal: 5, paddingBottom: 10 },
     header: { gap: 12 },
 });
 

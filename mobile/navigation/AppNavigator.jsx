@@ -7,6 +7,7 @@ import { usePalette } from '../src/theme';
 import { linking } from './linking';
 import LinkOpener from './LinkOpener';
 import { routesByPhase } from './routes';
+import { screenLayout } from './screenLayout';
 
 const Stack = createStackNavigator();
 
@@ -46,7 +47,7 @@ const PhaseStack = ({ phase, link }) => {
             onReady={() => setMounted(true)}
         >
             <BottomSheetModalProvider>
-                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
                     {Object.entries(routes).map(([name, component]) => (
                         <Stack.Screen
                             key={name}

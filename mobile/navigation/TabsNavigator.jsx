@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph } from '../components';
+import { AppText, Glyph } from '../components';
 import CoachScreen from '../screens/coach/CoachScreen';
 import CopilotScreen from '../screens/copilot/CopilotScreen';
 import EngageScreen from '../screens/engage/EngageScreen';
@@ -8,6 +11,7 @@ import PipelineScreen from '../screens/pipeline/PipelineScreen';
 import ScoutScreen from '../screens/scout/ScoutScreen';
 import { useTodayItems } from '../src/api/today';
 import { usePalette } from '../src/theme';
+import { screenLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator();
 
@@ -19,21 +23,39 @@ const tab = (label, icon) => ({
     tabBarIcon: ({ focused }) => <Glyph name={icon} size={24} tone={focused ? 'blue' : 'muted'} />,
 });
 
-const TabsNavigator = () => {
+/** The count follows the label, so that a screen reader says what the eye sees, in that order. */
+const withCount = (label, count) => ({
+    tabBarAccessibilityLabel: `${label}. ${count} to do today`,
+    tabBarLabel: ({ focused }) => (
+        <>
+            <AppText
+                tone={focused ? 'blue' : 'muted'}
+                allowFontScaling={false}
+                style={styles.label}
+            >
+                {label}
+            </AppText>
+            <Badge size={18} allowFontScaling={false} style={styles.badge}>
+                {count}
+            </Badge>
+        </>
+    ),
+});
+
+const TabScreens = memo(({ badge }) => {
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
-    const { count, hasMore } = useTodayItems();
-    const badge =
-        hasMore || count > MAX_BADGE ? `${Math.min(count, MAX_BADGE)}+` : count || undefined;
+
     return (
         <Tabs.Navigator
+            screenLayout={screenLayout}
             screenOptions={{
                 headerShown: false,
                 tabBarHideOnKeyboard: true,
                 tabBarLabelPosition: 'below-icon',
                 tabBarInactiveTintColor: palette.muted,
-                tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
-                tabBarBadgeStyle: { color: palette.onFill, fontSize: 11, fontWeight: '700' },
+                tabBarAllowFontScaling: false,
+                tabBarLabelStyle: styles.label,
                 tabBarStyle: {
                     height: BAR_HEIGHT + bottom,
                     paddingTop: 8,
@@ -51,7 +73,10 @@ const TabsNavigator = () => {
             <Tabs.Screen
                 name="Engage"
                 component={EngageScreen}
-                options={{ ...tab('Engage', 'paper-plane'), tabBarBadge: badge }}
+                options={{
+                    ...tab('Engage', 'paper-plane'),
+                    ...(badge && withCount('Engage', badge)),
+                }}
             />
             <Tabs.Screen
                 name="Copilot"
@@ -60,6 +85,17 @@ const TabsNavigator = () => {
             />
         </Tabs.Navigator>
     );
+});
+
+const TabsNavigator = () => {
+    const { count, hasMore } = useTodayItems();
+    const cut = hasMore || count > MAX_BADGE;
+    return <TabScreens badge={cut ? `${Math.min(count, MAX_BADGE)}+` : count} />;
 };
+
+const styles = StyleSheet.create({
+    label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+    badge: { position: 'absolute', top: 0, left: '54%', fontSize: 11, fontWeight: '700' },
+});
 
 export default TabsNavigator;

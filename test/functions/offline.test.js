@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS } from '@tackline/domain';
+import { DAY_MS, routeCall, TOMBSTONE_LIFE_MS } from '@tackline/domain';
+import { appConfigOf } from '../../dev/stack/environment.js';
 import { createFakeStorage } from '../fakes/device.js';
 import { openDevice } from '../support/device.js';
+import { ports } from '../support/ports.js';
 import {
     addCompany,
     addContact,
@@ -171,4 +176,56 @@ test('the offline set holds unopened records, and catches up with changes and de
             undefined,
         ),
     );
+});
+
+test('fetching the offline set afresh drops the contacts that have gone', async t => {
+    const { owner, company, phone } = await setUp(t);
+    const contact = await addContact(owner, company, { name: 'Ines' });
+    const isStored = () =>
+        [...phone.storage.items.values()].some(text => text.includes(contact.id));
+    phone.store.refresh();
+    await eventually(() => assert.ok(isStored()));
+
+    // Away for so long that the contact's tombstone has expired.
+    await owner.ref('contacts', contact.id).delete();
+    await phone.store.clock.adjust(Date.now() + TOMBSTONE_LIFE_MS + DAY_MS, Date.now());
+    await phone.relaunch();
+    phone.store.refresh();
+    await eventually(() => assert.ok(!isStored()));
+});
+
+test('failing Functions hold up no edit, and a follow-up is tried until it has run', async t => {
+    let working = false;
+    const ran = [];
+    const functions = createServer(async (request, response) => {
+        const { data } = await json(request);
+        const fault = { status: 'INTERNAL', details: { message: 'Something went wrong.' } };
+        ran.push(...(working ? [data] : []));
+        response.writeHead(working ? 200 : 500);
+        response.end(JSON.stringify(working ? { result: {} } : { error: fault }));
+    }).listen(0, '127.0.0.1');
+    await once(functions, 'listening');
+    t.after(() => functions.close().closeAllConnections());
+    const config = appConfigOf({ ...ports, functions: functions.address().port });
+    const { phone, deal, company, change, stored } = await setUp(t, { config });
+
+    const followUp = { name: 'refreshCompany', input: { id: company.id } };
+    await phone.store.edit('opportunities', deal, { amount: 1 }, { followUp });
+    await change(phone, { amount: 2 });
+    await eventually(async () => assert.equal((await stored()).amount, 2));
+    await eventually(() => assert.ok(phone.store.followUps.isStalled()));
+
+    working = true;
+    await phone.relaunch();
+    await eventually(() => assert.deepEqual(ran[0], routeCall(followUp.name, followUp.input).data));
+});
+
+test('a write that is refused after sign-out leaves nothing on the phone', async t => {
+    const { phone } = await setUp(t);
+    const answered = new Promise(resolve => phone.store.queue.onOutcome(resolve));
+    await phone.store.edit('opportunities', { id: 'deleted' }, { nextStep: 'Private' });
+    await phone.store.erase();
+
+    assert.ok((await answered).refused);
+    assert.deepEqual([...phone.storage.items.keys()], []);
 });

@@ -2,9 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAILY_SEND_LIMIT, joinFacts } from '@tackline/domain';
-import { IconButton, ListCard, Pill, RecordList, Section, WaitingPill } from '../../components';
+import {
+    ActionButton,
+    IconButton,
+    ListCard,
+    LoadState,
+    Pill,
+    RecordList,
+    Section,
+    Sheet,
+    WaitingPill,
+} from '../../components';
 import { useDealActions } from '../../src/api/deals';
-import { useTodayItems } from '../../src/api/today';
+import { useDueSteps, useTodayItems } from '../../src/api/today';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useSession } from '../../src/context/SessionContext';
 import { dueLookOf } from './mailLooks';
@@ -61,12 +71,38 @@ const Heading = props => (
     </View>
 );
 
-const ROWS = { heading: Heading, reply: ReplyRow, enrollment: StepRow, deal: NextStepRow };
+const More = props => (
+    <ActionButton look="quiet" compact title="Show more" needsConnection {...props} />
+);
+
+/** Fetches as many due steps as a day allows, and then holds that list still. */
+const SendAll = ({ onClose }) => {
+    const { rows, hasMore } = useDueSteps(DAILY_SEND_LIMIT);
+    const [steps, setSteps] = useState(null);
+    if (!steps && (!hasMore || rows.length >= DAILY_SEND_LIMIT)) {
+        setSteps(rows);
+    }
+    return steps ? (
+        <SendAllSheet enrollments={steps} onClose={onClose} />
+    ) : (
+        <Sheet title="Send all" tall onClose={onClose}>
+            <LoadState status="loading" />
+        </Sheet>
+    );
+};
+
+const ROWS = {
+    heading: Heading,
+    more: More,
+    reply: ReplyRow,
+    enrollment: StepRow,
+    deal: NextStepRow,
+};
 
 const kindOf = row => row.kind;
 
 const spanHeadings = (layout, row, index, columns) => {
-    layout.span = row.kind === 'heading' ? columns : 1;
+    layout.span = ['heading', 'more'].includes(row.kind) ? columns : 1;
 };
 
 const drawRow = ({ kind, props }) => {
@@ -74,44 +110,49 @@ const drawRow = ({ kind, props }) => {
     return <Drawn {...props} />;
 };
 
-const groupOf = (title, kind, records, action) =>
+const groupOf = (title, kind, records, onMore, action) =>
     records.length
         ? [
               {
                   id: title,
                   kind: 'heading',
-                  props: { title: joinFacts(title, records.length), action },
+                  props: {
+                      title: joinFacts(title, `${records.length}${onMore ? '+' : ''}`),
+                      action,
+                  },
               },
               ...records.map(record => ({ id: record.id, kind, props: { [kind]: record } })),
+              ...(onMore ? [{ id: `more/${kind}`, kind: 'more', props: { onPress: onMore } }] : []),
           ]
         : [];
 
 const TodayList = props => {
-    const { replies, dueSteps, nextSteps, ...list } = useTodayItems(DAILY_SEND_LIMIT);
-    const [sending, setSending] = useState(null);
+    const { replies, dueSteps, nextSteps, moreReplies, moreSteps, status, refresh } =
+        useTodayItems();
+    const [sending, setSending] = useState(false);
     const sendAll = {
         title: 'Send all',
         icon: 'paper-plane',
         needsConnection: true,
-        onPress: () => setSending(dueSteps),
+        onPress: () => setSending(true),
     };
     const rows = [
-        ...groupOf('Replies', 'reply', replies),
-        ...groupOf('Cadence steps', 'enrollment', dueSteps, sendAll),
+        ...groupOf('Replies', 'reply', replies, moreReplies),
+        ...groupOf('Cadence steps', 'enrollment', dueSteps, moreSteps, sendAll),
         ...groupOf('Deal next steps', 'deal', nextSteps),
     ];
 
     return (
         <>
             <RecordList
-                list={{ ...list, rows }}
+                list={{ rows, status, refresh }}
                 renderRow={drawRow}
                 getItemType={kindOf}
                 grid
                 overrideItemLayout={spanHeadings}
                 {...props}
             />
-            {sending && <SendAllSheet enrollments={sending} onClose={() => setSending(null)} />}
+            {sending && <SendAll onClose={() => setSending(false)} />}
         </>
     );
 };

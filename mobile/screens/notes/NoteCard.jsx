@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clipText, dayOf, formatNearDay, joinFacts, timeOf } from '@tackline/domain';
+import { clipText, joinFacts } from '@tackline/domain';
 import {
     ActionButton,
     AppText,
@@ -13,17 +13,18 @@ import {
 } from '../../components';
 import { useMemberNames } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
+import { formatMoment } from '../../src/utils/moments';
 
 const PREVIEW_LENGTH = 360;
 
 const NoteCard = ({ note }) => {
     const navigation = useNavigation();
-    const { uid, user, timeZone, today } = useSession();
+    const session = useSession();
+    const { uid, user } = session;
     const nameOf = useMemberNames();
     const [whole, setWhole] = useState(false);
     const own = note.ownerId === uid;
     const author = own ? user.name : nameOf(note.ownerId);
-    const day = formatNearDay(dayOf(note.createdAt, timeZone), today);
 
     return (
         <Card>
@@ -35,7 +36,7 @@ const NoteCard = ({ note }) => {
                     </AppText>
                     <AppText kind="small" tone="muted">
                         {joinFacts(
-                            `${day}, ${timeOf(note.createdAt, timeZone)}`,
+                            formatMoment(note.createdAt, session),
                             note.fieldTimes?.text > note.createdAt && 'edited',
                         )}
                     </AppText>

@@ -10,10 +10,12 @@ const NotesSection = ({ targetType, target }) => {
         <ListSection
             title="Notes"
             action={{
-                title: 'Add note',
+                title: 'Add',
+                label: 'Add note',
                 icon: 'add',
                 onPress: () => navigation.navigate('NoteForm', { targetType, targetId: target.id }),
             }}
+            icon="document-text"
             list={useNotes(target.id)}
             empty="No notes yet. Write down what was said while it’s fresh."
             renderRow={note => <NoteCard note={note} />}

@@ -1,16 +1,13 @@
 import { useState } from 'react';
 import { MAX_LOST_REASON_LENGTH } from '@tackline/domain';
-import { ActionButton, AppText, Chip, Sheet, TextField } from '../../components';
-import ChipCloud from './ChipCloud';
+import { ActionButton, AppText, Chip, ChipCloud, Sheet, TextField } from '../../components';
 
 const USUAL_REASONS = ['Price', 'Chose a competitor', 'No budget', 'Bad timing', 'No decision'];
 
-/** Confirms that a deal is lost, and asks why. */
-const LostSheet = ({ title, message, onAnswer }) => {
+const Reason = ({ onAnswer }) => {
     const [reason, setReason] = useState('');
     return (
-        <Sheet title={title} tall onClose={() => onAnswer(null)}>
-            <AppText tone="secondary">{message}</AppText>
+        <>
             <TextField
                 label="Reason (optional)"
                 icon="chatbox"
@@ -31,8 +28,16 @@ const LostSheet = ({ title, message, onAnswer }) => {
             </ChipCloud>
             <ActionButton title="Confirm" onPress={() => onAnswer({ lostReason: reason.trim() })} />
             <ActionButton look="quiet" title="Cancel" onPress={() => onAnswer(null)} />
-        </Sheet>
+        </>
     );
 };
+
+/** Confirms that a deal is lost, and asks why. */
+const LostSheet = ({ title, message, onAnswer }) => (
+    <Sheet title={title} tall onClose={() => onAnswer(null)}>
+        <AppText tone="secondary">{message}</AppText>
+        <Reason onAnswer={onAnswer} />
+    </Sheet>
+);
 
 export default LostSheet;

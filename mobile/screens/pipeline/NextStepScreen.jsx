@@ -1,10 +1,9 @@
 import { addDays, nextStepSchema } from '@tackline/domain';
-import { Chip, DateField, FormField, FormPage, RecordGate } from '../../components';
+import { Chip, ChipCloud, DateField, FormField, FormPage, RecordGate } from '../../components';
 import { useDeal, useDealActions } from '../../src/api/deals';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { changedValues } from '../../src/utils/changedValues';
-import ChipCloud from './ChipCloud';
 
 const USUAL_WAITS = { Today: 0, Tomorrow: 1, 'In 3 days': 3, 'In a week': 7 };
 

@@ -24,8 +24,10 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
                         <Tappable
                             key={stage}
                             role="tab"
-                            label={STAGE_LABELS[stage]}
-                            accessibilityHint={total ? countOf(total.count, 'deal') : undefined}
+                            label={
+                                STAGE_LABELS[stage] +
+                                (total ? `. ${countOf(total.count, 'deal')}` : '')
+                            }
                             aria-selected={chosen}
                             style={[styles.tab, chosen && styles.chosen]}
                             onLayout={({ nativeEvent: { layout } }) => {
@@ -39,11 +41,19 @@ const StageTabs = ({ pipeline: { stages, figures }, value, onChange }) => {
                                 reveal(stage);
                             }}
                         >
-                            <AppText tone={chosen ? 'onFill' : 'text'} style={styles.label}>
+                            <AppText
+                                tone={chosen ? 'onFill' : 'text'}
+                                maxFontSizeMultiplier={1.3}
+                                style={styles.label}
+                            >
                                 {STAGE_LABELS[stage]}
                             </AppText>
                             {total && (
-                                <AppText kind="small" tone={chosen ? 'onFill' : 'muted'}>
+                                <AppText
+                                    kind="small"
+                                    maxFontSizeMultiplier={1.3}
+                                    tone={chosen ? 'onFill' : 'muted'}
+                                >
                                     {formatCount(total.count)}
                                 </AppText>
                             )}

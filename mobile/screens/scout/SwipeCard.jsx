@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -18,50 +18,74 @@ const Hint = ({ label, icon, tone, side }) => (
     </View>
 );
 
+/** One gesture serves every record that a recycled row shows. */
+const useSwipe = (right, left) => {
+    const offset = useSharedValue(0);
+    const [swiping, setSwiping] = useState(false);
+    const latest = useRef({ endedAt: 0 });
+    const [least, most] = [left ? -Infinity : 0, right ? Infinity : 0];
+    useLayoutEffect(() => {
+        latest.current.actions = { right, left };
+    });
+
+    const pan = useMemo(() => {
+        const begin = () => {
+            // The row may be given another record before the finger lets go.
+            Object.assign(latest.current, { endedAt: Infinity, held: latest.current.actions });
+            setSwiping(true);
+        };
+        const release = distance => {
+            latest.current.endedAt = Date.now();
+            const action = latest.current.held[distance > 0 ? 'right' : 'left'];
+            if (action && Math.abs(distance) >= TRIGGER_DISTANCE) {
+                action.onPress();
+            }
+        };
+        return Gesture.Pan()
+            .activeOffsetX([-12, 12])
+            .failOffsetY([-12, 12])
+            .onStart(() => scheduleOnRN(begin))
+            .onUpdate(({ translationX }) =>
+                offset.set(Math.min(most, Math.max(least, translationX))),
+            )
+            .onEnd((event, completed) => {
+                scheduleOnRN(release, completed ? offset.get() : 0);
+                offset.set(
+                    withTiming(
+                        0,
+                        { duration: 160 },
+                        back => back && scheduleOnRN(setSwiping, false),
+                    ),
+                );
+            });
+    }, [offset, least, most]);
+
+    const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+    const justSwiped = () => Date.now() - latest.current.endedAt < PRESS_GUARD_MS;
+    return { pan, slide, swiping, justSwiped };
+};
+
 /**
  * A ListCard with an action for a swipe to the `right` and to the `left`, each
  * `{ label, icon, tone, onPress }`. A screen reader offers the same as custom actions.
  */
 const SwipeCard = ({ right, left, onPress, ...card }) => {
-    const offset = useSharedValue(0);
-    const swipedAt = useRef(0);
+    const { pan, slide, swiping, justSwiped } = useSwipe(right, left);
     const actions = [right, left].filter(Boolean);
-    const [least, most] = [left ? -Infinity : 0, right ? Infinity : 0];
-
-    const begin = () => {
-        swipedAt.current = Infinity;
-    };
-    const release = distance => {
-        swipedAt.current = Date.now();
-        if (Math.abs(distance) >= TRIGGER_DISTANCE) {
-            (distance > 0 ? right : left).onPress();
-        }
-    };
-
-    const pan = Gesture.Pan()
-        .activeOffsetX([-12, 12])
-        .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(begin))
-        .onUpdate(({ translationX }) => offset.set(Math.min(most, Math.max(least, translationX))))
-        .onEnd((event, completed) => {
-            scheduleOnRN(release, completed ? offset.get() : 0);
-            offset.set(withTiming(0, { duration: 160 }));
-        });
-
-    const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-    const reveal = useAnimatedStyle(() => ({ opacity: offset.get() === 0 ? 0 : 1 }));
 
     return (
         <View style={styles.fill}>
-            <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.hints, reveal]}>
-                {right && <Hint side="start" {...right} />}
-                {left && <Hint side="end" {...left} />}
-            </Animated.View>
+            {swiping && (
+                <View aria-hidden style={[StyleSheet.absoluteFill, styles.hints]}>
+                    {right && <Hint side="start" {...right} />}
+                    {left && <Hint side="end" {...left} />}
+                </View>
+            )}
             <GestureDetector gesture={pan} touchAction="pan-y">
                 <Animated.View style={[styles.fill, slide]}>
                     <ListCard
                         // With a mouse, the end of a swipe is also a click.
-                        onPress={() => Date.now() - swipedAt.current > PRESS_GUARD_MS && onPress()}
+                        onPress={() => !justSwiped() && onPress()}
                         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
                         onAccessibilityAction={({ nativeEvent }) =>
                             actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()

@@ -139,7 +139,7 @@ export const useSignOut = () => {
     const leave = useLeavePhone();
 
     return async () => {
-        const waiting = store.queue.waiting().length;
+        const waiting = store.queue.waiting().length + store.followUps.waiting().length;
         const agreed =
             !waiting ||
             (await confirm({

@@ -53,7 +53,7 @@ const changeUndoably = async (store, deal, change, { undoActivity, ...options })
 };
 
 /** Scout suggests a deal only at a company that has no open one. */
-const refreshSuggestion = deal => refreshAfter({ id: deal.companyId });
+const refreshSuggestion = deal => refreshAfter({ id: deal.companyId }, true);
 
 const moveDeal = (store, given, stage, lostReason) => {
     const deal = latest(store, given);

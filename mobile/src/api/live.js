@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { compareBySpec, matchesSpec } from '@tackline/domain';
+import { ScreenContext } from '../context/ScreenContext';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
 import { listKey, recordKey } from '../offline/cache';
@@ -11,8 +12,33 @@ import { withWrites } from '../offline/overlay';
 
 export const PAGE_SIZE = 30;
 
-export const useWrites = (store, path) =>
-    useSyncExternalStore(store.overlay.subscribe, () => store.overlay.writesAt(path));
+const OUT_OF_VIEW_DELAY_MS = 400;
+
+/** A screen that is out of view hears of a change late, so that the one in view is painted first. */
+const subscribeFrom = (screen, overlay, onChange) => {
+    let timer;
+    const stops = [
+        overlay.subscribe(() => {
+            clearTimeout(timer);
+            if (screen?.isFocused() === false) {
+                timer = setTimeout(onChange, OUT_OF_VIEW_DELAY_MS);
+            } else {
+                onChange();
+            }
+        }),
+        screen?.addListener('focus', onChange),
+        () => clearTimeout(timer),
+    ];
+    return () => stops.forEach(stop => stop?.());
+};
+
+const useWrites = ({ overlay }, path, screen) =>
+    useSyncExternalStore(
+        useCallback(onChange => subscribeFrom(screen, overlay, onChange), [screen, overlay]),
+        () => overlay.writesAt(path),
+    );
+
+export const useListWrites = (store, path) => useWrites(store, path, useContext(ScreenContext));
 
 export const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
 
@@ -44,7 +70,7 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
     );
 
     const entry = useEntry(listKey(path, spec));
-    const writes = useWrites(store, path);
+    const writes = useListWrites(store, path);
     const stored = entry?.rows;
     const rows = useMemo(
         () =>

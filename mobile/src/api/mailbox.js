@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
-import { useBound } from './live';
+import { useBound, waitingStatus } from './live';
 
 const MAILBOX_KEY = ['mailbox'];
 
@@ -13,12 +13,9 @@ export const useMailbox = () => {
         queryKey: MAILBOX_KEY,
         queryFn: () => store.call('getMailbox'),
         enabled: online,
-        staleTime: 0,
-        retry: false,
     });
-    const waiting = isError ? 'error' : 'loading';
-    const absent = online ? waiting : 'offline';
-    return { record: data ?? null, status: data ? 'ready' : absent, refresh: refetch };
+    const status = data ? 'ready' : waitingStatus({ failed: isError }, online);
+    return { record: data ?? null, status, refresh: refetch };
 };
 
 const callAndShow = name => async (store, input) =>

@@ -3,7 +3,7 @@ import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
 import { ownKey } from '../offline/cache';
 import { withWrites } from '../offline/overlay';
-import { useEntry, useWrites, waitingStatus } from './live';
+import { useEntry, useListWrites, waitingStatus } from './live';
 
 /**
  * The deals of the offline set, last changed first. `cutOff` says whether the seller has more
@@ -14,7 +14,7 @@ export const useOwnDeals = () => {
     const online = useOnline();
     const path = store.pathOf('opportunities');
     const entry = useEntry(ownKey(path, store.uid));
-    const writes = useWrites(store, path);
+    const writes = useListWrites(store, path);
     const rows = useMemo(
         () =>
             withWrites(entry?.rows ?? [], writes, store.cache)

@@ -50,7 +50,10 @@ export const useMatchingJob = () => {
 };
 
 /** What has the server bring a company's score and copies in line after a queued edit. */
-export const refreshAfter = company => ({ name: 'refreshCompany', input: { id: company.id } });
+export const refreshAfter = ({ id }, dealsOnly = false) => ({
+    name: 'refreshCompany',
+    input: { id, dealsOnly },
+});
 
 const underWay = new Map();
 

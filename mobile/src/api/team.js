@@ -25,7 +25,7 @@ export const useInvites = () => {
     const store = useStore();
     const online = useOnline();
     const { rows: members } = useMembers();
-    const { data, isError } = useQuery({
+    const { data, isError, refetch } = useQuery({
         queryKey: INVITES_KEY,
         queryFn: () => store.call('listInvites'),
         enabled: online,
@@ -33,6 +33,7 @@ export const useInvites = () => {
     return {
         rows: (data ?? []).filter(invite => !members.some(({ email }) => email === invite.email)),
         status: data ? 'ready' : waitingStatus({ failed: isError }, online),
+        refresh: refetch,
     };
 };
 

@@ -4,15 +4,21 @@ import { useSession } from '../context/SessionContext';
 import { useList } from './live';
 import { useOwnDeals } from './ownDeals';
 
+const PAGE_SIZE = 40;
+
+export const useDueSteps = pageSize => useList(stepsDueQuery(useSession()), { pageSize });
+
 /**
  * What waits for the seller today: unanswered `replies`, the enrollments with `dueSteps` (oldest
- * first), and the deals whose `nextSteps` are due. The rest is as for a list.
+ * first), and the deals whose `nextSteps` are due. The first two come in pages, and `moreReplies`
+ * and `moreSteps` load the next while there is one.
  */
-export const useTodayItems = (pageSize = 40) => {
-    const session = useSession();
-    const { uid, today } = session;
-    const replies = useList(openRepliesQuery({ ownerId: uid, open: true }), { pageSize });
-    const steps = useList(stepsDueQuery(session), { pageSize });
+export const useTodayItems = () => {
+    const { uid, today } = useSession();
+    const replies = useList(openRepliesQuery({ ownerId: uid, open: true }), {
+        pageSize: PAGE_SIZE,
+    });
+    const steps = useDueSteps(PAGE_SIZE);
     const deals = useOwnDeals();
 
     const nextSteps = useMemo(
@@ -30,7 +36,8 @@ export const useTodayItems = (pageSize = 40) => {
         count: replies.rows.length + steps.rows.length + nextSteps.length,
         status: [replies, steps, deals].find(list => list.status !== 'ready')?.status ?? 'ready',
         hasMore: replies.hasMore || steps.hasMore,
-        loadMore: () => [replies, steps].forEach(list => list.loadMore()),
+        moreReplies: replies.hasMore && replies.loadMore,
+        moreSteps: steps.hasMore && steps.loadMore,
         refresh: replies.refresh,
     };
 };

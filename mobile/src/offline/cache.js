@@ -1,5 +1,6 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { matchesSpec } from '@tackline/domain';
+import { sameItems } from './sameItems';
 
 // By default React Query tells screens a timer later, which would let a frame show a write's
 // overlay gone and its confirmed record not yet there.
@@ -15,6 +16,8 @@ export const recordKey = (path, id) => ['record', path, id];
 
 /** Marks a record as newer than the copy that it was made from, and older than the server's next. */
 export const justWritten = record => ({ ...record, syncedAt: (record.syncedAt ?? 0) + 0.001 });
+
+export const recordsIn = entry => entry?.rows ?? (entry?.record ? [entry.record] : []);
 
 /**
  * What the server has confirmed: React Query's entries, and beside them the newest copy of every
@@ -32,6 +35,7 @@ export const createCache = () => {
         },
     });
     const tables = new Map();
+    let isPinned = () => false;
 
     const tableAt = path => tables.get(path) ?? tables.set(path, new Map()).get(path);
 
@@ -40,8 +44,33 @@ export const createCache = () => {
         if (known?.syncedAt > record.syncedAt) {
             return known;
         }
-        tableAt(path).set(record.id, record);
-        return record;
+        // A copy that says nothing new keeps the old one's identity, so nothing renders again.
+        const newest = replaceEqualDeep(known, record);
+        tableAt(path).set(record.id, newest);
+        return newest;
+    };
+
+    const setEntry = (key, entry) =>
+        queryClient.setQueryData(key, before =>
+            before &&
+            !before.failed &&
+            before.hasMore === entry.hasMore &&
+            sameItems(recordsIn(before), recordsIn(entry))
+                ? before
+                : entry,
+        );
+
+    const evict = query => {
+        const path = query.queryKey[1];
+        queryClient.getQueryCache().remove(query);
+        const listed = new Set(
+            queryClient
+                .getQueriesData({ predicate: ({ queryKey }) => queryKey[1] === path })
+                .flatMap(([, entry]) => recordsIn(entry).map(({ id }) => id)),
+        );
+        recordsIn(query.state.data)
+            .filter(record => !listed.has(record.id) && !isPinned(path, record))
+            .forEach(({ id }) => tableAt(path).delete(id));
     };
 
     const replaceInLists = (path, id, record) => {
@@ -65,11 +94,14 @@ export const createCache = () => {
     return {
         queryClient,
         remember,
+        /** Drops an entry, and those of its records that no other holds and that are not pinned. */
+        evict,
+        pin: test => (isPinned = test),
         peek: (path, id) => tableAt(path).get(id),
         recordsAt: path => [...tableAt(path).values()],
 
         setList: (path, spec, rows, hasMore) =>
-            queryClient.setQueryData(listKey(path, spec), {
+            setEntry(listKey(path, spec), {
                 rows: rows.map(row => remember(path, row)),
                 hasMore,
             }),
@@ -80,7 +112,7 @@ export const createCache = () => {
             if (!record) {
                 tableAt(path).delete(id);
             }
-            queryClient.setQueryData(recordKey(path, id), { record });
+            setEntry(recordKey(path, id), { record });
             replaceInLists(path, id, record);
         },
 

@@ -1,5 +1,6 @@
 import { derivedFields, stampFields } from '@tackline/domain';
 import { createSignal } from '../utils/signal';
+import { sameItems } from './sameItems';
 
 const NONE = [];
 
@@ -45,11 +46,8 @@ export const createOverlay = queue => {
         }
         // An unchanged group keeps its identity, so only the screens that it touches render.
         for (const [path, writes] of next) {
-            const before = byPath.get(path);
-            if (
-                before?.length === writes.length &&
-                before.every((write, index) => write === writes[index])
-            ) {
+            const before = byPath.get(path) ?? NONE;
+            if (sameItems(before, writes)) {
                 next.set(path, before);
             }
         }

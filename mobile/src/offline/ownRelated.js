@@ -7,22 +7,31 @@ import {
 } from '@tackline/domain';
 import { fetchRows } from '../api/server';
 import { advanceCursor, MAX_CHANGES, sinceCursor } from './cursors';
+import { accountOf } from './ownSet';
 
 const IDS_PER_QUERY = 30;
 const QUERIES_AT_ONCE = 4;
-const MAX_CONTACTS_PER_QUERY = 3000;
+const MAX_ROWS_PER_QUERY = 3000;
 
 /** Keeps the companies and contacts of the offline set's deals on the phone. */
 export const createRelatedSync = ({ db, cache, clock, ownSet }) => {
     const { paths, state } = ownSet;
 
+    // A fetch afresh skips the tombstones, so it also drops what the server no longer has.
+    const replace = async (path, query, ids) => {
+        const held = cache.recordsAt(path).filter(record => ids.includes(accountOf(record)));
+        const rows = await fetchRows(db, path, query({ ids }), MAX_ROWS_PER_QUERY);
+        const found = new Set(rows.map(row => cache.remember(path, row).id));
+        if (rows.length < MAX_ROWS_PER_QUERY) {
+            held.forEach(({ id }) => found.has(id) || cache.setRecord(path, id, null));
+        }
+    };
+
     const loadGroup = async ids => {
-        const [companies, contacts] = await Promise.all([
-            fetchRows(db, paths.companies, offlineCompaniesQuery({ ids }), ids.length),
-            fetchRows(db, paths.contacts, offlineContactsQuery({ ids }), MAX_CONTACTS_PER_QUERY),
+        await Promise.all([
+            replace(paths.companies, offlineCompaniesQuery, ids),
+            replace(paths.contacts, offlineContactsQuery, ids),
         ]);
-        companies.forEach(company => cache.remember(paths.companies, company));
-        contacts.forEach(contact => cache.remember(paths.contacts, contact));
         state.companyIds.push(...ids);
     };
 
@@ -53,7 +62,7 @@ export const createRelatedSync = ({ db, cache, clock, ownSet }) => {
                 MAX_CHANGES,
             );
             const held = new Set(state.companyIds);
-            rows.filter(row => held.has(row.companyId ?? row.id)).forEach(row =>
+            rows.filter(row => held.has(accountOf(row))).forEach(row =>
                 cache.setRecord(paths[name], row.id, row),
             );
             if (rows.length === MAX_CHANGES) {

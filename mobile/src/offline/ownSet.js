@@ -1,9 +1,15 @@
-import { collectionPath } from '@tackline/domain';
+import { collectionPath, OFFLINE_CLOSED_DEALS, OFFLINE_OPEN_DEALS } from '@tackline/domain';
 import { createBuckets } from './buckets';
 import { ownKey } from './cache';
 import { CACHE_FORMAT, SAVE_DELAY_MS } from './storedCache';
 
 const COLLECTIONS = ['opportunities', 'companies', 'contacts'];
+
+/** The id of a company, or of a contact's company. */
+export const accountOf = record => record.companyId ?? record.id;
+
+const newest = (deals, field, most) =>
+    deals.length > most ? [...deals].sort((a, b) => b[field] - a[field]).slice(0, most) : deals;
 
 /**
  * The offline set: a seller's own deals with their companies and contacts, held in the cache and
@@ -18,11 +24,26 @@ export const openOwnSet = async ({ uid, teamId, cache, shelf }) => {
     const state = { format: CACHE_FORMAT, teamId, cursors: null, companyIds: [] };
 
     const entry = () => cache.queryClient.getQueryData(key);
-    const setDeals = (rows, cutOff = entry().cutOff) =>
+    const setDeals = (rows, cutOff = entry().cutOff) => {
+        const deals = rows.map(row => cache.remember(paths.opportunities, row));
+        const open = deals.filter(deal => deal.open);
+        const closed = deals.filter(deal => !deal.open);
         cache.queryClient.setQueryData(key, {
-            rows: rows.map(row => cache.remember(paths.opportunities, row)),
-            cutOff,
+            rows: [
+                ...newest(open, 'updatedAt', OFFLINE_OPEN_DEALS),
+                ...newest(closed, 'closedAt', OFFLINE_CLOSED_DEALS),
+            ],
+            cutOff: {
+                open: cutOff.open || open.length > OFFLINE_OPEN_DEALS,
+                closed: cutOff.closed || closed.length > OFFLINE_CLOSED_DEALS,
+            },
         });
+    };
+    cache.pin(
+        (path, record) =>
+            [paths.companies, paths.contacts].includes(path) &&
+            state.companyIds.includes(accountOf(record)),
+    );
 
     const restore = async name => {
         const records = (await shelf(`own/${name}`).readAll()).flat();
@@ -56,12 +77,11 @@ export const openOwnSet = async ({ uid, teamId, cache, shelf }) => {
             return;
         }
         const held = new Set(state.companyIds);
+        const heldAt = path => cache.recordsAt(path).filter(record => held.has(accountOf(record)));
         const records = {
             opportunities: entry().rows,
-            companies: cache.recordsAt(paths.companies).filter(company => held.has(company.id)),
-            contacts: cache
-                .recordsAt(paths.contacts)
-                .filter(contact => held.has(contact.companyId)),
+            companies: heldAt(paths.companies),
+            contacts: heldAt(paths.contacts),
         };
         const summary = {
             ...state,

@@ -58,10 +58,7 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
             ),
         ]);
         Object.assign(state, { cursors, companyIds: [], overtaken: false });
-        ownSet.setDeals([...open, ...closed], {
-            open: open.length > OFFLINE_OPEN_DEALS,
-            closed: closed.length > OFFLINE_CLOSED_DEALS,
-        });
+        ownSet.setDeals([...open, ...closed], {});
     };
 
     const takeDeals = rows => {
@@ -96,7 +93,8 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
                 take(fresh);
             }
             if (rows.length === MAX_CHANGES) {
-                state.overtaken = true;
+                // A listener that filled up little by little has kept up, and only starts anew.
+                state.overtaken = fresh.length === MAX_CHANGES;
                 restartLater();
             } else {
                 advanceCursor(state, name, askedAt, rows);

@@ -57,7 +57,7 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
                 retryMs = FIRST_RETRY_MS;
             }
         } catch (error) {
-            stalled = true;
+            stalled = writes.length > 0;
             changes.emit();
             outcomes.emit({ stalled: error });
             if (!stopped) {
@@ -88,7 +88,11 @@ export const createQueue = async ({ shelf, send, makeRoom }) => {
 
     return {
         add,
-        flush,
+        /** Tries at once, and soon again if that fails, however long the last wait was. */
+        flush: () => {
+            retryMs = FIRST_RETRY_MS;
+            return flush();
+        },
         waiting: () => writes,
         isStalled: () => stalled,
         subscribe: changes.subscribe,

@@ -1,18 +1,23 @@
 import { isPlanLive } from '@tackline/domain';
 import { offlineError } from '../api/errors';
-import { callServer } from '../api/server';
 import { noticeableFields } from './describeWrite';
 import { replayWrite } from './replay';
 
 const NOT_ALLOWED = 'You no longer own this, or the change isn’t allowed.';
 
-/** Gives the queue's `send`, which tells a refusal from a failure that will pass. */
-export const createSender = ({ services, uid, cache, clock, setbacks, checkPlan }) => {
-    const { firebase, connectivity } = services;
+/** Sending waits, as if offline, unless this very person is signed in. */
+export const requireSignIn = async ({ firebase, connectivity }, uid) => {
+    await firebase.auth.authStateReady();
+    if (!connectivity.isOnline() || firebase.auth.currentUser?.uid !== uid) {
+        throw offlineError();
+    }
+};
 
+/** Gives the queue's `send`, which tells a refusal from a failure that will pass. */
+export const createSender = ({ services, uid, cache, clock, setbacks, followUps, checkPlan }) => {
     const deliver = async (write, amend, planChecked) => {
         try {
-            const { record, lost } = await replayWrite(firebase.db, uid, write);
+            const { record, lost } = await replayWrite(services.firebase.db, uid, write);
             cache.setRecord(write.path, write.recordId, record);
             return { lost: noticeableFields(lost) };
         } catch (error) {
@@ -39,25 +44,14 @@ export const createSender = ({ services, uid, cache, clock, setbacks, checkPlan 
         }
     };
 
-    // A refusal of the follow-up changes nothing about the write, so only a lost one is repeated.
-    const followUp = ({ name, input }) =>
-        callServer(services, name, input).catch(error => {
-            if (error.reason === 'offline') {
-                throw error;
-            }
-        });
-
     return async (write, amend) => {
-        await firebase.auth.authStateReady();
-        if (!connectivity.isOnline() || firebase.auth.currentUser?.uid !== uid) {
-            throw offlineError();
-        }
+        await requireSignIn(services, uid);
         const outcome = await deliver(write, amend, false);
         if (outcome.refused || outcome.lost.length) {
             await setbacks.add({ write, ...outcome });
         }
         if (write.followUp && !outcome.refused) {
-            await followUp(write.followUp);
+            await followUps.add({ id: write.id, recordId: write.recordId, ...write.followUp });
         }
         return outcome;
     };

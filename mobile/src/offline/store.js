@@ -1,9 +1,10 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { collectionPath } from '@tackline/domain';
 import { AppError, offlineError } from '../api/errors';
 import { callServer } from '../api/server';
 import { createCache } from './cache';
 import { createClock } from './clock';
+import { openFollowUps } from './followUps';
+import { followConnection } from './network';
 import { createOverlay } from './overlay';
 import { openOwnSet } from './ownSet';
 import { createOwnSync } from './ownSync';
@@ -43,13 +44,16 @@ const afterWritesNamedIn = (queue, input) =>
 
 /** Opens one person's data on this phone: their stored cache, their queue and their listeners. */
 export const openStore = async (services, uid) => {
-    const { firebase, storage, connectivity } = services;
-    const shelf = name => createShelf(storage, uid, name);
+    const { firebase, storage } = services;
+    let erased = false;
+    // A write that was on its way at sign-out must leave nothing behind when its answer comes.
+    const shelf = name => createShelf(storage, uid, name, () => erased);
     const cache = createCache();
+    const watchers = createWatchers(firebase.db, cache);
     const [setbacks, clock, stopStoring] = await Promise.all([
         openSetbacks(shelf('setbacks')),
         createClock(shelf('clock')),
-        keepCacheStored(cache, shelf),
+        keepCacheStored(cache, shelf, watchers.isWatching),
     ]);
 
     const user = () => cache.peek('users', uid);
@@ -66,13 +70,14 @@ export const openStore = async (services, uid) => {
     let asking = null;
     const checkPlan = () => (asking ??= askForPlan().finally(() => (asking = null)));
 
+    const makeRoom = () => Promise.all([shelf('cache').clear(), shelf('own').clear()]);
+    const followUps = await openFollowUps({ services, uid, shelf: shelf('followUps'), makeRoom });
     const queue = await createQueue({
         shelf: shelf('queue'),
-        makeRoom: () => Promise.all([shelf('cache').clear(), shelf('own').clear()]),
-        send: createSender({ services, uid, cache, clock, setbacks, checkPlan }),
+        makeRoom,
+        send: createSender({ services, uid, cache, clock, setbacks, followUps, checkPlan }),
     });
     const overlay = createOverlay(queue);
-    const watchers = createWatchers(firebase.db, cache);
 
     // The offline set belongs to a team, which a person gets at sign-up and changes by invitation.
     let own = {};
@@ -94,30 +99,30 @@ export const openStore = async (services, uid) => {
     const refresh = () => {
         ownSync()?.then(sync => sync.start());
         watchers.restartFailed();
+        followUps.flush();
         return queue.flush();
     };
 
     const call = async (name, input = {}) => {
         await afterWritesNamedIn(queue, input);
+        await afterWritesNamedIn(followUps, input).catch(() => {});
         return callServer(services, name, input);
     };
 
-    // Telling Firestore spares it a backoff of up to a minute after the connection returns.
-    const followConnection = () =>
-        connectivity.isOnline()
-            ? enableNetwork(firebase.db).then(refresh)
-            : disableNetwork(firebase.db);
-    const stopFollowing = connectivity.subscribe(followConnection);
+    const stopFollowing = followConnection(services, refresh);
     queue.flush();
+    followUps.flush();
 
     const close = () => {
         closed = true;
-        [stopFollowing, stopStoring, stopOwnSync, watchers.stop, queue.stop].forEach(stop =>
-            stop(),
-        );
-        if (!connectivity.isOnline()) {
-            enableNetwork(firebase.db);
-        }
+        [
+            stopFollowing,
+            stopStoring,
+            stopOwnSync,
+            watchers.stop,
+            queue.stop,
+            followUps.stop,
+        ].forEach(stop => stop());
     };
 
     return {
@@ -129,6 +134,7 @@ export const openStore = async (services, uid) => {
         cache,
         clock,
         queue,
+        followUps,
         overlay,
         setbacks,
         watchers,
@@ -147,6 +153,7 @@ export const openStore = async (services, uid) => {
         /** Closes the store and removes all that it kept on the phone. */
         erase: () => {
             close();
+            erased = true;
             return shelf().clear();
         },
     };

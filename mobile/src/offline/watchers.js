@@ -59,6 +59,7 @@ export const createWatchers = (db, cache) => {
             watch(recordKey(path, id), 1, (size, onError) =>
                 listenToRecord(db, path, id, record => cache.setRecord(path, id, record), onError),
             ),
+        isWatching: query => watchers.has(query.queryHash),
         /** Firestore ends a listener for good when it fails, as it does while a plan has lapsed. */
         restartFailed: () => watchers.forEach(watcher => watcher.failed && start(watcher)),
         stop: () => watchers.forEach((watcher, hash) => end(hash, watcher)),

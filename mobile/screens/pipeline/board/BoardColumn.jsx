@@ -10,6 +10,7 @@ import {
 import { ActionButton, AppText, Glyph, LoadState, Row } from '../../../components';
 import { useStageDeals } from '../../../src/api/pipeline';
 import { useStyles } from '../../../src/theme';
+import { sameItems } from '../../../src/offline/sameItems';
 import { STAGE_LOOKS } from '../stageLooks';
 import BoardCard from './BoardCard';
 import { CARD_GAP, COLUMN_PADDING } from './geometry';
@@ -28,7 +29,7 @@ const NoCards = ({ status, onRetry }) => {
         return <LoadState status="loading" />;
     }
     return status === 'error' ? (
-        <ActionButton look="quiet" compact title="Couldn’t load. Try again" onPress={onRetry} />
+        <ActionButton look="quiet" compact title="Couldn’t load. Retry" onPress={onRetry} />
     ) : (
         <AppText kind="small" center style={styles.none}>
             {status === 'offline' ? NEEDS_CONNECTION : 'No deals'}
@@ -70,13 +71,11 @@ const CardList = ({ rows, status, hasMore, loadMore, refresh, geometry, liftedId
     );
 };
 
-const sameRows = (a, b) => a.length === b.length && a.every((deal, index) => deal === b[index]);
-
 // A move gives every column a new array, but changes the cards of only two.
 const Cards = memo(
     CardList,
     ({ rows, ...before }, after) =>
-        sameRows(rows, after.rows) &&
+        sameItems(rows, after.rows) &&
         Object.keys(before).every(prop => before[prop] === after[prop]),
 );
 

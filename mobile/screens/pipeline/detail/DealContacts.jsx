@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { joinFacts, MAX_DEAL_CONTACTS, NEEDS_CONNECTION } from '@tackline/domain';
-import { AppText, IconButton, ListCard, Section } from '../../../components';
+import { EmptyNote, IconButton, ListCard, Section } from '../../../components';
 import { useContact } from '../../../src/api/contacts';
 import { useDealActions } from '../../../src/api/deals';
 import { useFeedback } from '../../../src/context/FeedbackContext';
@@ -59,13 +59,23 @@ const DealContacts = ({ deal, own }) => {
     return (
         <Section
             title="Contacts"
-            action={own && { title: 'Add people', icon: 'add', onPress: () => setChoosing(true) }}
+            action={
+                own && {
+                    title: 'Add',
+                    label: 'Add people',
+                    icon: 'add',
+                    onPress: () => setChoosing(true),
+                }
+            }
         >
             {deal.contactIds.map(id => (
                 <LinkedContact key={id} id={id} onRemove={own ? () => toggle(id) : undefined} />
             ))}
             {deal.contactIds.length === 0 && (
-                <AppText tone="muted">No one at {deal.companyName} is on this deal yet.</AppText>
+                <EmptyNote
+                    icon="people"
+                    text={`No one at ${deal.companyName} is on this deal yet.`}
+                />
             )}
             {choosing && focused && (
                 <ContactChoiceSheet

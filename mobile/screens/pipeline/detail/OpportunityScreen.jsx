@@ -2,15 +2,15 @@ import { formatMoney, isSuggestedDeal, joinFacts, STAGE_LABELS } from '@tackline
 import {
     ActionTiles,
     ActivityRow,
+    Chip,
     DeleteButton,
+    DetailBody,
     DetailHero,
     ListSection,
     Notice,
     Page,
     Pill,
     RecordGate,
-    ScrollBody,
-    Section,
     WaitingPill,
 } from '../../../components';
 import { useActivities } from '../../../src/api/activities';
@@ -18,6 +18,7 @@ import { useDeal } from '../../../src/api/deals';
 import { useMemberNames } from '../../../src/api/team';
 import { useSession } from '../../../src/context/SessionContext';
 import { useShareLink } from '../../../src/hooks/useShareLink';
+import CopilotCard from '../../copilot/CopilotCard';
 import NotesSection from '../../notes/NotesSection';
 import SuggestionPage from '../../scout/SuggestionPage';
 import { STAGE_LOOKS } from '../stageLooks';
@@ -27,27 +28,6 @@ import DealFacts from './DealFacts';
 import HealthSection from './HealthSection';
 import NextStepCard from './NextStepCard';
 import StageTrack from './StageTrack';
-
-const CopilotShortcuts = ({ deal, own, navigation }) => {
-    const chat = action => () =>
-        navigation.push('Chat', { contextType: 'opportunity', contextId: deal.id, action });
-    return (
-        <Section title="Copilot">
-            <ActionTiles
-                actions={[
-                    { label: 'Ask copilot', icon: 'sparkles', onPress: chat() },
-                    { label: 'Meeting prep', icon: 'clipboard', onPress: chat('meeting_prep') },
-                    { label: 'POC document', icon: 'flask', onPress: chat('poc') },
-                    own && {
-                        label: 'Debrief',
-                        icon: 'mic',
-                        onPress: () => navigation.navigate('Debrief', { id: deal.id }),
-                    },
-                ]}
-            />
-        </Section>
-    );
-};
 
 const OpportunityDetail = ({ deal, navigation }) => {
     const own = deal.ownerId === useSession().uid;
@@ -63,7 +43,7 @@ const OpportunityDetail = ({ deal, navigation }) => {
 
     return (
         <Page title="Opportunity" actions={[own && edit, useShareLink('opportunity', deal.id)]}>
-            <ScrollBody
+            <DetailBody
                 hero={
                     <DetailHero
                         name={deal.name}
@@ -77,45 +57,59 @@ const OpportunityDetail = ({ deal, navigation }) => {
                         {deal.waiting && <WaitingPill />}
                     </DetailHero>
                 }
+                summary={
+                    <>
+                        {deal.open && <StageTrack stage={deal.stage} />}
+                        {!own && deal.ownerId && (
+                            <Notice
+                                icon="lock-closed"
+                                text={`${nameOf(deal.ownerId)} owns this deal. You can read it and add notes.`}
+                            />
+                        )}
+                        {own && (
+                            <ActionTiles
+                                actions={[
+                                    {
+                                        label: 'Move',
+                                        icon: 'arrow-forward-circle',
+                                        tone: 'blue',
+                                        onPress: () => chooseStage(deal),
+                                    },
+                                    closeAs('Won', 'closed_won'),
+                                    closeAs('Lost', 'closed_lost'),
+                                    {
+                                        label: 'Write email',
+                                        icon: 'mail',
+                                        onPress: () =>
+                                            navigation.push('Draft', {
+                                                opportunityId: deal.id,
+                                                contactId: deal.contactIds[0],
+                                            }),
+                                    },
+                                ]}
+                            />
+                        )}
+                        {deal.open && <NextStepCard deal={deal} own={own} />}
+                        {deal.open && <HealthSection deal={deal} />}
+                        <CopilotCard type="opportunity" id={deal.id}>
+                            {own && (
+                                <Chip
+                                    text="Debrief"
+                                    icon="mic"
+                                    grow
+                                    onPress={() => navigation.navigate('Debrief', { id: deal.id })}
+                                />
+                            )}
+                        </CopilotCard>
+                        <DealFacts deal={deal} />
+                    </>
+                }
             >
-                {deal.open && <StageTrack stage={deal.stage} />}
-                {!own && deal.ownerId && (
-                    <Notice
-                        icon="lock-closed"
-                        text={`${nameOf(deal.ownerId)} owns this deal. You can read it and add notes.`}
-                    />
-                )}
-                {own && (
-                    <ActionTiles
-                        actions={[
-                            {
-                                label: 'Move',
-                                icon: 'arrow-forward-circle',
-                                tone: 'blue',
-                                onPress: () => chooseStage(deal),
-                            },
-                            closeAs('Won', 'closed_won'),
-                            closeAs('Lost', 'closed_lost'),
-                            {
-                                label: 'Email',
-                                icon: 'mail',
-                                onPress: () =>
-                                    navigation.push('Draft', {
-                                        opportunityId: deal.id,
-                                        contactId: deal.contactIds[0],
-                                    }),
-                            },
-                        ]}
-                    />
-                )}
-                {deal.open && <NextStepCard deal={deal} own={own} />}
-                {deal.open && <HealthSection deal={deal} />}
-                <DealFacts deal={deal} />
-                <CopilotShortcuts deal={deal} own={own} navigation={navigation} />
                 <DealContacts deal={deal} own={own} />
                 <NotesSection targetType="opportunity" target={deal} />
                 <ListSection
                     title="Activity"
+                    icon="pulse"
                     list={useActivities(deal.id)}
                     empty="Nothing has happened yet."
                     renderRow={activity => <ActivityRow activity={activity} plain />}
@@ -126,7 +120,7 @@ const OpportunityDetail = ({ deal, navigation }) => {
                     noun="opportunity"
                     message="Its notes go with it. This can’t be undone."
                 />
-            </ScrollBody>
+            </DetailBody>
             {sheets}
         </Page>
     );

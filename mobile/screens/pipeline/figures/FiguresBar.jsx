@@ -15,7 +15,7 @@ const Headline = ({ total, caption, tone, large }) => {
     const [first, ...others] = total?.sums ?? [];
     return (
         <View style={styles.headline}>
-            <AppText kind="small" lines={1}>
+            <AppText kind="small" lines={1} maxFontSizeMultiplier={1.3}>
                 {caption}
             </AppText>
             <AppText
@@ -23,6 +23,7 @@ const Headline = ({ total, caption, tone, large }) => {
                 tone={first ? tone : 'muted'}
                 lines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
             >
                 {first ? formatMoneyShort(first.amount, first.currency) : '–'}
             </AppText>

@@ -11,6 +11,7 @@ import {
     AppText,
     Card,
     Chip,
+    ChipCloud,
     FactRow,
     IconTile,
     LoadState,
@@ -19,7 +20,6 @@ import {
     Sheet,
 } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
-import ChipCloud from '../ChipCloud';
 import PartialSearchNotice from '../filters/PartialSearchNotice';
 import { STAGE_LOOKS } from '../stageLooks';
 import ForecastChart from './ForecastChart';

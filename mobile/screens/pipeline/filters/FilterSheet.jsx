@@ -3,17 +3,17 @@ import { dealFilterSchema, formatAmount, STAGE_LABELS, STAGES } from '@tackline/
 import {
     AppText,
     Chip,
+    ChipCloud,
+    FieldFrame,
     ChoiceField,
     FormField,
     Row,
     Sheet,
     SubmitButton,
 } from '../../../components';
-import FieldFrame from '../../../components/FieldFrame';
 import { useMembers } from '../../../src/api/team';
 import { useSession } from '../../../src/context/SessionContext';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
-import ChipCloud from '../ChipCloud';
 import MonthField from './MonthField';
 
 const ANYONE = 'anyone';

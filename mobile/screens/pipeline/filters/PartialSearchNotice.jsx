@@ -6,7 +6,7 @@ const NOTICES = {
         tone: 'warning',
         text: 'Only the deals on this device were searched, so totals are left out.',
     },
-    error: { tone: 'error', text: 'Couldn’t search all the team’s deals.', button: 'Try again' },
+    error: { tone: 'error', text: 'Couldn’t search all the team’s deals.', button: 'Retry' },
 };
 
 /** Says so when a search has not seen every match. */
