@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { after, test } from 'node:test';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { test } from 'node:test';
 import {
     collection,
     deleteDoc,
@@ -11,29 +9,13 @@ import {
     query,
     serverTimestamp,
     setDoc,
-    setLogLevel,
     updateDoc,
     where,
 } from 'firebase/firestore';
 import { HOUR_MS } from '@tackline/domain';
-import {
-    addCompany,
-    isolatedServices,
-    newOwner,
-    newSeller,
-    setPlan,
-    unique,
-} from '../support/world.js';
+import { addCompany, newOwner, newSeller, setPlan, unique } from '../support/world.js';
+import { environment, rules, services } from './environment.js';
 import { TABLE } from './table.js';
-
-setLogLevel('silent');
-const services = isolatedServices();
-const rules = readFileSync(new URL('../../backend/firestore.rules', import.meta.url), 'utf8');
-const environment = await initializeTestEnvironment({
-    projectId: services.db.projectId,
-    firestore: { rules },
-});
-after(() => environment.cleanup());
 
 const SIGNED_IN_AT = Math.floor(Date.now() / 1000);
 const owner = await newOwner(services);

@@ -4,8 +4,6 @@ import { inCommits, INDEXED_VALUE_BYTES } from '../records/commits.js';
 import { mergeEntry } from './directoryEntry.js';
 import { createTally, noteDirectoryChange } from './directorySummary.js';
 
-export { createPeopleIndex } from './people.js';
-
 const ENTRIES_PER_READ = 250;
 
 const entryBytes = entry =>

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { activityAbout } from '@tackline/domain';
+import { activityAbout, HOUR_MS } from '@tackline/domain';
 import commands from '../../../backend/admin/accounts.js';
 import { registry } from '../../../backend/src/areas.js';
 import { findLogin } from '../../../backend/src/core/logins.js';
-import { LEASE_MS, runJob, startJob } from '../../../backend/src/jobs/runner.js';
+import { runJob, startJob } from '../../../backend/src/jobs/runner.js';
 import { personalFolder } from '../../../backend/src/studio/uploads.js';
 import {
     addCompany,
@@ -169,7 +169,7 @@ test('a job that is under way leaves nothing in a team that is erased', async t 
         return { done: true };
     });
     await runJob(services, owner.teamId, await startJob(owner, 'match'));
-    wait(LEASE_MS);
+    wait(HOUR_MS);
     await erasing;
     assert.deepEqual(await allRecords(owner, 'companies'), []);
 });
