@@ -5,15 +5,19 @@ export const element = (tag, ...children) => {
     return made;
 };
 
-/** A button that is off while its action runs, and says so when that fails. */
+const FAILURE_MS = 3000;
+
+/** A button that is off while its action runs, and says why for a moment when that fails. */
 export const button = (label, action) => {
     const made = element('button', label);
     made.addEventListener('click', async () => {
         made.disabled = true;
-        made.textContent = await Promise.resolve(action()).then(
-            () => label,
-            () => `${label} (failed)`,
-        );
+        try {
+            await action();
+        } catch (error) {
+            made.textContent = error.message;
+            setTimeout(() => (made.textContent = label), FAILURE_MS);
+        }
         made.disabled = false;
     });
     return made;
@@ -29,7 +33,7 @@ export const request = async (url, body) => {
         },
     );
     if (!response.ok) {
-        throw new Error(await response.text());
+        throw new Error(`Failed with status ${response.status}`);
     }
     return response.json();
 };

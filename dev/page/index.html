@@ -10,7 +10,11 @@
     <body>
         <aside>
             <h1>Tackline dev page</h1>
-            <section id="frame"><h2>Frame</h2></section>
+            <nav>
+                <a href="#logins">Logins</a> · <a href="#billing">Billing</a> ·
+                <a href="#mail">Sent mail</a> · <a href="/" target="_blank">The app alone</a>
+            </nav>
+            <section id="frame"><h2>Device</h2></section>
             <section id="logins"><h2>Logins</h2></section>
             <section id="billing"><h2>Billing</h2></section>
             <section id="mail"><h2>Sent mail</h2></section>

@@ -17,19 +17,37 @@ aside {
     background: light-dark(#fff, #1c1c1e);
 }
 main {
-    display: flex;
+    position: relative;
     flex: 1;
-    padding: 16px;
-    overflow: auto;
+    overflow: hidden;
 }
+
 iframe {
-    flex: none;
-    max-height: calc(100vh - 56px);
-    margin: auto;
+    position: absolute;
+    top: 50%;
+    left: 50%;
+    translate: -50% -50%;
     border: 10px solid #333;
     border-radius: 32px;
 }
+
+nav {
+    position: sticky;
+    top: -4px;
+    padding: 8px 0;
+    background: inherit;
+}
+
+section {
+    scroll-margin-top: 44px;
+}
+
+a {
+    color: light-dark(#0065d2, #4db6ff);
+}
+
 h1 {
+    margin-bottom: 0;
     font-size: 20px;
 }
 h2 {
@@ -46,6 +64,8 @@ p {
     margin: 2px 0;
 }
 code {
+    display: inline-block;
+    font-size: 12px;
     user-select: all;
 }
 pre {
@@ -67,4 +87,24 @@ button {
 }
 button:disabled {
     opacity: 0.5;
+}
+
+button[aria-pressed='true'] {
+    color: light-dark(#fff, #000);
+    background: light-dark(#6200ee, #bb86fc);
+}
+
+#logins button {
+    float: right;
+    margin: 0;
+}
+
+@media (width < 760px) {
+    body {
+        display: block;
+    }
+
+    main {
+        height: 100vh;
+    }
 }

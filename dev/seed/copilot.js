@@ -1,4 +1,4 @@
-import { conversationTitle, HOUR_MS, QUICK_ACTIONS } from '@tackline/domain';
+import { conversationTitle, documentFromReply, HOUR_MS, QUICK_ACTIONS } from '@tackline/domain';
 import { copilotReply } from '../../backend/src/copilot/reply.js';
 import { instantModel } from '../standins/model/index.js';
 import { addRecord } from './records.js';
@@ -27,6 +27,11 @@ export const addQuestion = async (person, { id: conversationId }, fields) => {
     return { conversationId, messageId };
 };
 
+const saveReply = async (person, document) => {
+    await addRecord(person, 'documents', { ...document, description: '', sourceIds: [] });
+    await person.call('indexDocument', { id: document.id });
+};
+
 const seedChat = async (person, { hoursAgo, asked, ...chat }) => {
     const questions = asked.map(each =>
         QUICK_ACTIONS[each]
@@ -42,13 +47,16 @@ const seedChat = async (person, { hoursAgo, asked, ...chat }) => {
             now: { value: () => createdAt },
         });
         const input = await addQuestion(person, conversation, { ...question, createdAt });
-        await copilotReply.run(then, input);
+        const reply = await copilotReply.run(then, input);
+        if (QUICK_ACTIONS[question.action]?.documentKind) {
+            await saveReply(person, { ...documentFromReply(reply, conversation), createdAt });
+        }
     }
 };
 
 const seedChats = async (person, { accounts, deals }) => {
     const companies = accounts.filter(each => each.person === person).map(each => each.company);
-    const [deal] = deals.filter(each => each.ownerId === person.uid && each.open);
+    const [deal, laterDeal] = deals.filter(each => each.ownerId === person.uid && each.open);
     const [research, meetings] = await Promise.all(
         ['Account research', 'Meetings'].map(name =>
             addRecord(person, 'folders', { userId: person.uid, name }),
@@ -66,6 +74,8 @@ const seedChats = async (person, { accounts, deals }) => {
         { hoursAgo: 3, asked: ['How is my pipeline?', 'Which deals need attention?'] },
         { hoursAgo: 5, ...about(companies[1]), asked: ['find_buyers'] },
         { hoursAgo: 7, ...about(companies[2]), asked: [`Brief me on ${companies[2].name}`] },
+        { hoursAgo: 27, ...about(companies[3]), asked: ['account_plan'] },
+        { hoursAgo: 52, type: 'opportunity', record: laterDeal, asked: ['poc'] },
     ];
     await Promise.all(chats.map(chat => seedChat(person, chat)));
 };

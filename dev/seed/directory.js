@@ -1,11 +1,15 @@
 import { DAY_MS, wordsOf } from '@tackline/domain';
 
 const STARTS =
-    'Alder Amber Birch Blue Bright Cedar Clear Copper Elm Ever Fair Fern Granite Green High Iron Juniper Kestrel Lark Maple North Oak Pine Quill Red Silver Stone Swift True West'.split(
+    'Alder Amber Ash Bay Birch Black Blue Bright Cedar Clear Copper Crow Dun East Elm Ever Fair Fern Fox Glen Granite Green Hart Hazel High Iron Ivy Juniper Kestrel Kings Lark Long Maple Marl Mill North Oak Otter Pine Quill Raven Red Rush Salt Silver Stone Swift Thorn True Vine West Wil Wind Yarrow'.split(
         ' ',
     );
 const ENDS =
     'bank bridge brook crest field ford gate haven line mark mont peak point port ridge stead vale view way wood'.split(
+        ' ',
+    );
+const FOUNDERS =
+    'Abbott Ames Ballard Becker Bellamy Calloway Conrad Corwin Dahl Delaney Dorsey Eckert Ellery Falk Farrow Garner Gerber Halden Harlow Holt Ingram Jessen Jolley Keane Kramer Lambert Linder Lowell Maddox Mercer Morrow Nolte Norris Oberg Orton Palmer Pruitt Ramsey Renner Roth Sauer Sloane Sutter Tate Thiel Ulmer Vance Voss Wexler Winther Yates Zeller'.split(
         ' ',
     );
 const FIRST_NAMES =
@@ -41,6 +45,9 @@ const TRADES = {
             'runs a regional trucking fleet',
             'operates cold chain warehouses',
             'forwards ocean and air freight',
+            'delivers parcels overnight from six depots',
+            'picks and packs for online shops',
+            'hauls containers from port to rail',
         ],
     ],
     Manufacturing: [
@@ -48,6 +55,7 @@ const TRADES = {
         [
             'machines precision parts for export',
             'builds packaging lines',
+            'casts pumps and valves for utilities',
             'supplies carmakers from three plants',
         ],
     ],
@@ -84,6 +92,7 @@ const TRADES = {
         [
             'packs fresh produce for export',
             'brews and bottles for grocers',
+            'bakes for two thousand stores a day',
             'delivers chilled meals by cold chain',
         ],
     ],
@@ -153,7 +162,18 @@ const inventCompany = (random, stem) => {
 
 /** Fictional companies with their people and signals. */
 export const inventDirectory = (random, count) => {
-    const stems = random.shuffle(STARTS.flatMap(start => ENDS.map(end => start + end)));
+    const pairsOf = (firsts, seconds, each, joint) =>
+        firsts.flatMap(first =>
+            random
+                .shuffle(seconds.filter(second => second !== first))
+                .slice(0, each)
+                .map(second => first + joint + second),
+        );
+    const stems = random.shuffle([
+        ...FOUNDERS,
+        ...pairsOf(FOUNDERS, FOUNDERS, 2, ' & '),
+        ...pairsOf(STARTS, ENDS, 7, ''),
+    ]);
     return Array.from({ length: count }, (unused, index) => {
         const round = Math.floor(index / stems.length);
         return inventCompany(random, stems[index % stems.length] + (round ? ` ${round + 1}` : ''));

@@ -112,11 +112,20 @@ const seedSeller = async (person, template, stories, { accounts, today }) => {
     }
 };
 
+/** Gives the activity about each sent mail that mail's earlier date. */
+const dateActivities = async person => {
+    const { docs } = await person.collection('activities').where('verb', '==', 'sent').get();
+    for (const activity of docs) {
+        const { sentAt } = await person.get('drafts', activity.get('targetId'));
+        await activity.ref.update({ createdAt: sentAt });
+    }
+};
+
 export const seedEngage = async world => {
     const { owner, seller } = world;
     await Promise.all([
         seedSeller(owner, CADENCES[0], STORIES, world),
         seedSeller(seller, CADENCES[1], STORIES.slice(0, 3), world),
     ]);
-    await owner.call('checkReplies');
+    await Promise.all([owner.call('checkReplies'), dateActivities(owner)]);
 };

@@ -1,15 +1,22 @@
 import { dayOf } from '@tackline/domain';
 import { SetupError } from '../stack/ports.js';
-import { seedAccounts } from './accounts.js';
+import { LOGINS, seedAccounts } from './accounts.js';
 import { seedCopilot } from './copilot.js';
 import { seedEngage } from './engage.js';
 import { seedPipeline } from './pipeline.js';
 import { createRandom } from './random.js';
 import { seedScout } from './scout.js';
 import { seedStudio } from './studio.js';
+import { seedTransfer } from './transfer.js';
 
-/** Each step takes what the earlier ones gave, and may add to it. */
-const STEPS = [seedAccounts, seedScout, seedPipeline, seedEngage, seedStudio, seedCopilot];
+/** The steps of a round run together. Each takes what earlier rounds gave, and may add to it. */
+const ROUNDS = [
+    [seedAccounts],
+    [seedScout],
+    [seedPipeline],
+    [seedEngage, seedStudio, seedTransfer],
+    [seedCopilot],
+];
 
 const marker = services => services.db.doc('devState/seed');
 
@@ -21,18 +28,24 @@ export const isSeeded = async services => {
     return Boolean(state);
 };
 
-export const seed = async services => {
-    await marker(services).set({ finished: false });
+/** Makes the sample teams and their records, with these logins. */
+export const seedWorld = async (services, logins) => {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     const world = {
         services,
+        logins,
         random: createRandom(2027),
         timeZone,
         today: dayOf(Date.now(), timeZone),
     };
-    for (const step of STEPS) {
-        Object.assign(world, await step(world));
+    for (const steps of ROUNDS) {
+        Object.assign(world, ...(await Promise.all(steps.map(step => step(world)))));
     }
-    await marker(services).set({ finished: true });
     return world;
+};
+
+export const seed = async services => {
+    await marker(services).set({ finished: false });
+    await seedWorld(services, LOGINS);
+    await marker(services).set({ finished: true });
 };

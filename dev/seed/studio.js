@@ -1,9 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS, documentsQuery, isJobActive } from '@tackline/domain';
-import { runJob } from '../../backend/src/jobs/runner.js';
+import { DAY_MS, documentsQuery } from '@tackline/domain';
 import { readSource } from '../../backend/src/studio/sources.js';
-import { composeAnswer } from '../standins/model/index.js';
+import { instantModel } from '../standins/model/index.js';
 import { docxOf, pdfOf, pngOf, uploadSource } from './files.js';
+import { finishJob } from './jobs.js';
 
 const CASE_STUDY = [
     'Norrvik Foods ships chilled goods to 1,400 stores',
@@ -50,25 +49,19 @@ const addSource = async (person, fileName, bytes) => {
     return id;
 };
 
-// The stand-in's answers, without its typing delay.
-const INSTANT_MODEL = {
-    complete: async messages => ({ text: composeAnswer(messages), model: 'Demo model' }),
-};
-
 const generate = async (person, choices) => {
     const { jobId } = await person.call('generateDocument', choices);
-    await runJob(Object.create(person, { model: { value: INSTANT_MODEL } }), person.teamId, jobId);
-    // The trigger may have claimed the job first.
-    while (isJobActive(await person.find('jobs', jobId))) {
-        await sleep(100);
-    }
+    await finishJob(Object.create(person, { model: { value: instantModel } }), jobId);
 };
 
 /** Dates the documents, and their activities, three days apart. */
 const spreadOverWeeks = async person => {
     const batch = person.db.batch();
     const newestFirst = await person.list(documentsQuery());
-    const { docs } = await person.collection('activities').where('targetType', '==', 'document').get();
+    const { docs } = await person
+        .collection('activities')
+        .where('targetType', '==', 'document')
+        .get();
     for (const activity of docs) {
         const id = activity.get('targetId');
         const age = (1 + 3 * newestFirst.findIndex(document => document.id === id)) * DAY_MS;

@@ -1,20 +1,25 @@
-import { runJob } from '../../backend/src/jobs/runner.js';
 import { uploadFile } from './files.js';
+import { finishJob } from './jobs.js';
 
-const FILE_NAME = 'Expo badge scans.csv';
-const BADGE_SCANS = `First Name,Last Name,Job Title,Company,Email
-Noor,Haddad,Head of Operations,Saltmarsh Freight,noor@saltmarsh.example
-Emil,Strand,Fleet Manager,Saltmarsh Freight,emil at saltmarsh
-Wren,Okafor,Procurement Lead,Tern Cold Storage,wren@terncold.example
-,,Student,,
+const OLD_ACCOUNTS = `Account Name,Website,Industry,Employees,Billing Country
+Tidewater Haulage,tidewaterhaulage.example,Logistics,2400,United States
+Kessler Kühltransport,kessler-kuehl.example,Logistics,85,Germany
+Brackwater Dairy,brackwater.example,Food & Beverage,Jan-50,Ireland
 `;
 
-/** One finished import, with a kept and a refused problem in its report. */
-export const seedTransfer = async ({ owner }) => {
-    const { id } = await owner.call('startImport', {
-        key: await uploadFile(owner, FILE_NAME, BADGE_SCANS),
-        fileName: FILE_NAME,
-        choices: { kind: 'contacts' },
-    });
-    await runJob(owner, owner.teamId, id);
+const EXPO_LEADS = `First Name,Last Name,Job Title,Company,Email
+Rosa,Delgado,Director of Logistics,Pelican Parcel,rosa.delgado@pelicanparcel.example
+Wim,de Groot,VP Operations,Maasland Produce,wim@maasland.example
+Tess,Whitlock,Transport Planner,Pelican Parcel,tess at pelicanparcel
+`;
+
+const importFile = async (person, kind, fileName, text) => {
+    const key = await uploadFile(person, fileName, text);
+    const { id } = await person.call('startImport', { key, fileName, choices: { kind } });
+    await finishJob(person, id);
+};
+
+export const seedTransfer = async ({ owner, seller }) => {
+    await importFile(owner, 'companies', 'Accounts from the old CRM.csv', OLD_ACCOUNTS);
+    await importFile(seller, 'contacts', 'Freight Expo leads.csv', EXPO_LEADS);
 };

@@ -28,7 +28,7 @@ export const ConfirmAddressSheet = ({ why, onClose, onConfirmed = onClose }) => 
                 minutes.
             </AppText>
             <CodeCells form={form} onComplete={form.submitWith(confirm)} />
-            <SubmitButton form={form} title="Confirm address" onSubmit={confirm} />
+            <SubmitButton form={form} title="Confirm address" needsConnection onSubmit={confirm} />
             <ResendButton onResend={resendConfirmation} />
         </Sheet>
     );

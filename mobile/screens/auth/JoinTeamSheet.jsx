@@ -1,5 +1,5 @@
 import { joinTeamSchema } from '@tackline/domain';
-import { AppText, Notice, Sheet, SubmitButton } from '../../components';
+import { AppText, FormSheet, Notice } from '../../components';
 import { useTeamActions } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
@@ -12,7 +12,14 @@ const JoinTeamSheet = ({ onClose }) => {
     const join = ({ inviteCode }) => joinTeam(inviteCode).then(onClose);
 
     return (
-        <Sheet title="Join a team" tall onClose={onClose}>
+        <FormSheet
+            title="Join a team"
+            form={form}
+            submitTitle="Join"
+            needsConnection
+            onSubmit={join}
+            onClose={onClose}
+        >
             <AppText tone="secondary">
                 Enter the code from the invite that was mailed to {user.email}.
             </AppText>
@@ -27,8 +34,7 @@ const JoinTeamSheet = ({ onClose }) => {
                 enterKeyHint="go"
                 onSubmitEditing={form.submitWith(join)}
             />
-            <SubmitButton form={form} title="Join" onSubmit={join} />
-        </Sheet>
+        </FormSheet>
     );
 };
 

@@ -28,6 +28,7 @@ const MailedCodeFlow = ({ title, hint, children }) => {
         <WelcomePage
             key="code"
             title="Check your mail"
+            onBack={changeAddress}
             hint={`We sent a code to ${sentTo}. It lasts ${SIGN_IN_CODE_MINUTES} minutes.`}
         >
             {children(sentTo)}
@@ -40,7 +41,7 @@ const MailedCodeFlow = ({ title, hint, children }) => {
             />
         </WelcomePage>
     ) : (
-        <WelcomePage key="address" title={title} hint={hint}>
+        <WelcomePage key="address" title={title} hint={hint} onBack={navigation.goBack}>
             <LoginEmailField
                 form={form}
                 enterKeyHint="send"

@@ -18,12 +18,12 @@ export const useNewAccountForm = (schemaFor, values) => {
     return { form, way, onWay: setWay };
 };
 
-const NewAccountFields = ({ form, way, onWay }) => (
+const NewAccountFields = ({ form, way, onWay, next }) => (
     <>
         <Segments options={WAYS} value={way} onChange={onWay} />
-        <FullNameField form={form} />
+        <FullNameField form={form} next={way === 'joining' ? 'inviteCode' : 'companyName'} />
         {way === 'joining' ? (
-            <InviteCodeField form={form} />
+            <InviteCodeField form={form} next={next} />
         ) : (
             <FormField
                 form={form}
@@ -31,6 +31,7 @@ const NewAccountFields = ({ form, way, onWay }) => (
                 label="Company name"
                 icon="business"
                 kind="name"
+                next={next}
             />
         )}
     </>

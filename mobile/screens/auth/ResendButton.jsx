@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
-import { ActionButton } from '../../components';
+import { StyleSheet } from 'react-native';
+import { ActionButton, AppText, Row } from '../../components';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useTask } from '../../src/hooks/useTask';
+import { TOUCH_SIZE } from '../../src/theme';
 
 const WAIT_MS = 30_000;
 
@@ -26,16 +28,23 @@ const ResendButton = ({ justSent, onResend }) => {
         return () => clearInterval(timer);
     }, [waiting]);
 
-    return (
+    return waiting ? (
+        <Row style={styles.countdown}>
+            <AppText tone="muted" center grow>
+                You can ask for a new code in {seconds} s
+            </AppText>
+        </Row>
+    ) : (
         <ActionButton
             look="quiet"
             compact
-            title={waiting ? `Send a new code in ${seconds} s` : 'Send a new code'}
-            disabled={waiting}
+            title="Send a new code"
             busy={sending}
             onPress={resend}
         />
     );
 };
+
+const styles = StyleSheet.create({ countdown: { minHeight: TOUCH_SIZE } });
 
 export default ResendButton;

@@ -15,11 +15,7 @@ const SignInScreen = ({ navigation }) => {
 
     return (
         <WelcomePage title="Sign in to Tackline" hint="Use the same account as on the web.">
-            <LoginEmailField
-                form={form}
-                enterKeyHint="next"
-                onSubmitEditing={() => form.setFocus('password')}
-            />
+            <LoginEmailField form={form} next="password" />
             <FormField
                 form={form}
                 name="password"
@@ -44,12 +40,7 @@ const SignInScreen = ({ navigation }) => {
                 title="Use a one-time code"
                 onPress={goTo('CodeSignIn')}
             />
-            <ActionButton
-                look="quiet"
-                compact
-                title="Create an account"
-                onPress={() => navigation.navigate('SignUp')}
-            />
+            <ActionButton look="quiet" compact title="Create an account" onPress={goTo('SignUp')} />
         </WelcomePage>
     );
 };

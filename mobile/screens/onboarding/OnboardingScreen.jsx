@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { icpSchema, personaSchema, solutionSchema, teamProfileSchema } from '@tackline/domain';
+import { icpSchema, teamProfileSchema } from '@tackline/domain';
 import {
     ActionButton,
     AppText,
-    IconButton,
     LoadState,
     Page,
     ScrollBody,
@@ -12,13 +11,13 @@ import {
 } from '../../components';
 import { useSignOut } from '../../src/api/account';
 import { useTeam, useTeamActions } from '../../src/api/team';
+import { useFeedback } from '../../src/context/FeedbackContext';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useTask } from '../../src/hooks/useTask';
 import TeamProfileFields from '../settings/TeamProfileFields';
 import IcpFields, { BLANK_ICP } from '../target/IcpFields';
-import PersonaFields, { BLANK_PERSONA } from '../target/PersonaFields';
-import SolutionFields, { BLANK_SOLUTION } from '../target/SolutionFields';
+import IcpReach from '../target/IcpReach';
 import OptionalList from './OptionalList';
 
 const TITLE = 'Set up Tackline';
@@ -27,29 +26,23 @@ const STEPS = [
     { title: 'Your company', hint: 'Outreach and the copilot’s answers start from this.' },
     {
         title: 'Your ideal customer',
-        hint: 'Scout lists the companies that score 50 points or more.',
+        hint: 'This is your first ideal customer profile (ICP). Scout scores companies against it.',
     },
     { title: 'What you sell, and to whom', hint: 'Optional. You can add these later in Target.' },
 ];
 
-const SOLUTIONS = {
-    title: 'Solutions',
-    noun: 'solution',
-    icon: 'cube',
-    schema: solutionSchema,
-    blank: BLANK_SOLUTION,
-    Fields: SolutionFields,
-};
-const PERSONAS = {
-    title: 'Personas',
-    noun: 'persona',
-    icon: 'id-card',
-    schema: personaSchema,
-    blank: BLANK_PERSONA,
-    Fields: PersonaFields,
+const SIGN_OUT_QUESTION = {
+    title: 'Sign out?',
+    message: 'Your answers are saved only when you finish. You’ll start here next time.',
+    action: 'Sign out',
+    danger: true,
 };
 
-const Steps = ({ team }) => {
+const OPTIONAL_LISTS = ['solutions', 'personas'];
+
+const signOutAction = onPress => ({ icon: 'log-out', label: 'Sign out', onPress });
+
+const Steps = ({ team, signOut }) => {
     const { name, website, industry, description } = team;
     const profileForm = useSchemaForm(teamProfileSchema, { name, website, industry, description });
     const icpForm = useSchemaForm(icpSchema, BLANK_ICP);
@@ -57,7 +50,8 @@ const Steps = ({ team }) => {
     const [answers, setAnswers] = useState({ solutions: [], personas: [] });
     const { finishOnboarding } = useTeamActions();
     const [finish, finishing] = useTask(() => finishOnboarding(team, answers));
-    const signOut = useSignOut();
+    const { confirm } = useFeedback();
+    const leave = async () => (await confirm(SIGN_OUT_QUESTION)) && signOut();
 
     const keep = part => value => setAnswers({ ...answers, [part]: value });
     const advance = value => {
@@ -70,18 +64,20 @@ const Steps = ({ team }) => {
     return (
         <Page
             title={TITLE}
-            leading={
-                step > 0 ? <IconButton icon="chevron-back" label="Back" onPress={goBack} /> : null
-            }
-            actions={[{ icon: 'log-out', label: 'Sign out', onPress: signOut }]}
+            leading={step > 0 ? undefined : null}
+            onBack={goBack}
+            actions={[signOutAction(leave)]}
             footer={
                 step < 2 ? (
-                    <SubmitButton
-                        key={step}
-                        form={step === 0 ? profileForm : icpForm}
-                        title="Continue"
-                        onSubmit={advance}
-                    />
+                    <>
+                        {step === 1 && <IcpReach form={icpForm} />}
+                        <SubmitButton
+                            key={step}
+                            form={step === 0 ? profileForm : icpForm}
+                            title="Continue"
+                            onSubmit={advance}
+                        />
+                    </>
                 ) : (
                     <ActionButton
                         title="Finish"
@@ -100,20 +96,15 @@ const Steps = ({ team }) => {
                 <AppText tone="secondary">{STEPS[step].hint}</AppText>
                 {step === 0 && <TeamProfileFields form={profileForm} />}
                 {step === 1 && <IcpFields form={icpForm} />}
-                {step === 2 && (
-                    <>
+                {step === 2 &&
+                    OPTIONAL_LISTS.map(collection => (
                         <OptionalList
-                            kind={SOLUTIONS}
-                            items={answers.solutions}
-                            onChange={keep('solutions')}
+                            key={collection}
+                            collection={collection}
+                            items={answers[collection]}
+                            onChange={keep(collection)}
                         />
-                        <OptionalList
-                            kind={PERSONAS}
-                            items={answers.personas}
-                            onChange={keep('personas')}
-                        />
-                    </>
-                )}
+                    ))}
             </ScrollBody>
         </Page>
     );
@@ -121,10 +112,11 @@ const Steps = ({ team }) => {
 
 const OnboardingScreen = () => {
     const { record: team, status, refresh } = useTeam();
+    const signOut = useSignOut();
     return team ? (
-        <Steps team={team} />
+        <Steps team={team} signOut={signOut} />
     ) : (
-        <Page title={TITLE} leading={null}>
+        <Page title={TITLE} leading={null} actions={[signOutAction(signOut)]}>
             <LoadState status={status} onRetry={refresh} />
         </Page>
     );

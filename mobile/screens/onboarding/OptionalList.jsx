@@ -1,50 +1,68 @@
 import { useState } from 'react';
-import { ActionButton, IconButton, ListCard, Section, Sheet, SubmitButton } from '../../components';
+import { ActionButton, AppText, FormSheet, IconButton, Section } from '../../components';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { nameOfTarget, TARGET_KINDS } from '../target/targetKinds';
+import TargetRow from '../target/TargetRow';
 
-const ItemSheet = ({ kind, onAdd, onClose }) => {
-    const form = useSchemaForm(kind.schema, kind.blank);
+const ItemSheet = ({ collection, item, onSave, onClose }) => {
+    const { noun, schema, blank, Fields } = TARGET_KINDS[collection];
+    const form = useSchemaForm(schema, item ?? blank);
     return (
-        <Sheet title={`New ${kind.noun}`} tall onClose={onClose}>
-            <kind.Fields form={form} />
-            <SubmitButton form={form} title="Add" onSubmit={onAdd} />
-        </Sheet>
+        <FormSheet
+            title={`${item ? 'Edit' : 'New'} ${noun}`}
+            form={form}
+            submitTitle={item ? 'Save' : 'Add'}
+            onSubmit={onSave}
+            onClose={onClose}
+        >
+            <Fields form={form} />
+        </FormSheet>
     );
 };
 
 /** The solutions or personas gathered during onboarding, before any is saved. */
-const OptionalList = ({ kind, items, onChange }) => {
-    const [adding, setAdding] = useState(false);
-    const add = item => {
-        setAdding(false);
-        onChange([...items, item]);
+const OptionalList = ({ collection, items, onChange }) => {
+    const { plural, noun, purpose } = TARGET_KINDS[collection];
+    const [editing, setEditing] = useState(null);
+    const close = () => setEditing(null);
+    const save = values => {
+        close();
+        onChange([...items.slice(0, editing), values, ...items.slice(editing + 1)]);
     };
 
     return (
-        <Section title={kind.title}>
+        <Section title={plural}>
+            {items.length === 0 && <AppText kind="small">{purpose}</AppText>}
             {items.map((item, index) => (
-                <ListCard
+                <TargetRow
                     key={index}
-                    icon={kind.icon}
-                    title={item.name ?? item.title}
-                    subtitle={item.summary ?? item.department}
+                    collection={collection}
+                    record={item}
                     accessory={
                         <IconButton
                             icon="close"
                             tone="muted"
-                            label={`Remove ${item.name ?? item.title}`}
+                            label={`Remove ${nameOfTarget(item)}`}
                             onPress={() => onChange(items.filter(other => other !== item))}
                         />
                     }
+                    onPress={() => setEditing(index)}
                 />
             ))}
             <ActionButton
                 look="dashed"
                 icon="add"
-                title={`Add a ${kind.noun}`}
-                onPress={() => setAdding(true)}
+                title={`Add a ${noun}`}
+                onPress={() => setEditing(items.length)}
             />
-            {adding && <ItemSheet kind={kind} onAdd={add} onClose={() => setAdding(false)} />}
+            {editing !== null && (
+                <ItemSheet
+                    collection={collection}
+                    item={items[editing]}
+                    onSave={save}
+                    onClose={close}
+                />
+            )}
         </Section>
     );
 };

@@ -5,24 +5,15 @@ import { useSession } from '../../src/context/SessionContext';
 
 const TITLE = 'Company';
 
-const Fact = props => <FactRow blank="Not set" {...props} />;
-
 const CompanyFacts = ({ team, navigation }) => {
     const mayEdit = useSession().user.role === 'owner';
     const nameOf = useMemberNames();
     const opener = route => (mayEdit ? () => navigation.navigate(route) : undefined);
+    const edit = opener('CompanySettingsForm');
+    const fact = { blank: 'Not set', onPress: edit };
 
     return (
-        <Page
-            title={TITLE}
-            actions={[
-                mayEdit && {
-                    icon: 'create',
-                    label: 'Edit',
-                    onPress: opener('CompanySettingsForm'),
-                },
-            ]}
-        >
+        <Page title={TITLE} actions={[mayEdit && { icon: 'create', label: 'Edit', onPress: edit }]}>
             <ScrollBody>
                 {!mayEdit && (
                     <Notice
@@ -32,28 +23,41 @@ const CompanyFacts = ({ team, navigation }) => {
                 )}
                 <Section title="Company profile" small>
                     <Card>
-                        <Fact icon="business" label="Company name" value={team.name} />
-                        <Fact icon="globe" label="Website" value={team.website} />
-                        <Fact icon="layers" label="Industry" value={team.industry} />
-                        <Fact icon="reader" label="Description" value={team.description} />
+                        <FactRow {...fact} icon="business" label="Company name" value={team.name} />
+                        <FactRow {...fact} icon="globe" label="Website" value={team.website} />
+                        <FactRow {...fact} icon="layers" label="Industry" value={team.industry} />
+                        <FactRow
+                            {...fact}
+                            icon="reader"
+                            label="Description"
+                            value={team.description}
+                        />
                     </Card>
                 </Section>
                 <Section title="Outreach and deals" small>
                     <Card>
-                        <Fact
+                        <FactRow
+                            {...fact}
                             icon="megaphone"
                             tone="purple"
                             label="Brand voice"
                             value={mayEdit ? clipText(team.brandVoice, 240) : team.brandVoice}
                             onPress={opener('BrandVoice')}
                         />
-                        <Fact
+                        <FactRow
+                            {...fact}
                             icon="location"
                             tone="purple"
                             label="Postal address"
                             value={team.postalAddress}
                         />
-                        <Fact icon="cash" tone="success" label="Currency" value={team.currency} />
+                        <FactRow
+                            {...fact}
+                            icon="cash"
+                            tone="success"
+                            label="Currency"
+                            value={team.currency}
+                        />
                     </Card>
                 </Section>
             </ScrollBody>

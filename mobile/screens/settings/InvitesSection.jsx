@@ -4,12 +4,11 @@ import {
     ActionButton,
     AppText,
     FormField,
+    FormSheet,
     IconButton,
     ListCard,
     ListSection,
     OptionsSheet,
-    Sheet,
-    SubmitButton,
 } from '../../components';
 import { useInvites, useTeamActions } from '../../src/api/team';
 import { useFeedback } from '../../src/context/FeedbackContext';
@@ -32,7 +31,14 @@ const InviteSheet = ({ onClose }) => {
     const send = values => sendInvite(values).then(onClose);
 
     return (
-        <Sheet title="Invite a seller" tall onClose={onClose}>
+        <FormSheet
+            title="Invite a seller"
+            form={form}
+            submitTitle="Send invite"
+            needsConnection
+            onSubmit={send}
+            onClose={onClose}
+        >
             <AppText tone="secondary">
                 They get a code by mail that works once, for {INVITE_DAYS} days. They join on your
                 team’s plan and see all of its records.
@@ -46,8 +52,7 @@ const InviteSheet = ({ onClose }) => {
                 enterKeyHint="send"
                 onSubmitEditing={form.submitWith(send)}
             />
-            <SubmitButton form={form} title="Send invite" needsConnection onSubmit={send} />
-        </Sheet>
+        </FormSheet>
     );
 };
 
@@ -129,6 +134,7 @@ const InvitesSection = () => (
         title="Invited"
         small
         list={useInvites()}
+        icon="mail-unread"
         empty="No open invites."
         renderRow={invite => <InviteRow invite={invite} />}
     />

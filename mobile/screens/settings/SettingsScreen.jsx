@@ -2,11 +2,11 @@ import { countOf, dayOf, formatDay, TEAM_ROLE_LABELS } from '@tackline/domain';
 import {
     AppText,
     Card,
+    DetailBody,
     DetailHero,
     OptionRow,
     Page,
     Pill,
-    ScrollBody,
     Section,
     Segments,
 } from '../../components';
@@ -51,28 +51,34 @@ const SettingsScreen = ({ navigation }) => {
     const link = route => ({ opens: true, onPress: () => navigation.navigate(route) });
     const setTheme = theme => attempt(() => editProfile(user, { theme }));
 
+    const personal = (
+        <>
+            {' '}
+            <ConfirmAddressNotice />
+            <Group title="You">
+                <OptionRow
+                    icon="person"
+                    label="Profile"
+                    hint="Name, time zone and signature"
+                    {...link('Profile')}
+                />
+                <OptionRow
+                    icon="mail"
+                    tone="purple"
+                    label="Mailbox"
+                    hint="Send from your own address"
+                    {...link('Mailbox')}
+                />
+            </Group>
+            <Section title="Theme" small>
+                <Segments options={THEME_LABELS} value={user.theme} onChange={setTheme} />
+            </Section>
+        </>
+    );
+
     return (
         <Page title="Settings">
-            <ScrollBody hero={<Hero user={user} />}>
-                <ConfirmAddressNotice />
-                <Group title="You">
-                    <OptionRow
-                        icon="person"
-                        label="Profile"
-                        hint="Name, time zone and signature"
-                        {...link('Profile')}
-                    />
-                    <OptionRow
-                        icon="mail"
-                        tone="purple"
-                        label="Mailbox"
-                        hint="Send from your own address"
-                        {...link('Mailbox')}
-                    />
-                </Group>
-                <Section title="Theme" small>
-                    <Segments options={THEME_LABELS} value={user.theme} onChange={setTheme} />
-                </Section>
+            <DetailBody hero={<Hero user={user} />} summary={personal}>
                 <Group title="Your team">
                     <OptionRow
                         icon="business"
@@ -113,7 +119,7 @@ const SettingsScreen = ({ navigation }) => {
                 <AppText kind="small" tone="muted" center>
                     Billing is handled in your web account at {config.webDomain}.
                 </AppText>
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

@@ -2,7 +2,14 @@ import { FormField } from '../../components';
 
 const TeamProfileFields = ({ form }) => (
     <>
-        <FormField form={form} name="name" label="Company name" icon="business" kind="name" />
+        <FormField
+            form={form}
+            name="name"
+            label="Company name"
+            icon="business"
+            kind="name"
+            next="website"
+        />
         <FormField
             form={form}
             name="website"
@@ -10,8 +17,17 @@ const TeamProfileFields = ({ form }) => (
             icon="globe"
             kind="url"
             placeholder="acme.com"
+            next="industry"
         />
-        <FormField form={form} name="industry" label="Industry" icon="layers" kind="name" />
+        <FormField
+            form={form}
+            name="industry"
+            label="Industry"
+            icon="layers"
+            kind="name"
+            placeholder="Software"
+            next="description"
+        />
         <FormField
             form={form}
             name="description"

@@ -7,7 +7,7 @@ import {
     timeZonePlace,
     timeZonePlaces,
 } from '@tackline/domain';
-import { AppText, OptionsSheet, PickerField, SearchBox } from '../../components';
+import { PickerField, SearchableSheet } from '../../components';
 import { deviceTimeZone } from '../../src/utils/deviceTimeZone';
 
 const MOST_SHOWN = 30;
@@ -25,39 +25,26 @@ const COMMON = [
 ];
 
 const placesFor = (text, chosen) =>
-    text.trim()
+    text
         ? timeZonePlaces()
               .filter(({ zone, country }) => matchesQuery(`${zone} ${country}`, text))
               .slice(0, MOST_SHOWN)
         : [...new Set([chosen, deviceTimeZone(), ...COMMON])].map(timeZonePlace);
 
-const ZoneSheet = ({ value, onChange, onClose }) => {
-    const [text, setText] = useState('');
-    const options = placesFor(text, value)
-        .filter(({ zone }) => isTimeZone(zone))
-        .map(({ zone, city, country }) => ({
-            key: zone,
-            label: city,
-            hint: joinFacts(country, timeOf(Date.now(), zone)),
-            selected: zone === value,
-            onPress: () => onChange(zone),
-        }));
-
-    return (
-        <OptionsSheet title="Time zone" tall options={options} onClose={onClose}>
-            <SearchBox label="Search cities and countries" value={text} onChange={setText} />
-            {options.length === 0 && (
-                <AppText tone="muted">
-                    No time zone by that name. Try your country, or its largest city.
-                </AppText>
-            )}
-        </OptionsSheet>
-    );
-};
-
 const TimeZoneField = ({ value, onChange, ...field }) => {
     const [open, setOpen] = useState(false);
     const { city, country } = timeZonePlace(value);
+    const optionsFor = text =>
+        placesFor(text, value)
+            .filter(({ zone }) => isTimeZone(zone))
+            .map(place => ({
+                key: place.zone,
+                label: place.city,
+                hint: joinFacts(place.country, timeOf(Date.now(), place.zone)),
+                selected: place.zone === value,
+                onPress: () => onChange(place.zone),
+            }));
+
     return (
         <>
             <PickerField
@@ -66,7 +53,15 @@ const TimeZoneField = ({ value, onChange, ...field }) => {
                 onPress={() => setOpen(true)}
                 {...field}
             />
-            {open && <ZoneSheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+            {open && (
+                <SearchableSheet
+                    title="Time zone"
+                    searchLabel="Search cities and countries"
+                    optionsFor={optionsFor}
+                    noMatch="No time zone by that name. Try your country, or its largest city."
+                    onClose={() => setOpen(false)}
+                />
+            )}
         </>
     );
 };

@@ -1,6 +1,17 @@
 import { useState } from 'react';
 import { brandVoiceSchema } from '@tackline/domain';
-import { ActionButton, AppText, Card, EmptyState, FormField, FormPage, Notice, Page, RecordGate, ScrollBody } from '../../components';
+import {
+    ActionButton,
+    AppText,
+    Card,
+    EmptyState,
+    FormField,
+    FormPage,
+    Notice,
+    Page,
+    RecordGate,
+    ScrollBody,
+} from '../../components';
 import { useDocumentActions } from '../../src/api/documents';
 import { useTeam, useTeamActions } from '../../src/api/team';
 import { useFeedback } from '../../src/context/FeedbackContext';
@@ -53,7 +64,11 @@ const BrandVoiceForm = ({ navigation, team }) => {
                 onPress={() => setChoosing(true)}
             />
             {drafted && (
-                <Notice icon="sparkles" text={`Drafted by ${drafted.model}. Edit it, then save.`} action={{ title: 'Undo', onPress: undo }} />
+                <Notice
+                    icon="sparkles"
+                    text={`Drafted by ${drafted.model}. Edit it, then save.`}
+                    action={{ title: 'Undo', onPress: undo }}
+                />
             )}
             <FormField
                 form={form}
@@ -64,7 +79,12 @@ const BrandVoiceForm = ({ navigation, team }) => {
                 rows={10}
             />
             {choosing && (
-                <SourcesSheet title="Brand documents" initialIds={sourceIds} onChoose={draft} onClose={() => setChoosing(false)} />
+                <SourcesSheet
+                    title="Brand documents"
+                    initialIds={sourceIds}
+                    onChoose={draft}
+                    onClose={() => setChoosing(false)}
+                />
             )}
         </FormPage>
     );
@@ -81,7 +101,13 @@ const BrandVoiceView = ({ team }) => (
                 <Notice icon="lock-closed" text="Only the team’s owner can change it." />
             </ScrollBody>
         ) : (
-            <EmptyState icon="megaphone" title="No brand voice yet" hint="Ask your team’s owner to write one. Until then, the tone is neutral." />
+            <ScrollBody>
+                <EmptyState
+                    icon="megaphone"
+                    title="No brand voice yet"
+                    hint="Ask your team’s owner to write one. Until then, the tone is neutral."
+                />
+            </ScrollBody>
         )}
     </Page>
 );

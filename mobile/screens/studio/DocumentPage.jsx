@@ -1,7 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { dayOf, formatDay } from '@tackline/domain';
-import { AppText, Card, DeleteButton, FactRow, IconTile, Page, Pill, Row, ScrollBody, Section, WaitingPill } from '../../components';
+import {
+    AppText,
+    Card,
+    DeleteButton,
+    FactRow,
+    IconTile,
+    Page,
+    Pill,
+    Row,
+    ScrollBody,
+    Section,
+    WaitingPill,
+} from '../../components';
 import { useSession } from '../../src/context/SessionContext';
 import { useShareLink } from '../../src/hooks/useShareLink';
 import OwnerRow from '../settings/OwnerRow';
@@ -27,7 +39,9 @@ const DocumentPage = ({ document, footer, scrollRef, children }) => {
                         </AppText>
                         <Row wrap gap={6}>
                             <Pill text={describeDocument(document)} tone={tile.tone} />
-                            {Boolean(document.model) && <Pill icon="sparkles" tone="purple" text={document.model} />}
+                            {Boolean(document.model) && (
+                                <Pill icon="sparkles" tone="purple" text={document.model} />
+                            )}
                             {document.waiting && <WaitingPill />}
                         </Row>
                     </View>
@@ -37,19 +51,33 @@ const DocumentPage = ({ document, footer, scrollRef, children }) => {
                 {document.sourceIds.length > 0 && (
                     <Section title="Sources">
                         {document.sourceIds.map(id => (
-                            <SourceCard key={id} id={id} onOpen={() => navigation.push('Document', { id })} />
+                            <SourceCard
+                                key={id}
+                                id={id}
+                                onOpen={() => navigation.push('Document', { id })}
+                            />
                         ))}
                     </Section>
                 )}
-                <Card>
-                    <OwnerRow collection="documents" record={document} />
-                    <FactRow icon="calendar" label="Added" value={formatDay(dayOf(document.createdAt, timeZone))} />
-                </Card>
+                <Section title="Details">
+                    <Card>
+                        <OwnerRow collection="documents" record={document} />
+                        <FactRow
+                            icon="calendar"
+                            label="Added"
+                            value={formatDay(dayOf(document.createdAt, timeZone))}
+                        />
+                    </Card>
+                </Section>
                 <DeleteButton
                     collection="documents"
                     record={document}
                     noun="document"
-                    message={document.fileKey ? 'Its file is removed too. What was generated from it stays.' : undefined}
+                    message={
+                        document.fileKey
+                            ? 'Its file is removed too. What was generated from it stays.'
+                            : undefined
+                    }
                 />
             </ScrollBody>
         </Page>

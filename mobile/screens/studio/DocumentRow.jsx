@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayOf, formatNearDay, isImageSource, joinFacts, SOURCE_TEXT_PROBLEMS, sourceObstacle } from '@tackline/domain';
+import { isImageSource, joinFacts, SOURCE_TEXT_PROBLEMS, sourceObstacle } from '@tackline/domain';
 import { ListCard, Pill, WaitingPill } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
+import { formatDayOf } from '../../src/utils/moments';
 import { describeDocument, tileOf } from './documentLooks';
 
 const pillOf = document => {
@@ -16,14 +17,13 @@ const pillOf = document => {
 
 const DocumentRow = ({ document, ownerName }) => {
     const navigation = useNavigation();
-    const { timeZone, today } = useSession();
     const pill = pillOf(document);
-    const day = formatNearDay(dayOf(document.createdAt, timeZone), today);
+    const day = formatDayOf(document.createdAt, useSession());
     return (
         <ListCard
             {...tileOf(document)}
             title={document.title}
-            subtitle={joinFacts(describeDocument(document), ownerName, day)}
+            subtitle={joinFacts(describeDocument(document), day, ownerName)}
             pills={
                 (pill || document.waiting) && (
                     <>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { DOCUMENT_KIND_LABELS, GENERATED_FORMATS } from '@tackline/domain';
-import { AppText, Card, Glyph, IconTile, Row } from '../../components';
-import FieldFrame from '../../components/FieldFrame';
+import { AppText, Card, FieldFrame, Glyph, IconTile, Row } from '../../components';
 import { useStyles } from '../../src/theme';
 import { tileOf } from './documentLooks';
 
@@ -28,7 +27,9 @@ const FormatField = ({ value, onChange, ...frame }) => {
                     >
                         <Row style={styles.top}>
                             <IconTile {...tileOf({ kind })} size={36} />
-                            {kind === value && <Glyph name="checkmark-circle" size={22} tone="blue" />}
+                            {kind === value && (
+                                <Glyph name="checkmark-circle" size={22} tone="blue" />
+                            )}
                         </Row>
                         <AppText kind="row">{DOCUMENT_KIND_LABELS[kind]}</AppText>
                         <AppText kind="small">{HINTS[kind]}</AppText>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { ActionButton } from '../../components';
-import FieldFrame from '../../components/FieldFrame';
+import { ActionButton, FieldFrame } from '../../components';
 import SourceCard from './SourceCard';
 import SourcesSheet from './SourcesSheet';
 
@@ -9,11 +8,26 @@ const SourcesField = ({ value: ids, onChange, ...frame }) => {
     return (
         <FieldFrame {...frame}>
             {ids.map(id => (
-                <SourceCard key={id} id={id} onRemove={() => onChange(ids.filter(other => other !== id))} />
+                <SourceCard
+                    key={id}
+                    id={id}
+                    onRemove={() => onChange(ids.filter(other => other !== id))}
+                />
             ))}
-            <ActionButton look="dashed" compact icon="add" title="Choose sources" onPress={() => setChoosing(true)} />
+            <ActionButton
+                look="dashed"
+                compact
+                icon="add"
+                title="Choose sources"
+                onPress={() => setChoosing(true)}
+            />
             {choosing && (
-                <SourcesSheet title="Sources" initialIds={ids} onChoose={onChange} onClose={() => setChoosing(false)} />
+                <SourcesSheet
+                    title="Sources"
+                    initialIds={ids}
+                    onChoose={onChange}
+                    onClose={() => setChoosing(false)}
+                />
             )}
         </FieldFrame>
     );

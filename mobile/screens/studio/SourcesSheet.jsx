@@ -1,20 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { countOf, MAX_GENERATION_SOURCES, sourceObstacle } from '@tackline/domain';
 import {
     ActionButton,
     Card,
+    ChoiceChips,
     EmptyState,
     LoadState,
     Notice,
     OptionRow,
     SearchBox,
+    SearchNotice,
     Sheet,
 } from '../../components';
-import SearchNotice from '../../components/SearchNotice';
 import { useDocuments } from '../../src/api/documents';
 import { useSearch } from '../../src/api/search';
-import { describeDocument, tileOf } from './documentLooks';
-import KindChips from './KindChips';
+import { describeDocument, KIND_FILTERS, tileOf } from './documentLooks';
 
 const NONE_YET = {
     icon: 'document-attach',
@@ -23,7 +24,7 @@ const NONE_YET = {
 };
 const NO_MATCH = { icon: 'search', title: 'No documents match', hint: 'Try fewer or other words.' };
 
-const SourceChoices = ({ initialIds, onChoose }) => {
+const SourceChoices = ({ initialIds, onChoose, onUpload }) => {
     const [kind, setKind] = useState('source');
     const [text, setText] = useState('');
     const [ids, setIds] = useState(initialIds);
@@ -53,9 +54,10 @@ const SourceChoices = ({ initialIds, onChoose }) => {
         );
     };
 
+    const upload = { title: 'Upload in Studio', look: 'soft', onPress: onUpload };
     const nothing =
         status === 'ready' ? (
-            <EmptyState {...(searching ? NO_MATCH : NONE_YET)} />
+            <EmptyState {...(searching ? NO_MATCH : { ...NONE_YET, action: upload })} />
         ) : (
             <LoadState status={status} onRetry={refresh} />
         );
@@ -74,7 +76,7 @@ const SourceChoices = ({ initialIds, onChoose }) => {
             {searching ? (
                 <SearchNotice search={search} />
             ) : (
-                <KindChips value={kind} onChange={setKind} />
+                <ChoiceChips options={KIND_FILTERS} value={kind} onChange={setKind} />
             )}
             {rows.length > 0 ? <Card flush>{rows.map(renderRow)}</Card> : nothing}
             {hasMore && <ActionButton look="quiet" compact title="Show more" onPress={loadMore} />}
@@ -83,16 +85,21 @@ const SourceChoices = ({ initialIds, onChoose }) => {
 };
 
 /** Chooses the documents to draw on, and gives their ids to `onChoose`. */
-const SourcesSheet = ({ title, initialIds, onChoose, onClose }) => (
-    <Sheet title={title} tall onClose={onClose}>
-        <SourceChoices
-            initialIds={initialIds}
-            onChoose={ids => {
-                onClose();
-                onChoose(ids);
-            }}
-        />
-    </Sheet>
-);
+const SourcesSheet = ({ title, initialIds, onChoose, onClose }) => {
+    const navigation = useNavigation();
+    const closeThen = act => value => {
+        onClose();
+        act(value);
+    };
+    return (
+        <Sheet title={title} tall onClose={onClose}>
+            <SourceChoices
+                initialIds={initialIds}
+                onChoose={closeThen(onChoose)}
+                onUpload={closeThen(() => navigation.push('Studio'))}
+            />
+        </Sheet>
+    );
+};
 
 export default SourcesSheet;

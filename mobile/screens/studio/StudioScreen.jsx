@@ -1,15 +1,22 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GENERATED_FORMATS } from '@tackline/domain';
-import { ActionButton, Notice, Page, RecordList, Row, Toolbar } from '../../components';
+import {
+    ActionButton,
+    ChoiceChips,
+    Notice,
+    Page,
+    RecordList,
+    Row,
+    Toolbar,
+} from '../../components';
 import { useDocuments, useOpenGenerations } from '../../src/api/documents';
 import { useMemberNames } from '../../src/api/team';
 import { useUploads } from '../../src/api/uploads';
-import { useOnline } from '../../src/hooks/useOnline';
+import { useSession } from '../../src/context/SessionContext';
 import DocumentRow from './DocumentRow';
-import { KIND_LOOKS } from './documentLooks';
+import { KIND_FILTERS, KIND_LOOKS } from './documentLooks';
 import GenerationRow from './GenerationRow';
-import KindChips from './KindChips';
 import UploadRow from './UploadRow';
 import { useSourcePicker } from './useSourcePicker';
 
@@ -34,7 +41,7 @@ const emptyStateOf = kind =>
 const StudioScreen = ({ navigation }) => {
     const [kind, setKind] = useState();
     const list = useRef(null);
-    const online = useOnline();
+    const { uid } = useSession();
     const nameOf = useMemberNames();
     const documents = useDocuments(kind);
     const uploads = useUploads();
@@ -49,7 +56,11 @@ const StudioScreen = ({ navigation }) => {
     // The server may have added a file whose answer never reached the phone.
     const settledId = uploads.rows.find(row => row.state === 'failed' && hasArrived(row))?.id;
     const { discard } = uploads;
-    useEffect(() => settledId && discard(settledId), [settledId, discard]);
+    useEffect(() => {
+        if (settledId) {
+            discard(settledId);
+        }
+    }, [settledId, discard]);
 
     const showNewUpload = () => {
         setKind(shown => (shown === 'source' ? shown : undefined));
@@ -60,25 +71,31 @@ const StudioScreen = ({ navigation }) => {
     const footer = (
         <>
             {picker.problem && (
-                <Notice tone="error" text={picker.problem} action={{ title: 'OK', onPress: picker.dismiss }} />
+                <Notice
+                    tone="error"
+                    text={picker.problem}
+                    action={{ title: 'OK', onPress: picker.dismiss }}
+                />
             )}
-            <Row gap={12}>
-                {online && (
-                    <ActionButton
-                        look="soft"
-                        icon="cloud-upload"
-                        title="Upload"
-                        style={styles.button}
-                        onPress={() => picker.pick(showNewUpload)}
-                    />
-                )}
+            <Row wrap gap={12}>
+                <ActionButton
+                    look="soft"
+                    icon="cloud-upload"
+                    title="Upload"
+                    needsConnection
+                    style={styles.button}
+                    onPress={() => picker.pick(showNewUpload)}
+                />
                 <ActionButton
                     icon="sparkles"
                     title="Generate"
                     needsConnection
                     style={styles.button}
                     onPress={() =>
-                        navigation.navigate('Generate', GENERATED_FORMATS.includes(kind) ? { format: kind } : {})
+                        navigation.navigate(
+                            'Generate',
+                            GENERATED_FORMATS.includes(kind) ? { format: kind } : {},
+                        )
                     }
                 />
             </Row>
@@ -88,7 +105,12 @@ const StudioScreen = ({ navigation }) => {
     const underWay = (
         <View style={styles.underWay}>
             {sending.map(upload => (
-                <UploadRow key={upload.id} upload={upload} onRetry={() => retry(upload)} onDiscard={() => discard(upload.id)} />
+                <UploadRow
+                    key={upload.id}
+                    upload={upload}
+                    onRetry={() => retry(upload)}
+                    onDiscard={() => discard(upload.id)}
+                />
             ))}
             {writing.map(job => (
                 <GenerationRow key={job.id} job={job} />
@@ -100,25 +122,34 @@ const StudioScreen = ({ navigation }) => {
         <Page
             title="Studio"
             actions={[
-                { icon: 'megaphone', label: 'Brand voice', onPress: () => navigation.navigate('BrandVoice') },
+                {
+                    icon: 'megaphone',
+                    label: 'Brand voice',
+                    onPress: () => navigation.navigate('BrandVoice'),
+                },
                 { icon: 'search', label: 'Search', onPress: () => navigation.navigate('Search') },
             ]}
             footer={footer}
         >
             <Toolbar>
-                <KindChips value={kind} onChange={setKind} />
+                <ChoiceChips options={KIND_FILTERS} value={kind} onChange={setKind} />
             </Toolbar>
             <RecordList
                 ref={list}
                 list={documents}
                 header={busy ? underWay : null}
                 empty={busy ? null : emptyStateOf(kind)}
-                renderRow={document => <DocumentRow document={document} ownerName={nameOf(document.ownerId)} />}
+                renderRow={document => (
+                    <DocumentRow
+                        document={document}
+                        ownerName={document.ownerId !== uid && nameOf(document.ownerId)}
+                    />
+                )}
             />
         </Page>
     );
 };
 
-const styles = StyleSheet.create({ button: { flex: 1 }, underWay: { gap: 10 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 }, underWay: { gap: 10 } });
 
 export default StudioScreen;

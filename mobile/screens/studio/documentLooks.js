@@ -10,6 +10,10 @@ export const KIND_LOOKS = {
     poc: { icon: 'flask', tone: 'success', plural: 'POCs' },
 };
 
+export const KIND_FILTERS = Object.fromEntries(
+    Object.entries(KIND_LOOKS).map(([kind, { plural }]) => [kind, plural]),
+);
+
 export const tileOf = document => {
     const { icon, tone } = KIND_LOOKS[document.kind];
     return { icon: isImageSource(document) ? 'image' : icon, tone };

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { SCORE_POINTS } from '@tackline/domain';
 import { FormField, TagsField } from '../../components';
 import { useIcpChoices } from '../../src/api/targets';
-import IcpReach from './IcpReach';
 
 export const BLANK_ICP = {
     name: '',
@@ -30,10 +29,12 @@ const IcpFields = ({ form }) => {
                 form={form}
                 name="industries"
                 as={TagsField}
+                commaSeparated
                 label="Industries"
                 icon="layers"
                 kind="name"
                 suggestions={industries}
+                placeholder="Add an industry"
                 hint={worth('industry')}
             />
             <View style={styles.range}>
@@ -43,6 +44,7 @@ const IcpFields = ({ form }) => {
                     label="Employees from"
                     icon="people"
                     kind="count"
+                    placeholder="Any"
                     hint={worth('employees')}
                     style={styles.end}
                 />
@@ -52,6 +54,7 @@ const IcpFields = ({ form }) => {
                     label="Employees to"
                     icon="people"
                     kind="count"
+                    placeholder="Any"
                     style={styles.end}
                 />
             </View>
@@ -59,22 +62,25 @@ const IcpFields = ({ form }) => {
                 form={form}
                 name="regions"
                 as={TagsField}
+                commaSeparated
                 label="Regions"
                 icon="earth"
                 kind="name"
                 suggestions={regions}
-                placeholder="A country, a state, EMEA…"
+                placeholder="Add a country, a state, EMEA…"
                 hint={worth('region')}
             />
             <FormField
                 form={form}
                 name="keywords"
                 as={TagsField}
+                commaSeparated
                 label="Keywords"
                 icon="pricetag"
+                placeholder="Add a keyword"
+                autoCapitalize="none"
                 hint={`Sought in names and descriptions. ${worth('keyword')}`}
             />
-            <IcpReach form={form} />
         </>
     );
 };

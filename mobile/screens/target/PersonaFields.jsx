@@ -5,7 +5,14 @@ export const BLANK_PERSONA = { title: '', seniority: 'director', department: '',
 
 const PersonaFields = ({ form }) => (
     <>
-        <FormField form={form} name="title" label="Job title" icon="id-card" kind="name" />
+        <FormField
+            form={form}
+            name="title"
+            label="Job title"
+            icon="id-card"
+            kind="name"
+            placeholder="VP Operations"
+        />
         <FormField
             form={form}
             name="seniority"
@@ -19,9 +26,18 @@ const PersonaFields = ({ form }) => (
             name="department"
             label="Department"
             icon="git-network"
+            placeholder="Operations"
             kind="name"
         />
-        <FormField form={form} name="painPoints" as={TagsField} label="Pain points" icon="flash" />
+        <FormField
+            form={form}
+            name="painPoints"
+            as={TagsField}
+            label="Pain points"
+            icon="flash"
+            placeholder="Add a pain point"
+            hint="The copilot speaks to these in outreach and meeting prep."
+        />
     </>
 );
 

@@ -4,7 +4,14 @@ export const BLANK_SOLUTION = { name: '', summary: '' };
 
 const SolutionFields = ({ form }) => (
     <>
-        <FormField form={form} name="name" label="Solution name" icon="cube" kind="name" />
+        <FormField
+            form={form}
+            name="name"
+            label="Solution name"
+            icon="cube"
+            kind="name"
+            next="summary"
+        />
         <FormField
             form={form}
             name="summary"

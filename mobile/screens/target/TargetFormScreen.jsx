@@ -2,20 +2,20 @@ import {
     AppText,
     Card,
     DeleteButton,
+    DetailBody,
     DetailHero,
     FormPage,
     Notice,
     Page,
     Pill,
     RecordGate,
-    ScrollBody,
 } from '../../components';
 import { useTarget, useTargetActions } from '../../src/api/targets';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { changedValues } from '../../src/utils/changedValues';
 import OwnerRow from '../settings/OwnerRow';
-import { TARGET_KINDS } from './targetKinds';
+import { nameOfTarget, TARGET_KINDS } from './targetKinds';
 
 /** A record as a form holds it, with numbers as text. */
 const typedValues = (blank, record) =>
@@ -27,7 +27,7 @@ const typedValues = (blank, record) =>
     );
 
 const TargetForm = ({ collection, record, onDone }) => {
-    const { noun, schema, blank, Fields, onDelete } = TARGET_KINDS[collection];
+    const { noun, schema, blank, Fields, Verdict, onDelete } = TARGET_KINDS[collection];
     const { addTarget, editTarget } = useTargetActions();
     const form = useSchemaForm(schema, typedValues(blank, record));
 
@@ -44,6 +44,7 @@ const TargetForm = ({ collection, record, onDone }) => {
             form={form}
             onSubmit={save}
             needsConnection={!record}
+            note={Verdict && <Verdict form={form} />}
         >
             <Fields form={form} />
             {record && (
@@ -64,24 +65,28 @@ const TargetForm = ({ collection, record, onDone }) => {
 };
 
 const TeammatesTarget = ({ collection, record }) => {
-    const { noun, tone, describe, tags } = TARGET_KINDS[collection];
+    const { noun, icon, tone, describe, tags } = TARGET_KINDS[collection];
     return (
         <Page title="Target">
-            <ScrollBody
+            <DetailBody
                 hero={
-                    <DetailHero name={record.name ?? record.title}>
+                    <DetailHero name={nameOfTarget(record)} icon={icon} tone={tone}>
                         {tags(record).map(tag => (
                             <Pill key={tag} text={tag} tone={tone} />
                         ))}
                     </DetailHero>
                 }
+                summary={
+                    <Card>
+                        {Boolean(describe(record)) && (
+                            <AppText selectable>{describe(record)}</AppText>
+                        )}
+                        <OwnerRow collection={collection} record={record} />
+                    </Card>
+                }
             >
-                <Card>
-                    {Boolean(describe(record)) && <AppText selectable>{describe(record)}</AppText>}
-                    <OwnerRow collection={collection} record={record} />
-                </Card>
                 <Notice text={`Only its owner can change this ${noun}.`} />
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

@@ -7,46 +7,37 @@ import {
     Notice,
     OptionRow,
     OptionsSheet,
-    SearchBox,
+    SearchableSheet,
     Section,
 } from '../../components';
 import SwitchRow from './SwitchRow';
 
 const SEARCH_FROM = 12;
-const COLUMNS_LISTED = 60;
 const EXAMPLE_LENGTH = 24;
 const LEFT_OUT = 'Not imported';
 
 const examplesOf = column => column.examples.join(', ') || 'Empty';
 
-const ColumnSheet = ({ title, columns, chosen, onChoose, onClose }) => {
-    const [query, setQuery] = useState('');
-    const searchable = columns.length > SEARCH_FROM;
-    const found = columns
-        .map((column, index) => ({
+const ColumnSheet = ({ columns, chosen, onChoose, ...sheet }) => {
+    const options = [
+        { label: LEFT_OUT, selected: !chosen.length, onPress: () => onChoose([]) },
+        ...columns.map((column, index) => ({
             key: index,
             label: column.heading,
             hint: examplesOf(column),
             selected: chosen.includes(index),
             onPress: () => onChoose([index]),
-        }))
-        .filter(({ label }) => !query.trim() || matchesQuery(label, query));
-    const none = { label: LEFT_OUT, selected: !chosen.length, onPress: () => onChoose([]) };
-    return (
-        <OptionsSheet
-            title={title}
-            tall={searchable}
-            options={[none, ...found.slice(0, COLUMNS_LISTED)]}
-            onClose={onClose}
-        >
-            {searchable && <SearchBox label="Search columns" value={query} onChange={setQuery} />}
-            {found.length === 0 && <AppText tone="muted">No column has that name.</AppText>}
-            {found.length > COLUMNS_LISTED && (
-                <AppText kind="small">
-                    The first {COLUMNS_LISTED} of {found.length}. Search to find the others.
-                </AppText>
-            )}
-        </OptionsSheet>
+        })),
+    ];
+    return columns.length > SEARCH_FROM ? (
+        <SearchableSheet
+            searchLabel="Search columns"
+            optionsFor={text => options.filter(({ label }) => !text || matchesQuery(label, text))}
+            noMatch="No column has that name."
+            {...sheet}
+        />
+    ) : (
+        <OptionsSheet options={options} {...sheet} />
     );
 };
 

@@ -1,36 +1,29 @@
 import { useRef, useState } from 'react';
 import {
     clipText,
-    countOf,
     countOfKind,
     FALLBACK_COMPANY_NAME,
-    IMPORT_KIND_LABELS,
     MAX_NAME_LENGTH,
     STAGE_LABELS,
 } from '@tackline/domain';
 import {
     ActionButton,
-    AppText,
-    ChoiceField,
+    DetailBody,
     EmptyState,
     LoadState,
     Notice,
     Page,
     ScrollBody,
     Section,
-    Segments,
-    StepDots,
 } from '../../components';
 import { useImportPreview, useTransferActions } from '../../src/api/transfer';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard';
 import { useOnline } from '../../src/hooks/useOnline';
 import { useTask } from '../../src/hooks/useTask';
 import ColumnsSection from './ColumnsSection';
-import DateOrderSection from './DateOrderSection';
+import FileSummary from './FileSummary';
 import LabelList from './LabelList';
 import PlacementSection from './PlacementSection';
-import ProblemList from './ProblemList';
-import SampleRow from './SampleRow';
 
 const TITLE = 'Check your file';
 const AS_SUGGESTED = {};
@@ -55,7 +48,7 @@ const NoPreview = ({ error, onRetry, onBack }) => {
             action={
                 error.reason === 'bad_file'
                     ? { title: 'Choose another file', onPress: onBack }
-                    : { title: 'Try again', needsConnection: true, onPress: onRetry }
+                    : { title: 'Retry', needsConnection: true, onPress: onRetry }
             }
         />
     );
@@ -82,7 +75,8 @@ const StagesSection = ({ stages, chosen = {}, onChange }) => {
 };
 
 const ImportPreviewScreen = ({ route, navigation }) => {
-    const { fileKey, fileName } = route.params;
+    const { fileKey } = route.params;
+    const fileName = clipText(route.params.fileName, MAX_NAME_LENGTH);
     const { startImport } = useTransferActions();
     // A change of `reading` has the server read the file again. One of `placement` does not.
     const [reading, setReading] = useState(AS_SUGGESTED);
@@ -100,7 +94,7 @@ const ImportPreviewScreen = ({ route, navigation }) => {
         ]);
         const job = await startImport({
             key: fileKey,
-            fileName: clipText(fileName, MAX_NAME_LENGTH),
+            fileName,
             choices: {
                 ...reading,
                 kind: preview.kind,
@@ -117,14 +111,15 @@ const ImportPreviewScreen = ({ route, navigation }) => {
     if (!preview) {
         return (
             <Page title={TITLE}>
-                <NoPreview error={error} onRetry={retry} onBack={navigation.goBack} />
+                <ScrollBody>
+                    <NoPreview error={error} onRetry={retry} onBack={navigation.goBack} />
+                </ScrollBody>
             </Page>
         );
     }
 
-    const { kind, sheets, obstacle } = preview;
+    const { kind, obstacle } = preview;
     const change = changes => setReading({ ...reading, kind, sheet: preview.sheet, ...changes });
-    const dateQuestion = preview.questions.find(({ about }) => about === 'dateOrder');
 
     return (
         <Page
@@ -144,56 +139,18 @@ const ImportPreviewScreen = ({ route, navigation }) => {
                 </>
             }
         >
-            <ScrollBody>
-                <StepDots step={1} count={3} />
-                <Section title={clipText(fileName, MAX_NAME_LENGTH)}>
-                    <AppText kind="small">
-                        {countOf(preview.rowCount, 'row')}. Nothing is saved until you import.
-                    </AppText>
-                    <Segments
-                        options={IMPORT_KIND_LABELS}
-                        value={reading.kind ?? kind}
-                        onChange={wanted =>
-                            wanted !== (reading.kind ?? kind) &&
-                            setReading({ kind: wanted, sheet: preview.sheet })
-                        }
+            <DetailBody
+                summary={
+                    <FileSummary
+                        fileName={fileName}
+                        preview={preview}
+                        reading={reading}
+                        fallbackCompany={fallbackCompany}
+                        onChange={change}
+                        onReadAs={setReading}
                     />
-                    {sheets.length > 1 && (
-                        <ChoiceField
-                            label="Sheet"
-                            icon="grid"
-                            options={{ ...sheets }}
-                            value={String(reading.sheet ?? preview.sheet)}
-                            onChange={sheet => setReading({ sheet: Number(sheet) })}
-                        />
-                    )}
-                    {preview.hasUnknownCompanies && (
-                        <Notice
-                            tone="warning"
-                            text={`Some rows name their company only by an ID that hasn’t been imported. Import your companies first, or those rows go under “${fallbackCompany}”.`}
-                        />
-                    )}
-                </Section>
-                {dateQuestion && (
-                    <DateOrderSection
-                        question={dateQuestion}
-                        value={reading.dateOrder}
-                        onChange={dateOrder => change({ dateOrder })}
-                    />
-                )}
-                {preview.records.length > 0 && (
-                    <Section title="First rows">
-                        {preview.records.map(record => (
-                            <SampleRow
-                                key={record.line}
-                                kind={kind}
-                                record={record}
-                                fallbackCompany={fallbackCompany}
-                            />
-                        ))}
-                    </Section>
-                )}
-                <ProblemList problems={preview.problems} problemCount={preview.problemCount} />
+                }
+            >
                 <ColumnsSection key={kind} preview={preview} choices={reading} onChange={change} />
                 {preview.stages.length > 0 && (
                     <StagesSection
@@ -207,7 +164,7 @@ const ImportPreviewScreen = ({ route, navigation }) => {
                     placement={placement}
                     onChange={changes => setPlacement({ ...placement, ...changes })}
                 />
-            </ScrollBody>
+            </DetailBody>
         </Page>
     );
 };

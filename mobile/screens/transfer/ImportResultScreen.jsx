@@ -40,9 +40,7 @@ const Stopped = ({ job, navigation }) => {
     return (
         <Page
             title={TITLE}
-            footer={
-                <ActionButton title="Try again" needsConnection busy={retrying} onPress={retry} />
-            }
+            footer={<ActionButton title="Retry" needsConnection busy={retrying} onPress={retry} />}
         >
             <ScrollBody>
                 <EmptyState
@@ -52,7 +50,7 @@ const Stopped = ({ job, navigation }) => {
                     hint={job.error}
                 />
                 {job.progress?.done > 0 && (
-                    <Notice text="The rows that were imported stay. Trying again makes no duplicates." />
+                    <Notice text="The rows that were imported stay. A retry makes no duplicates." />
                 )}
             </ScrollBody>
         </Page>

@@ -1,15 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-    dayOf,
-    formatCount,
-    formatNearDay,
-    IMPORT_KIND_LABELS,
-    isJobActive,
-    joinFacts,
-    timeOf,
-} from '@tackline/domain';
+import { formatCount, IMPORT_KIND_LABELS, isJobActive, joinFacts } from '@tackline/domain';
 import { ListCard, Pill } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
+import { formatMoment } from '../../src/utils/moments';
 import { KIND_LOOKS, OUTCOME_LOOKS } from './looks';
 
 const pillsOf = job => {
@@ -32,16 +25,12 @@ const pillsOf = job => {
 
 const ImportRow = ({ job }) => {
     const navigation = useNavigation();
-    const { timeZone, today } = useSession();
     const { fileName, choices } = job.input;
-    const day = formatNearDay(dayOf(job.createdAt, timeZone), today);
+    const when = formatMoment(job.createdAt, useSession());
     return (
         <ListCard
             title={fileName}
-            subtitle={joinFacts(
-                IMPORT_KIND_LABELS[choices.kind],
-                `${day} ${timeOf(job.createdAt, timeZone)}`,
-            )}
+            subtitle={joinFacts(IMPORT_KIND_LABELS[choices.kind], when)}
             pills={pillsOf(job)}
             onPress={() => navigation.navigate('ImportResult', { id: job.id })}
             {...KIND_LOOKS[choices.kind]}

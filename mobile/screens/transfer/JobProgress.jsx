@@ -1,20 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Meter } from '../../components';
+import { Meter } from '../../components';
 
 /** How far a job has come. `starting` is what it is doing until it has got somewhere. */
 const JobProgress = ({ job, label, starting }) => {
     const { done, total } = job?.progress ?? {};
     const share = done ? Math.min(done / total, 1) : undefined;
-    return (
-        <View style={styles.progress}>
-            <Meter label={label} share={share} tone="purple" />
-            <AppText kind="small" center>
-                {share ? `${Math.floor(share * 100)}% done` : starting}
-            </AppText>
-        </View>
-    );
+    const caption = share ? `${Math.floor(share * 100)}% done` : starting;
+    return <Meter label={label} caption={caption} share={share} tone="purple" />;
 };
-
-const styles = StyleSheet.create({ progress: { gap: 10, paddingVertical: 8 } });
 
 export default JobProgress;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { EXPORT_KIND_LABELS, jobsOfTypeQuery } from '@tackline/domain';
-import { Card, ListSection, OptionRow, Page, ScrollBody, Section } from '../../components';
+import { Card, DetailBody, ListSection, OptionRow, Page, Section } from '../../components';
 import { useList } from '../../src/api/live';
 import { useSession } from '../../src/context/SessionContext';
 import ExportSheet from './ExportSheet';
@@ -19,8 +19,20 @@ const TransferScreen = () => {
 
     return (
         <Page title="Import and export">
-            <ScrollBody>
-                <PickFileCard />
+            <DetailBody
+                summary={
+                    <>
+                        <PickFileCard />{' '}
+                        <ListSection
+                            title="Recent imports"
+                            small
+                            list={imports}
+                            renderRow={job => <ImportRow job={job} />}
+                            empty="Your imports of the last 30 days show here."
+                        />
+                    </>
+                }
+            >
                 <Section title="Export as CSV" small>
                     <Card flush>
                         {Object.entries(EXPORT_KIND_LABELS).map(([kind, label]) => (
@@ -34,14 +46,7 @@ const TransferScreen = () => {
                         ))}
                     </Card>
                 </Section>
-                <ListSection
-                    title="Recent imports"
-                    small
-                    list={imports}
-                    renderRow={job => <ImportRow job={job} />}
-                    empty="Your imports of the last 30 days show here."
-                />
-            </ScrollBody>
+            </DetailBody>
             {exporting && <ExportSheet kind={exporting} onClose={() => setExporting(null)} />}
         </Page>
     );
