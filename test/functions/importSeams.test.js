@@ -46,6 +46,29 @@ test('a hidden match that an import claims gets its people and its suggestion ba
     );
 });
 
+test('a named account takes what the directory knows, as one added by hand does', async () => {
+    const owner = await scoutingTeam([loft(0), loft(1)], { icp: null });
+    const file = csvOf(
+        'Website,Employees,Named account',
+        'loft0.example,7,Yes',
+        'loft1.example,,No',
+    );
+    await importFile(owner, 'companies', file);
+    const { companies, contacts, signals } = await snapshotOf(owner);
+    assert.deepEqual(
+        companies.map(({ name, industry, employees }) => [name, industry, employees]),
+        [
+            ['Loft 0', 'Sails', 7],
+            ['loft1.example', '', null],
+        ],
+    );
+    assert.deepEqual(
+        [...contacts, ...signals].map(each => each.companyName),
+        ['Loft 0', 'Loft 0'],
+    );
+    assert.deepEqual((await importFile(owner, 'companies', file)).counts, [0, 0, 2, 0]);
+});
+
 test('a deal that arrives closed with no date is not among Scout’s open ones', async () => {
     const owner = await newOwner(services);
     await importFile(owner, 'opportunities', csvOf('Deal,Stage', 'Refit,Won', 'Survey,Proposal'));

@@ -117,10 +117,15 @@ export const finishCompanies = async (context, { input: { changes }, cursor }) =
 export const reconcileNow = async (context, transaction, changes) =>
     reconcileCompanies(context, transaction, await readTargets(context, transaction), changes);
 
-/** After companies' facts or deals changed: rescores them and updates all that follows from it. */
-export const refreshCompanies = async (context, ids) => {
+/**
+ * After companies' facts or deals changed: rescores them and updates all that follows from it.
+ * Those in the map `entryIds` also get that directory entry's people and signals.
+ */
+export const refreshCompanies = async (context, ids, entryIds = new Map()) => {
     for (const group of chunk([...new Set(ids)], COMPANIES_PER_WRITE)) {
-        const changes = group.map(id => ({ id }));
+        const wanted = group.flatMap(id => entryIds.get(id) ?? []);
+        const entries = await context.findAll('directory', wanted);
+        const changes = group.map(id => ({ id, entry: entries[wanted.indexOf(entryIds.get(id))] }));
         await context.db.runTransaction(transaction => reconcileNow(context, transaction, changes));
     }
 };

@@ -7,5 +7,5 @@ export default {
     callables: { previewImport, startImport, startExport },
     jobs: { import: importRecords, export: exportRecords },
     expiring: ['importReceipts'],
-    unindexed: { importReceipts: ['counts', 'problems', 'staleCompanyIds'] },
+    unindexed: { importReceipts: ['counts', 'problems', 'staleCompanyIds', 'entryIds'] },
 };

@@ -33,6 +33,8 @@ const pick = (values, fields) =>
         fields.filter(field => values[field] !== undefined).map(field => [field, values[field]]),
     );
 
+const withDirectoryFacts = (values, entry) => ({ ...entry, ...pick(values, COMPANY_FIELDS) });
+
 /** A deal that closed long ago must not count as won in the month of its import. 0 is "unknown". */
 const closing = ({ stage, closedOn, closeDate, lostReason = '' }, { context }) => {
     const day = closedOn ?? closeDate;
@@ -51,11 +53,14 @@ const isPartOf = (place, fuller) => {
 
 export const CHANGES = {
     companies: {
-        create: ({ values, line, own }, setting) =>
+        create: ({ values, entry, line, own }, setting) =>
             newCompany(
                 setting.context,
                 {
-                    ...pick(SHAPES.companies.complete(values), COMPANY_FIELDS),
+                    ...pick(
+                        SHAPES.companies.complete(withDirectoryFacts(values, entry)),
+                        COMPANY_FIELDS,
+                    ),
                     ...(line && setting.named && { named: true }),
                     ...own,
                 },

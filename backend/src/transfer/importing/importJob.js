@@ -73,10 +73,11 @@ const writeStep = async (context, job) => {
         throw failure.reason;
     }
     const receipts = outcomes.map(({ value }) => value);
-    const stale = receipts.flatMap(receipt => receipt.staleCompanyIds);
-    if (stale.length) {
-        await refreshCompanies(context, stale);
-    }
+    await refreshCompanies(
+        context,
+        receipts.flatMap(receipt => receipt.staleCompanyIds),
+        new Map(receipts.flatMap(receipt => Object.entries(receipt.entryIds))),
+    );
 
     const counts = { ...cursor.counts };
     for (const [name, count] of receipts.flatMap(receipt => Object.entries(receipt.counts))) {

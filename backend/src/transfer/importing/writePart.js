@@ -5,22 +5,33 @@ import { FOLDER_LIFE_MS } from '../folders.js';
 import { readSetting } from './setting.js';
 import { movesCompany, writeRow } from './writeRow.js';
 
-/** Each row with its `stored` record and its `company`, and without a contact that has gone. */
-const withStored = async (context, transaction, { collection, rows }, fallbackId) => {
+/**
+ * Each row with its `stored` record and its `company`, a named account's with its directory `entry`,
+ * and none with a contact that has gone.
+ */
+const withStored = async (context, transaction, { collection, rows }, { input, cursor }) => {
     const finderOf = async (name, idOf) => {
         const ids = [...new Set(rows.map(idOf))].filter(Boolean);
         const found = await context.findAll(name, ids, transaction);
         return row => found[ids.indexOf(idOf(row))] ?? null;
     };
-    const [storedOf, companyOf, contactOf] = await Promise.all([
+    const [storedOf, companyOf, contactOf, entryOf] = await Promise.all([
         finderOf(collection, row => row.id),
-        finderOf('companies', row => collection !== 'companies' && (row.companyId ?? fallbackId)),
+        finderOf(
+            'companies',
+            row => collection !== 'companies' && (row.companyId ?? cursor.fallbackId),
+        ),
         finderOf('contacts', row => row.contactId),
+        finderOf(
+            'directory',
+            ({ line, values }) => line && (input.choices.named || values.named) && values.domain,
+        ),
     ]);
     return rows.map(row => ({
         ...row,
         stored: storedOf(row),
         company: companyOf(row),
+        entry: entryOf(row),
         contactId: contactOf(row)?.id,
     }));
 };
@@ -51,8 +62,8 @@ const prepareOptOuts = async (context, transaction, rows) => {
 
 /** Rows without a line are records that other rows point to, and count under their collection. */
 const receiptFor = (collection, results) => {
-    const receipt = { counts: {}, problems: [], staleCompanyIds: [] };
-    for (const { id, line, company, outcome, problem, stale } of results) {
+    const receipt = { counts: {}, problems: [], staleCompanyIds: [], entryIds: {} };
+    for (const { id, line, company, outcome, problem, stale, entryId } of results) {
         if (line || outcome === 'created') {
             const counted = line ? outcome : collection;
             receipt.counts[counted] = (receipt.counts[counted] ?? 0) + 1;
@@ -60,7 +71,10 @@ const receiptFor = (collection, results) => {
         if (line && problem) {
             receipt.problems.push({ line, message: problem, refused: outcome === 'refused' });
         }
-        if (stale) {
+        if (entryId) {
+            receipt.entryIds[id] = entryId;
+        }
+        if (stale || entryId) {
             receipt.staleCompanyIds.push(id);
         }
         // Scout stops suggesting a deal at a company that has an open one.
@@ -75,16 +89,16 @@ const receiptFor = (collection, results) => {
  * Writes some rows and a receipt for them in one transaction, and gives the receipt. A part that
  * runs again finds its receipt and writes nothing, so the counts hold after an interruption.
  */
-export const writePart = (context, { input, cursor }, receiptId, part) =>
+export const writePart = (context, job, receiptId, part) =>
     context.db.runTransaction(async transaction => {
         const earlier = await context.find('importReceipts', receiptId, transaction);
         if (earlier) {
             return earlier;
         }
-        const all = await withStored(context, transaction, part, cursor.fallbackId);
+        const all = await withStored(context, transaction, part, job);
         const rows = all.filter(({ line, stored }) => line || !stored);
         const [setting, notes, optOuts] = await Promise.all([
-            readSetting(context, transaction, input.choices, rows),
+            readSetting(context, transaction, job.input.choices, rows),
             notesOn(context, transaction, rows.filter(movesCompany)),
             prepareOptOuts(context, transaction, rows),
         ]);

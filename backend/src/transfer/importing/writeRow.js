@@ -20,7 +20,10 @@ const followedOf = (company, now) => ({
     suggests: invitesSuggestion(company, now),
 });
 
-/** Writes one row. Gives its `outcome`, any `problem`, and whether a company's records are `stale`. */
+/**
+ * Writes one row, and gives its `outcome` with any `problem`. For a company, it says whether its
+ * records are `stale`, and the `entryId` of people and signals that it should get.
+ */
 export const writeRow = (setting, writer, collection, row) => {
     const { context } = setting;
     const { stored, company, values } = row;
@@ -36,7 +39,7 @@ export const writeRow = (setting, writer, collection, row) => {
             ref,
             CHANGES[collection].create({ ...row, own: { ownerId, externalIds } }, setting),
         );
-        return { outcome: 'created' };
+        return { outcome: 'created', entryId: row.entry?.id };
     }
 
     const changes = differences(stored, {
@@ -75,5 +78,5 @@ export const writeRow = (setting, writer, collection, row) => {
         followedOf(record, context.now()),
     );
     const stale = collection === 'companies' && !sameValue(before, after);
-    return { outcome: 'updated', problem, stale };
+    return { outcome: 'updated', problem, stale, entryId: !problem && row.entry?.id };
 };
