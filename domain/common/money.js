@@ -38,9 +38,12 @@ const UNGROUPED = /^(\d*)(?:[.,](\d+))?$/;
 const centsOf = (whole, fraction = '0', scale) =>
     Math.round(Number(`${whole.replace(/\D/g, '') || 0}.${fraction}e2`) * scale);
 
-const isCurrencyMark = mark =>
-    CURRENCY_MARK.test(mark) ||
-    Object.values(countries).some(({ currency }) => currency.includes(mark.toUpperCase()));
+let isoCodes;
+
+const isCurrencyMark = mark => {
+    isoCodes ??= new Set(Object.values(countries).flatMap(({ currency }) => currency));
+    return isoCodes.has(mark.toUpperCase()) || CURRENCY_MARK.test(mark);
+};
 
 /** Reads an amount as people write it. Gives `{ cents }`, or `{ problem }` with the cause. */
 export const readAmount = text => {

@@ -18,8 +18,12 @@ const OPTIONAL_MARK = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]|[\u
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 /** Lower case without accents, for comparing what people type. */
-export const foldText = text =>
-    String(text ?? '')
+export const foldText = text => {
+    const written = String(text ?? '');
+    if (!/[\u0080-\uffff]/.test(written)) {
+        return written.toLowerCase();
+    }
+    return written
         .replace(/[™℠]/g, ' ')
         .replace(/[´ʻʼ]/g, '’')
         .normalize('NFKD')
@@ -27,6 +31,7 @@ export const foldText = text =>
         .replace(OPTIONAL_MARK, '')
         .normalize('NFC')
         .replace(UNSPLIT_LETTER, letter => PLAIN_LETTERS[letter]);
+};
 
 export const wordsOf = text => foldText(text).match(WORD) ?? [];
 

@@ -8,11 +8,13 @@ export const UNSPACED_LETTER =
     /[\u0e00-\u0e7f\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{2fa1f}]/u;
 const UNSPACED_RUN = new RegExp(`((?:${UNSPACED_LETTER.source})+)`, UNSPACED_LETTER.flags);
 
+// Without its ending, "Wendy's" finds Wendys too.
+const POSSESSIVE = /(\S)['’]s(?=\s|$)/gi;
+
 const withoutApostrophes = text => text.replace(/['’´ʻʼ]/g, '');
 
 /** How else people type O'Neil, Coca-Cola, J.P. Morgan, Marks & Spencer and Müller. */
 const SPELLINGS = [
-    word => word,
     withoutApostrophes,
     word => withoutApostrophes(word).replace(/[&-]/g, ''),
     word => word.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1'),
@@ -54,7 +56,8 @@ export const askedTokens = (query, ofWord) => [
 /** Each spelling of each word of a text, once. */
 const spellingsOf = text => {
     const written = String(text ?? '').split(/\s+/);
-    return [...new Set(SPELLINGS.flatMap(spell => written.map(spell)))].join(' ');
+    const marked = written.filter(word => /\W/.test(word));
+    return [...new Set([...written, ...SPELLINGS.flatMap(spell => marked.map(spell))])].join(' ');
 };
 
 /** Every term that finds this text. */
@@ -62,7 +65,7 @@ export const indexTerms = text => [...new Set(offeredTokens(spellingsOf(text), p
 
 /** The terms that a text must all have to match this query. */
 export const queryTerms = query =>
-    askedTokens(withoutApostrophes(String(query ?? '')), word => prefixesOf(word).pop());
+    askedTokens(String(query ?? '').replace(POSSESSIVE, '$1'), word => prefixesOf(word).pop());
 
 // A text has a term when one of its tokens starts with it, so matching need not list the prefixes.
 const tokenLine = text => ` ${offeredTokens(spellingsOf(text), word => word).join(' ')}`;

@@ -29,6 +29,7 @@ test('queries match word prefixes in any order, without accents, and inside CJK 
     ]) {
         assert.ok(matchesQuery(text, query), query);
     }
+    assert.ok(markMatches('O’Neil', "o'neil").at(-1).match);
     assert.equal(matchesQuery('Acme Freight', 'eight'), false);
     assert.equal(matchesQuery('Acme Freight', ' - '), false);
 });

@@ -37,7 +37,8 @@ const ALL_NOUNS = Object.values(OWN_NOUNS).flat();
 const spellingsOf = heading => {
     const whole = heading.length > LONGEST_HEADING ? '' : heading;
     const bare = whole.replace(NOTE, '');
-    return [whole, bare, bare.replace(/ \/ [^/]*$/, '')].flatMap(keysOf);
+    const forms = new Set([whole, bare, bare.replace(/ \/ [^/]*$/, '')]);
+    return [...new Set([...forms].flatMap(keysOf))];
 };
 
 /** What is left of "Deal - Title" without the noun. */
