@@ -27,7 +27,12 @@ const Chip = ({ text, icon, trailingIcon, selected, grow, ...props }) => {
 };
 
 const stylesFor = palette => ({
-    target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+    target: {
+        minHeight: TOUCH_SIZE,
+        maxWidth: '100%',
+        paddingVertical: 4,
+        justifyContent: 'center',
+    },
     grow: { flexGrow: 1 },
     chip: {
         flexDirection: 'row',

@@ -58,7 +58,10 @@ const Sheet = ({ title, tall, changed, onClose, children }) => {
 
     useEffect(() => {
         Keyboard.dismiss();
-        sheet.current.present();
+        const modal = sheet.current;
+        modal.present();
+        // The library leaves a sheet on the screen that is removed before it has begun to rise.
+        return () => modal.dismiss();
     }, []);
     useBackButton(close);
 

@@ -70,6 +70,8 @@ const TextField = ({
                         onBlur?.(event);
                     }}
                     multiline={Boolean(rows)}
+                    // It grows instead, and only then does iOS scroll the page to follow the cursor.
+                    scrollEnabled={rows ? false : undefined}
                     maxFontSizeMultiplier={MOST_TEXT_GROWTH}
                     secureTextEntry={kind === 'password' && !revealed}
                     placeholderTextColor={palette.muted}

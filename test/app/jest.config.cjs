@@ -12,7 +12,7 @@ module.exports = {
     rootDir: '../..',
     roots: ['<rootDir>/test/app'],
     resolver: '<rootDir>/test/app/resolver.cjs',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     transform: {
         '\\.(m?js|jsx|tsx?)$': [
             'babel-jest',
