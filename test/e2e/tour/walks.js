@@ -1,0 +1,72 @@
+import { csvOf } from '../../support/transfer.js';
+import { newLogin } from '../../support/world.js';
+
+// A step is the name of a control to tap, or a function of the app. The names are the seed's.
+
+const type = values => app => app.fill(values);
+
+const chooseFile = async app => {
+    const [chooser] = await Promise.all([
+        app.page.waitForEvent('filechooser'),
+        app.tap('Choose a file'),
+    ]);
+    const buffer = csvOf(
+        'Deal Name,Company,Amount,Deal Stage,Close Date,Deal owner',
+        'Hull refit,Acme,1250,Parked,01/03/2031,Jonas Okafor',
+        'Mast survey,,Call for quote,Qualify,04/05/2031,Maya Lindqvist',
+    );
+    await chooser.setFiles({ name: 'deals.csv', mimeType: 'text/csv', buffer });
+    await app.sees('First rows');
+};
+
+const followBrokenLink = async app => {
+    await app.page.goto('/companies/not%2Fan%20id');
+    await app.sees('Not found');
+};
+
+/** Steps that return to what was just seen, which needs no second look. */
+export const WAYS_BACK = ['Back', 'Close', 'Cancel', 'Discard', 'Back to sign in'];
+
+/** Each starts on Coach as the team's owner. */
+export const OWNER_WALKS = [
+    [
+        ['Meeting prep', 'Close', 'Back'],
+        ['Scout', 'Opportunities', /Suggested/, 'Back', 'People', 'Companies'],
+        ['Add company manually', 'Back'],
+        ['Pipeline', 'Filters', 'Close', /^Open.*Forecast/, 'Close'],
+        ['New opportunity', 'Save', 'Back'],
+        [/^Shipment Radar rollout/, 'Move', 'Close', 'Won', 'Cancel'],
+        [/^Next step/, 'Back', 'Add note', 'Back', 'Debrief', 'Back'],
+        [/^Company /, 'Edit company', 'Back', 'Following', 'Back', / Funding · /, 'Back'],
+        [/Saved$/, 'Edit contact', 'Back', 'Back', 'Back', 'Back'],
+        ['Copilot', 'Meetings', /^Meeting prep/, 'Back', 'Back'],
+        ['Search', type({ 'Search everything': 'shipment' })],
+        [followBrokenLink],
+    ],
+    [
+        ['Engage', /Step 1 of 3/, 'Back', 'Drafts', /^Next steps for/, 'Back'],
+        ['Sent', /^Late deliveries at/, 'Back'],
+        ['Cadences', /^Late deliveries/, 'Steps', 'Edit cadence', 'Back'],
+        ['Enrol contacts', 'Back', 'Back'],
+        ['Menu', 'Settings', 'Profile', type({ Signature: 'M.' }), app => app.tap('Back')],
+        ['Discard', 'Mailbox', 'Connect your mailbox', 'Back', 'Back', 'Do not email', 'Back'],
+        ['Company', 'Edit', 'Back', 'Back', 'Team', 'Invite a seller', 'Close', 'Back'],
+        ['Request data deletion'],
+    ],
+    [
+        ['Menu', 'Target', /^Mid-market logistics/, 'Back'],
+        ['Solutions', 'Personas', 'Add persona', 'Back', 'Named accounts', 'Back'],
+        ['Menu', 'Studio', /^Norrvik Foods case study/, 'Edit', 'Back', 'Back'],
+        [/^Late deliveries by month/, 'Back', /Podcast.* · /, 'Back', /White paper · /, 'Back'],
+        ['Generate', 'Choose sources', 'Close', 'Back', 'Brand voice', 'Back', 'Back'],
+        ['Menu', 'Import and export', 'Export deals', 'Close', /\.csv/, 'Back', chooseFile],
+    ],
+].map(walk => walk.flat());
+
+export const SIGNED_OUT_WALK = [
+    ['Sign in', 'Create an account', 'I have an invite', 'I already have an account'],
+    ['Forgot password?', 'Back to sign in'],
+    ['Use a one-time code', app => app.fill({ Email: newLogin().email })],
+    [app => app.tap('Send code').then(() => app.sees('Check your mail'))],
+    ['Use another address', 'Back to sign in'],
+].flat();
