@@ -66,7 +66,7 @@ const readArguments = args => {
     const { values, positionals } = parseArgs({
         args,
         allowPositionals: true,
-        options: { dates: { type: 'string' } },
+        options: { dates: { type: 'string' }, encoding: { type: 'string' } },
     });
     const [file, word] = positionals;
     const kind = Object.keys(LOADERS).find(each => LOADERS[each].nouns[1] === word);
@@ -76,12 +76,12 @@ const readArguments = args => {
     if (word && !kind) {
         refuse('A file holds companies, people or signals.');
     }
-    return { file, kind, dateOrder: DATE_ORDERS[values.dates] };
+    return { file, kind, dateOrder: DATE_ORDERS[values.dates], encoding: values.encoding };
 };
 
 const loadDirectory = async (services, args, print) => {
-    const { file, kind, dateOrder } = readArguments(args);
-    const read = await readRecords(await readFile(file), kind, { dateOrder });
+    const { file, kind, dateOrder, encoding } = readArguments(args);
+    const read = await readRecords(await readFile(file), kind, { dateOrder, encoding });
     const { nouns, load } =
         LOADERS[read.kind] ??
         refuse('This looks like a file of deals. If it isn’t, add companies, people or signals.');
@@ -89,6 +89,15 @@ const loadDirectory = async (services, args, print) => {
     if (question && !dateOrder) {
         refuse(
             `${question.column}: “${question.example}” can be read two ways. Add --dates day-first or --dates month-first.`,
+        );
+    }
+    const spellings = read.questions.find(({ about }) => about === 'encoding')?.readings;
+    if (spellings && !encoding) {
+        const options = Object.entries(spellings).map(
+            ([page, words]) => `\n  --encoding ${page}: ${words}`,
+        );
+        refuse(
+            `This file isn’t UTF-8. Add the option that spells its words right:${options.join('')}`,
         );
     }
     const columns = Object.entries(read.mapping).map(
@@ -116,7 +125,7 @@ const loadDirectory = async (services, args, print) => {
 
 export default {
     'load-directory': {
-        usage: 'FILE [companies|people|signals] [--dates day-first|month-first]',
+        usage: 'FILE [companies|people|signals] [--dates day-first|month-first] [--encoding NAME]',
         about: 'Loads a CSV or XLSX file of companies, people or signals into the directory.',
         run: loadDirectory,
     },

@@ -331,3 +331,15 @@ test('a workbook may count its days from 1904, and have a chart for a sheet', as
         assert.equal(records[0].closeDate, '2027-03-14', flag);
     }
 });
+
+test('a file in a code page asks which, and is read by the answer', async () => {
+    const bytes = iconv.encode('Name,Industry\nŁódź Logistics,Freight\n', 'windows-1250');
+    const [question] = (await readRecords(bytes, 'companies')).questions;
+    assert.deepEqual(
+        [question.about, question.readings['windows-1250'], question.readings['windows-1252']],
+        ['encoding', 'Łódź', '£ódŸ'],
+    );
+    const { records } = await readRecords(bytes, 'companies', { encoding: 'windows-1250' });
+    assert.equal(records[0].name, 'Łódź Logistics');
+    assert.deepEqual((await readRecords(csvOf('Name', 'Łódź'), 'companies')).questions, []);
+});

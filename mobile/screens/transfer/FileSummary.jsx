@@ -1,13 +1,12 @@
 import { countOf, IMPORT_KIND_LABELS } from '@tackline/domain';
 import { AppText, ChoiceField, Notice, Section, Segments, StepDots } from '../../components';
-import DateOrderSection from './DateOrderSection';
 import ProblemList from './ProblemList';
+import QuestionSection from './QuestionSection';
 import SampleRow from './SampleRow';
 
 /** What a file was read as. `onChange` adjusts that reading, and `onReadAs` starts it afresh. */
 const FileSummary = ({ fileName, preview, reading, fallbackCompany, onChange, onReadAs }) => {
     const { kind, sheets } = preview;
-    const dateQuestion = preview.questions.find(({ about }) => about === 'dateOrder');
     return (
         <>
             <StepDots step={1} count={3} />
@@ -39,13 +38,16 @@ const FileSummary = ({ fileName, preview, reading, fallbackCompany, onChange, on
                     />
                 )}
             </Section>
-            {dateQuestion && (
-                <DateOrderSection
-                    question={dateQuestion}
-                    value={reading.dateOrder}
-                    onChange={dateOrder => onChange({ dateOrder })}
-                />
-            )}
+            {preview.questions
+                .filter(question => question.readings)
+                .map(question => (
+                    <QuestionSection
+                        key={question.about}
+                        question={question}
+                        value={reading[question.about]}
+                        onChange={answer => onChange({ [question.about]: answer })}
+                    />
+                ))}
             {preview.records.length > 0 && (
                 <Section title="First rows">
                     {preview.records.map(record => (

@@ -25,6 +25,11 @@ const ALLOWANCE = {
     message: 'That is a lot of previews. Try again in an hour.',
 };
 
+const MUST_BE_ANSWERED = {
+    encoding: 'Choose the spelling that is right for this file.',
+    dateOrder: 'Choose whether the day or the month comes first in this file’s dates.',
+};
+
 export const readUpload = async (context, key, choices) => {
     const bytes = await readOwnUpload(context, key);
     const { currency } = await context.find('teams', context.teamId);
@@ -38,9 +43,8 @@ export const obstacleIn = ({ rowCount, rows, questions }, choices) => {
             ? 'No row can be imported. Check the problems and the columns.'
             : 'This file has column names but no rows.';
     }
-    return !choices.dateOrder && questions.some(({ about }) => about === 'dateOrder')
-        ? 'Choose whether the day or the month comes first in this file’s dates.'
-        : null;
+    const open = questions.find(({ about }) => MUST_BE_ANSWERED[about] && !choices[about]);
+    return MUST_BE_ANSWERED[open?.about] ?? null;
 };
 
 const commonest = labels =>

@@ -45,7 +45,7 @@ const withChanges = (suggested, changes, { kind, columns }) =>
  * answered or not.
  */
 export const readFile = async (bytes, choices = {}) => {
-    const sheets = await readSheets(bytes);
+    const { sheets, questions } = await readSheets(bytes, choices.encoding);
     const opened = sheets.map(each => openSheet(each, choices));
     const sheet = opened[choices.sheet] ? choices.sheet : bestSheet(opened);
     const { table, columns, kind } = opened[sheet];
@@ -65,6 +65,10 @@ export const readFile = async (bytes, choices = {}) => {
         rowCount: table.rows.length,
         columns,
         mapping,
-        questions: [...(suggestion.guessed ? [{ about: 'columns' }] : []), ...read.questions],
+        questions: [
+            ...questions,
+            ...(suggestion.guessed ? [{ about: 'columns' }] : []),
+            ...read.questions,
+        ],
     };
 };

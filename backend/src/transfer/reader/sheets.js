@@ -1,5 +1,6 @@
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, uploadSizeProblem } from '@tackline/domain';
 import { decodeText } from '../../core/decodeText.js';
+import { encodingQuestions } from './encodings.js';
 import { Refusal } from '../../core/Refusal.js';
 import { badFile, tooManyRows } from './refusals.js';
 import { HEADER_SEARCH_ROWS, tableLikeness } from './table.js';
@@ -43,9 +44,9 @@ const separatorOf = (parse, text) => {
     return SEPARATORS[likeness.indexOf(Math.max(...likeness))];
 };
 
-const readCsv = async bytes => {
+const readCsv = async (bytes, encoding) => {
     const { parse } = await import('csv-parse/sync');
-    const decoded = await decodeText(bytes).catch(() => {
+    const decoded = await decodeText(bytes, encoding).catch(() => {
         throw badFile('This file’s text encoding isn’t supported. Save it as CSV UTF-8.');
     });
     const text = decoded.replace(/\r\n?/g, '\n');
@@ -82,7 +83,7 @@ const refuseDamaged = error => {
 };
 
 /** A file's sheets that hold anything, each `{ name, rows: [{ line, cells }] }` without blank rows. */
-export const readSheets = async input => {
+export const readSheets = async (input, encoding) => {
     if (uploadSizeProblem(input.length)) {
         throw badFile(uploadSizeProblem(input.length));
     }
@@ -99,10 +100,12 @@ export const readSheets = async input => {
     if (['pdf', 'docx', 'ods', 'png', 'jpg', 'xml', 'vcf', 'gz'].includes(ext)) {
         throw badFile('This isn’t a CSV or XLSX file.');
     }
-    const sheets = await (zipped ? readWorkbook(bytes).catch(refuseDamaged) : readCsv(bytes));
+    const sheets = await (zipped
+        ? readWorkbook(bytes).catch(refuseDamaged)
+        : readCsv(bytes, encoding));
     const filled = sheets.filter(({ rows }) => rows.length);
     if (!filled.length) {
         throw badFile('This file is empty.');
     }
-    return filled;
+    return { sheets: filled, questions: zipped ? [] : await encodingQuestions(bytes) };
 };
