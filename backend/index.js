@@ -19,6 +19,5 @@ export const {
     readInboxes,
     sweepSends,
     sweepJobs,
-    sweepTransferFolders,
     sweepUploads,
 } = createFunctions(() => createServices(process.env), { secrets: registry.secrets });

@@ -98,6 +98,8 @@ export const addKnownFacts = async (person, mark = '') => {
             [
                 tidewater,
                 {
+                    // Sorts after its many namesakes.
+                    id: 'zzz-rollout',
                     name: 'Fleet rollout',
                     amount: 8_450_000,
                     stage: 'negotiate',
@@ -209,12 +211,10 @@ export const addKnownFacts = async (person, mark = '') => {
             department: 'Operations',
             painPoints: [`Idle cranes${mark}`],
         }),
-        person
-            .ref('teams', person.teamId)
-            .update({
-                description: `We plan port calls.${mark}`,
-                brandVoice: `Dry and exact.${mark}`,
-            }),
+        person.ref('teams', person.teamId).update({
+            description: `We plan port calls.${mark}`,
+            brandVoice: `Dry and exact.${mark}`,
+        }),
         writePassages(
             person,
             study,

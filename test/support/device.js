@@ -15,7 +15,7 @@ setLogLevel('silent');
 const MODULES = [
     'offline/store',
     'context/SessionContext',
-    ...['connectFirebase', 'conversations', 'deals', 'drafts', 'notes', 'scout'].map(
+    ...['connectFirebase', 'companies', 'conversations', 'deals', 'drafts', 'notes', 'scout'].map(
         name => `api/${name}`,
     ),
 ];
@@ -73,9 +73,11 @@ export const openDevice = async (
             ),
         drained: () =>
             eventually(async () => {
-                await device.store.queue.flush();
-                if (device.store.queue.waiting().length) {
-                    throw new Error('Writes are still waiting');
+                for (const queue of [device.store.queue, device.store.followUps]) {
+                    await queue.flush();
+                    if (queue.waiting().length) {
+                        throw new Error('Writes are still waiting');
+                    }
                 }
             }),
         close: () => {

@@ -73,6 +73,10 @@ const phrasesOf = words => {
         .sort((a, b) => b.weight - a.weight || a.run.length - b.run.length);
 };
 
+const overlaps = (a, b) => a.run.some(word => b.run.includes(word));
+
+const isSure = ({ whole, run }) => whole && run.length > 1;
+
 const read = async (query, limit) => (await query.limit(limit).get()).docs.map(recordOf);
 
 const wholeNames = (collection, phrases) =>
@@ -85,10 +89,11 @@ const wholeNames = (collection, phrases) =>
         }));
     });
 
-const partNames = (collection, phrases) =>
+const partNames = (collection, phrases, taken) =>
     phrases
         .filter(({ run, key, weight }) => weight && run.length <= 2 && key.length > 1)
         .filter(({ run }, index, [likeliest]) => run[0].capital || !likeliest.run[0].capital)
+        .filter(phrase => !taken.some(match => overlaps(match, phrase)))
         .slice(0, MAX_PART_NAMES)
         .map(async ({ run, key }) => {
             const found = await read(withTerms(collection, queryTerms(key)), TOO_COMMON);
@@ -106,7 +111,6 @@ export const companyIdOf = ({ type, record }) =>
 
 /** Each word of the question goes to its best match. Equally good matches are all kept. */
 const choose = (matches, uid) => {
-    const overlaps = (a, b) => a.run.some(word => b.run.includes(word));
     const scored = matches.map(match => {
         const backed = matches.some(
             other => companyIdOf(other) === companyIdOf(match) && !overlaps(other, match),
@@ -132,21 +136,32 @@ const choose = (matches, uid) => {
         }, []);
 };
 
+/** A name that many records share, such as "Renewal", must not crowd out one that says whose. */
+const clearestOf = chosen => {
+    const namesakes = match => chosen.filter(other => overlaps(other, match)).length;
+    const clear = chosen.filter(match => namesakes(match) < MAX_NAMED);
+    return clear.length ? clear.sort((a, b) => namesakes(a) - namesakes(b)) : chosen;
+};
+
 /**
  * The companies, people and deals that a question names in whole or in part, each as
- * `{ type, record, sure }`. It takes one round of queries, whose reads do not grow with the team.
+ * `{ type, record, sure }`. It takes two rounds of queries, whose reads do not grow with the team.
  */
 export const findNamedRecords = async (context, question) => {
     const phrases = phrasesOf(readWords(question));
-    const found = await Promise.all(
-        TYPES.flatMap(type => {
-            const collection = context.collection(COLLECTION_OF_TYPE[type]);
-            return [...wholeNames(collection, phrases), ...partNames(collection, phrases)].map(
-                async matches => (await matches).map(match => ({ ...match, type })),
-            );
-        }),
+    const inEachType = async lookUp => {
+        const answers = TYPES.flatMap(type =>
+            lookUp(context.collection(COLLECTION_OF_TYPE[type])).map(async matches =>
+                (await matches).map(match => ({ ...match, type })),
+            ),
+        );
+        return (await Promise.all(answers)).flat();
+    };
+    const whole = await inEachType(collection => wholeNames(collection, phrases));
+    const parts = await inEachType(collection =>
+        partNames(collection, phrases, whole.filter(isSure)),
     );
-    return choose(found.flat(), context.uid)
+    return clearestOf(choose([...whole, ...parts], context.uid))
         .slice(0, MAX_NAMED)
-        .map(({ type, record, whole, run }) => ({ type, record, sure: whole && run.length > 1 }));
+        .map(match => ({ type: match.type, record: match.record, sure: isSure(match) }));
 };

@@ -1,3 +1,4 @@
+import { FieldPath } from 'firebase-admin/firestore';
 import {
     CARRIES_COMPANY,
     chunk,
@@ -39,12 +40,27 @@ const withStored = async ({ context, transaction, resumed }, changes) => {
         .filter(({ stored, entry, fields }) => stored || (!resumed && (entry || fields)));
 };
 
-/** The creations whose record exists, since an import has moved it to another company. */
-const overwriting = async ({ context, transaction }, writes) => {
-    const movable = writes.filter(({ creates }) => CARRIES_COMPANY.includes(creates?.collection));
-    const refs = movable.map(({ creates }) => context.ref(creates.collection, creates.id));
-    const found = refs.length ? await transaction.getAll(...refs) : [];
-    return new Set(movable.filter((write, index) => found[index].exists));
+/**
+ * The creations whose record exists, since an import has moved it to another company. Few do, and
+ * unlike a get, a query is billed only for what it finds.
+ */
+const overwriting = async ({ context }, writes) => {
+    const existingAmong = async (collection, group) => {
+        const ids = group.map(({ creates }) => creates.id);
+        const { docs } = await context
+            .collection(collection)
+            .where(FieldPath.documentId(), 'in', ids)
+            .select()
+            .get();
+        return docs.map(({ id }) => group[ids.indexOf(id)]);
+    };
+    const found = CARRIES_COMPANY.flatMap(collection =>
+        chunk(
+            writes.filter(({ creates }) => creates?.collection === collection),
+            MAX_IN_VALUES,
+        ).map(group => existingAmong(collection, group)),
+    );
+    return new Set((await Promise.all(found)).flat());
 };
 
 /** Writes the companies, and as much for a page of their records as fits one commit. */
