@@ -5,7 +5,7 @@ import { e2e, services } from '../support/e2e.js';
 import { eventually, newLogin } from '../support/world.js';
 import { openSettings, seesTabs } from './accountSteps.js';
 import { exposeNavigation, inspect } from './tour/inspect.js';
-import { OWNER_WALKS, SIGNED_OUT_WALK, WAYS_BACK } from './tour/walks.js';
+import { OWNER_WALKS, SIGNED_OUT_WALK, TABLET_WALK, WAYS_BACK } from './tour/walks.js';
 
 // A copy of the seed under logins of its own, since another test changes the usual one.
 const logins = Object.fromEntries(Object.keys(LOGINS).map(who => [who, newLogin()]));
@@ -51,7 +51,9 @@ const createTour = theme => {
     };
 };
 
-const walkOutside = async (app, { walk }, theme) => {
+/** A tablet's layouts, then the screens that come before the tabs. */
+const walkTheRest = async (app, { walk }, theme) => {
+    await walk(app, TABLET_WALK);
     await openSettings(app, 'Sign out');
     await app.sees('Sign in to Tackline');
     await walk(app, SIGNED_OUT_WALK);
@@ -85,7 +87,7 @@ const faultsOfTour = async (open, theme, prepare) => {
     };
     await Promise.all([
         ...OWNER_WALKS.map(async steps => tour.walk(await start(), steps)),
-        start().then(app => walkOutside(app, tour, theme)),
+        start().then(app => walkTheRest(app, tour, theme)),
     ]);
     return tour.faults();
 };

@@ -53,7 +53,6 @@ const SettingsScreen = ({ navigation }) => {
 
     const personal = (
         <>
-            {' '}
             <ConfirmAddressNotice />
             <Group title="You">
                 <OptionRow

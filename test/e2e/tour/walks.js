@@ -1,9 +1,12 @@
+import { TABLET } from '../../support/e2e.js';
 import { csvOf } from '../../support/transfer.js';
 import { newLogin } from '../../support/world.js';
 
 // A step is the name of a control to tap, or a function of the app. The names are the seed's.
 
 const type = values => app => app.fill(values);
+const resize = size => app => app.page.setViewportSize(size);
+const airplaneMode = on => app => app.setAirplaneMode(on);
 
 const chooseFile = async app => {
     const [chooser] = await Promise.all([
@@ -62,6 +65,12 @@ export const OWNER_WALKS = [
         ['Menu', 'Import and export', 'Export deals', 'Close', /\.csv/, 'Back', chooseFile],
     ],
 ].map(walk => walk.flat());
+
+/** The layouts that only a tablet has, and what only shows without a connection. */
+export const TABLET_WALK = [
+    [resize(TABLET), 'Pipeline', 'Copilot', /^Meeting prep/],
+    [airplaneMode(true), 'Menu', 'Studio', 'Back', airplaneMode(false)],
+].flat();
 
 export const SIGNED_OUT_WALK = [
     ['Sign in', 'Create an account', 'I have an invite', 'I already have an account'],
