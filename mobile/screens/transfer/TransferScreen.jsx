@@ -22,7 +22,7 @@ const TransferScreen = () => {
             <DetailBody
                 summary={
                     <>
-                        <PickFileCard />{' '}
+                        <PickFileCard />
                         <ListSection
                             title="Recent imports"
                             small
