@@ -59,7 +59,13 @@ const VISITS = [
     ['Target', undefined, 'Carriers'],
     ['Studio', undefined, 'Late ships'],
     ['Document', { id: 'full' }, 'Ships are late.'],
+    ['Generate', {}, 'Choose sources'],
+    ['Transfer', undefined, 'Recent imports'],
     ['Settings', undefined, 'Sign out'],
+    ['Profile', undefined, 'Save'],
+    ['CompanySettings', undefined, 'Keelworks'],
+    ['Team', undefined, /Ada Keel/],
+    ['DoNotEmail', undefined, 'Do not email'],
 ];
 
 const settle = async change => {

@@ -8,8 +8,8 @@ import { useMailbox, useMailboxActions } from '../../src/api/mailbox';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useTask } from '../../src/hooks/useTask';
 import CadenceRow from './CadenceRow';
+import MailAtHand from './MailAtHand';
 import MailRow from './MailRow';
-import StepsAtHand from './StepsAtHand';
 import TodayList from './TodayList';
 
 const SEGMENTS = { today: 'Today', cadences: 'Cadences', drafts: 'Drafts', sent: 'Sent' };
@@ -132,7 +132,7 @@ const EngageScreen = ({ navigation, route }) => {
             {segment === 'sent' && (
                 <MailList states={SENT_LOG_STATES} empty={empty} onRefresh={checkReplies} />
             )}
-            <StepsAtHand />
+            <MailAtHand />
         </TabPage>
     );
 };

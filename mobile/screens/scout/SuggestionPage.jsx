@@ -27,7 +27,7 @@ const SuggestionPage = ({ deal }) => {
 
     return (
         <Page
-            title="Suggested opportunity"
+            title="Opportunity"
             actions={[useShareLink('opportunity', deal.id)]}
             footer={
                 <ActionButton

@@ -2,14 +2,13 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 export const GUTTER = 16;
-export const READABLE_WIDTH = 720;
 export const TOUCH_SIZE = 44;
 
 /** Text follows the reader's text size up to this factor. */
 export const MOST_TEXT_GROWTH = 2;
 
 /** Centres content and keeps its lines readable on a tablet. */
-export const readable = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
+export const readable = { width: '100%', maxWidth: 720, alignSelf: 'center' };
 
 /** The same for content in two columns. */
 export const spread = { ...readable, maxWidth: 1200 };
