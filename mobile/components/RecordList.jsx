@@ -12,6 +12,10 @@ import LoadState from './LoadState';
 // New rows at the top should push the others down, not appear out of sight above them.
 const FOLLOW_THE_TOP = { disabled: true };
 
+// By default the first screenful is laid out two rows at a time.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 250;
+
 const idOf = row => row.id;
 
 const More = () =>
@@ -67,6 +71,8 @@ const RecordList = ({
             ListFooterComponent={list.hasMore ? More : null}
             onEndReached={list.hasMore ? list.loadMore : undefined}
             onEndReachedThreshold={1.5}
+            drawDistance={DRAW_DISTANCE}
+            overrideProps={A_SCREENFUL_AT_ONCE}
             onRefresh={onRefresh && refresh}
             refreshing={refreshing}
             maintainVisibleContentPosition={FOLLOW_THE_TOP}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clipText, joinFacts } from '@tackline/domain';
 import {
@@ -67,4 +67,4 @@ const NoteCard = ({ note }) => {
 
 const styles = StyleSheet.create({ byline: { flex: 1 } });
 
-export default NoteCard;
+export default memo(NoteCard);

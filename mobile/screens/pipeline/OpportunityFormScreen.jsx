@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
     addDays,
@@ -108,16 +109,22 @@ const NewDeal = ({ navigation, companyId = '', stage = 'qualify' }) => {
     );
 };
 
+// The form holds the deal as it was when it opened, so saving does not draw it again.
+const EditForm = memo(
+    ({ navigation, deal }) => (
+        <DealForm
+            navigation={navigation}
+            title="Edit opportunity"
+            deal={deal}
+            initial={{ ...deal, amount: formatAmount(deal.amount) }}
+        />
+    ),
+    (before, after) => before.deal.id === after.deal.id,
+);
+
 const EditDeal = ({ navigation, id }) => (
     <RecordGate title="Edit opportunity" result={useDeal(id)}>
-        {deal => (
-            <DealForm
-                navigation={navigation}
-                title="Edit opportunity"
-                deal={deal}
-                initial={{ ...deal, amount: formatAmount(deal.amount) }}
-            />
-        )}
+        {deal => <EditForm navigation={navigation} deal={deal} />}
     </RecordGate>
 );
 

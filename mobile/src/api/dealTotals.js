@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { count, getAggregateFromServer, sum } from 'firebase/firestore';
 import { useEffect, useRef } from 'react';
@@ -10,6 +9,7 @@ import {
     periodTotalQuery,
     stageTotalQuery,
 } from '@tackline/domain';
+import { useInView } from '../context/ScreenContext';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
 import { waitingStatus } from './live';
@@ -80,14 +80,14 @@ const countPeriods = async (store, { stages, periods, ...params }) => ({
     ),
 });
 
-const useCounted = (countAll, request, active) => {
+const useCounted = (countAll, request, wanted = true) => {
     const store = useStore();
     const online = useOnline();
     const needed = request.stages.length > 0;
     const { data, isError, isFetching } = useQuery({
         queryKey: [...TOTALS_KEY, store.pathOf('opportunities'), request],
         queryFn: async () => ({ asOf: store.clock.now(), ...(await countAll(store, request)) }),
-        enabled: needed && active && online,
+        enabled: useInView(needed && wanted && online),
         staleTime: FRESH_MS,
     });
     return {
@@ -100,11 +100,11 @@ const useCounted = (countAll, request, active) => {
 
 /** `data` is `{ parts, wonParts, asOf }` for these stages. */
 export const useStageTotals = (filter, stages, span) =>
-    useCounted(countStages, { ...dealFilterParams(filter), ...span, stages }, useIsFocused());
+    useCounted(countStages, { ...dealFilterParams(filter), ...span, stages });
 
 /** `data` is `{ parts, asOf }` for these stages, by period, in one currency. */
 export const usePeriodTotals = (filter, request, wanted) =>
-    useCounted(countPeriods, { ...dealFilterParams(filter), ...request }, useIsFocused() && wanted);
+    useCounted(countPeriods, { ...dealFilterParams(filter), ...request }, wanted);
 
 export const recountDeals = store =>
     store.cache.queryClient.invalidateQueries({ queryKey: TOTALS_KEY });

@@ -94,7 +94,8 @@ const actions = {
     moveDeal,
     completeNextStep,
     /** A stage is a write of its own, so that the other fields survive if it loses a conflict. */
-    editDeal: async (store, deal, { stage, ...values }) => {
+    editDeal: async (store, given, { stage, ...values }) => {
+        const deal = latest(store, given);
         const moving = stage && stage !== deal.stage;
         const { lostReason, ...others } = values;
         await store.edit(DEALS, deal, moving ? others : values);

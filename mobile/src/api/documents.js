@@ -28,7 +28,8 @@ const actions = {
     editDocument: (store, document, values) =>
         store.edit('documents', document, values, { followUp: indexing(document.id) }),
     rereadSource: (store, { id }) => store.call('rereadSource', { id }),
-    startGeneration: async (store, choices) => (await store.call('generateDocument', choices)).jobId,
+    startGeneration: async (store, choices) =>
+        (await store.call('generateDocument', choices)).jobId,
     discardGeneration: (store, jobId) => store.call('discardGeneration', { jobId }),
     draftBrandVoice: (store, sourceIds) => store.call('draftBrandVoice', { sourceIds }),
 };

@@ -42,6 +42,16 @@ export const useListWrites = (store, path) => useWrites(store, path, useContext(
 
 export const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
 
+/** Starts a listener once the stored copy has been drawn. Gives the function that ends it. */
+const afterDrawing = watch => {
+    let stop;
+    const timer = setTimeout(() => (stop = watch()));
+    return () => {
+        clearTimeout(timer);
+        stop?.();
+    };
+};
+
 export const waitingStatus = (entry, online) => {
     if (!online) {
         return 'offline';
@@ -65,7 +75,7 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
     const size = grown?.signature === signature ? grown.size : pageSize;
 
     useEffect(
-        () => (spec ? store.watchers.watchList(path, spec, size) : undefined),
+        () => (spec ? afterDrawing(() => store.watchers.watchList(path, spec, size)) : undefined),
         [store, path, spec, size],
     );
 
@@ -103,7 +113,10 @@ export const useRecord = (collection, id) => {
     const online = useOnline();
     const path = id ? store.pathOf(collection) : null;
 
-    useEffect(() => (id ? store.watchers.watchRecord(path, id) : undefined), [store, path, id]);
+    useEffect(
+        () => (id ? afterDrawing(() => store.watchers.watchRecord(path, id)) : undefined),
+        [store, path, id],
+    );
 
     const entry = useEntry(recordKey(path, id));
     const writes = useWrites(store, path);

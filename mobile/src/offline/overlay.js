@@ -16,6 +16,16 @@ export const applyWrite = (record, { collection, fields, updatedAt }) => {
     return { ...changed, ...derived };
 };
 
+const shown = new WeakMap();
+
+/** Every list gets the same object for a waiting record, so its row renders once. */
+const showWrite = (record, write) => {
+    if (shown.get(write)?.from !== record) {
+        shown.set(write, { from: record, to: { ...applyWrite(record, write), waiting: true } });
+    }
+    return shown.get(write).to;
+};
+
 /** Lays writes over records, adding those that they create or touch. Each is marked `waiting`. */
 export const withWrites = (records, writes, cache) => {
     if (writes.length === 0) {
@@ -25,7 +35,7 @@ export const withWrites = (records, writes, cache) => {
     for (const write of writes) {
         const current =
             byId.get(write.recordId) ?? cache.peek(write.path, write.recordId) ?? write.base;
-        byId.set(write.recordId, { ...applyWrite(current, write), waiting: true });
+        byId.set(write.recordId, showWrite(current, write));
     }
     return [...byId.values()];
 };

@@ -40,9 +40,7 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
         }
     };
 
-    const loadAll = async () => {
-        await checkPlan();
-        const cursors = cursorsAt(clock.lastServerTime());
+    const fetchDeals = async () => {
         const [open, closed] = await Promise.all([
             fetchRows(
                 db,
@@ -57,8 +55,20 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
                 OFFLINE_CLOSED_DEALS + 1,
             ),
         ]);
-        Object.assign(state, { cursors, companyIds: [], overtaken: false });
         ownSet.setDeals([...open, ...closed], {});
+    };
+
+    // The deals show at once. Only the cursors wait for a Function to tell the server's time.
+    let fetchedAt = null;
+    const loadAll = async () => {
+        if (!fetchedAt) {
+            await fetchDeals();
+            fetchedAt = triedAt;
+        }
+        await checkPlan();
+        const cursors = cursorsAt(clock.lastServerTime() - Math.abs(Date.now() - fetchedAt));
+        Object.assign(state, { cursors, companyIds: [], overtaken: false });
+        fetchedAt = null;
     };
 
     const takeDeals = rows => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatMoney, isSuggestedDeal, joinFacts, STAGE_LABELS } from '@tackline/domain';
 import {
     ActionTiles,
@@ -28,6 +29,29 @@ import DealFacts from './DealFacts';
 import HealthSection from './HealthSection';
 import NextStepCard from './NextStepCard';
 import StageTrack from './StageTrack';
+
+const DealCopilot = memo(({ id, own, navigation }) => (
+    <CopilotCard type="opportunity" id={id}>
+        {own && (
+            <Chip
+                text="Debrief"
+                icon="mic"
+                grow
+                onPress={() => navigation.navigate('Debrief', { id })}
+            />
+        )}
+    </CopilotCard>
+));
+
+const DealActivity = memo(({ id }) => (
+    <ListSection
+        title="Activity"
+        icon="pulse"
+        list={useActivities(id)}
+        empty="Nothing has happened yet."
+        renderRow={activity => <ActivityRow activity={activity} plain />}
+    />
+));
 
 const OpportunityDetail = ({ deal, navigation }) => {
     const own = deal.ownerId === useSession().uid;
@@ -91,29 +115,14 @@ const OpportunityDetail = ({ deal, navigation }) => {
                         )}
                         {deal.open && <NextStepCard deal={deal} own={own} />}
                         {deal.open && <HealthSection deal={deal} />}
-                        <CopilotCard type="opportunity" id={deal.id}>
-                            {own && (
-                                <Chip
-                                    text="Debrief"
-                                    icon="mic"
-                                    grow
-                                    onPress={() => navigation.navigate('Debrief', { id: deal.id })}
-                                />
-                            )}
-                        </CopilotCard>
+                        <DealCopilot id={deal.id} own={own} navigation={navigation} />
                         <DealFacts deal={deal} />
                     </>
                 }
             >
                 <DealContacts deal={deal} own={own} />
                 <NotesSection targetType="opportunity" target={deal} />
-                <ListSection
-                    title="Activity"
-                    icon="pulse"
-                    list={useActivities(deal.id)}
-                    empty="Nothing has happened yet."
-                    renderRow={activity => <ActivityRow activity={activity} plain />}
-                />
+                <DealActivity id={deal.id} />
                 <DeleteButton
                     collection="opportunities"
                     record={deal}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { OPEN_STAGES, STAGE_LABELS } from '@tackline/domain';
 import { AppText, Row } from '../../../components';
@@ -35,4 +36,4 @@ const stylesFor = palette => ({
     reached: { backgroundColor: palette.blue },
 });
 
-export default StageTrack;
+export default memo(StageTrack);
