@@ -3,12 +3,19 @@ import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import express from 'express';
 import { DAILY_SEND_LIMIT, DAY_MS, MINUTE_MS } from '@tackline/domain';
-import { sweepSends } from '../../backend/src/engage/sendOutcomes.js';
+import { recordSent, sweepSends } from '../../backend/src/engage/sendOutcomes.js';
 import { suppressAddress } from '../../backend/src/engage/suppressions.js';
 import { unsubscribe } from '../../backend/src/engage/unsubscribe.js';
 import { reply } from '../../dev/standins/mail/answers.js';
 import { mailWorld } from '../support/mailWorld.js';
-import { addDraft, addProspect, MAIL, setPostalAddress, stepOf } from '../support/outreach.js';
+import {
+    addDraft,
+    addProspect,
+    enrol,
+    MAIL,
+    setPostalAddress,
+    stepOf,
+} from '../support/outreach.js';
 import { addDeal, allRecords, newSeller, setPlan } from '../support/world.js';
 
 /** The mail's unsubscribe link, at a server of this test's own. */
@@ -114,6 +121,17 @@ describe('sending', { concurrency: 4 }, () => {
         assert.equal(await stateAfterSweep(), 'sending');
         clock.now += 4 * MINUTE_MS;
         assert.equal(await stateAfterSweep(), 'unknown');
+    });
+
+    test('a sender that hangs while recording a step holds up no other in the cadence', async t => {
+        const { ada, contacted, sendStep } = await mailWorld(t);
+        const { cadence, enrollment } = await contacted({ email: 'dropped@tidewater.example' });
+        const other = await enrol(ada, cadence, await addProspect(ada));
+        const hanging = Object.assign(Object.create(ada), {
+            findAll: (...wanted) => sendStep(other).then(() => ada.findAll(...wanted)),
+        });
+        await recordSent(hanging, stepOf(enrollment).draftId);
+        assert.equal((await ada.get('cadences', cadence.id)).counts.sent, 2);
     });
 
     test('text stays text in the subject, the name and the address', async t => {

@@ -32,7 +32,10 @@ export const patchEnrollment = (context, writer, enrollment, fields) =>
         context.serverPatch('enrollments', enrollment, { ...fields, updatedAt: context.now() }),
     );
 
-/** Adds to one of a cadence's `counts`, unless the cadence is gone. */
+/**
+ * Adds to one of a cadence's `counts`, unless the cadence is gone. A whole team sends from one
+ * cadence, so it is read outside transactions, where one sender's lock would hold up all the others.
+ */
 export const countInCadence = (context, writer, cadence, name, amount = 1) =>
     cadence &&
     writer.update(
@@ -48,7 +51,7 @@ export const awaitsReply = enrollment =>
 
 /** Reads what it needs, and gives the function that moves an enrollment to replied. */
 export const prepareReplied = async (context, transaction, enrollment) => {
-    const cadence = await context.find('cadences', enrollment.cadenceId, transaction);
+    const cadence = await context.find('cadences', enrollment.cadenceId);
     return () => {
         patchEnrollment(context, transaction, enrollment, enrollmentEnding('replied'));
         countInCadence(context, transaction, cadence, 'replied');

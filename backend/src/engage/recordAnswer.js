@@ -79,7 +79,7 @@ const replyRecord = (context, draft, message, verdict, details) =>
     });
 
 const prepareHold = async (context, transaction, enrollment, until) => {
-    const cadence = await context.get('cadences', enrollment.cadenceId, transaction);
+    const cadence = await context.get('cadences', enrollment.cadenceId);
     return () =>
         patchEnrollment(
             context,

@@ -40,7 +40,7 @@ export const stepRecordsOf = async (context, draft, transaction) =>
     draft.step
         ? {
               enrollment: await context.find('enrollments', draft.enrollmentId, transaction),
-              cadence: await context.find('cadences', draft.cadenceId, transaction),
+              cadence: await context.find('cadences', draft.cadenceId),
           }
         : {};
 

@@ -27,7 +27,7 @@ export const dueStep = async (context, { enrollmentId, draftId }, transaction) =
     if (enrollment.state !== 'active') {
         throw endedRefusal(enrollment);
     }
-    const cadence = await context.get('cadences', enrollment.cadenceId, transaction);
+    const cadence = await context.get('cadences', enrollment.cadenceId);
     const next = nextCadenceStep(enrollment, cadence);
     if (!next || stepDraftId(enrollmentId, next.step.id) !== draftId) {
         throw new Refusal('failed-precondition', 'This is no longer the cadence’s next step.');
@@ -90,7 +90,7 @@ export const snoozeStep = {
                     'Choose a day from tomorrow to a year ahead.',
                 );
             }
-            const cadence = await context.get('cadences', enrollment.cadenceId, transaction);
+            const cadence = await context.get('cadences', enrollment.cadenceId);
             const held = heldUntil(enrollment, cadence, until, 'snoozed');
             patchEnrollment(context, transaction, enrollment, held);
         }),
