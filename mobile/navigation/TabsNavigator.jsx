@@ -94,7 +94,7 @@ const TabsNavigator = () => {
 };
 
 const styles = StyleSheet.create({
-    label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+    label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
     badge: { position: 'absolute', top: 0, left: '54%', fontSize: 11, fontWeight: '700' },
 });
 

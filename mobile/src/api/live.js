@@ -113,14 +113,18 @@ export const useRecord = (collection, id) => {
     const online = useOnline();
     const path = id ? store.pathOf(collection) : null;
 
-    useEffect(
-        () => (id ? afterDrawing(() => store.watchers.watchRecord(path, id)) : undefined),
-        [store, path, id],
-    );
-
     const entry = useEntry(recordKey(path, id));
     const writes = useWrites(store, path);
     const stored = store.cache.peek(path, id);
+
+    // A listener that starts before a new record has arrived can report it missing afterwards.
+    const onServer =
+        Boolean(id) && (Boolean(stored) || !writes.some(write => write.recordId === id));
+    useEffect(
+        () => (onServer ? afterDrawing(() => store.watchers.watchRecord(path, id)) : undefined),
+        [store, path, id, onServer],
+    );
+
     const record = useMemo(
         () =>
             withWrites(stored ? [stored] : [], writes, store.cache).find(each => each.id === id) ??

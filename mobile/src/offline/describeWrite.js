@@ -32,12 +32,15 @@ const linesOf = fields =>
 export const noticeableFields = fields =>
     fields.filter(field => field === 'contactIds' || !BOOKKEEPING.test(field));
 
+/** False for the write that only marks a deal as active after a note. */
+export const isSellersOwn = ({ fields }) => Object.keys(fields).join() !== 'lastActivityAt';
+
 /** A queued write in the seller's words: what it is about, and what they entered. */
 export const describeWrite = ({ collection, base, fields }) => {
     const { name, title, subject } = { ...base, ...fields };
     return {
         title: subject || NOUNS[collection] || name || title || 'Message',
-        text: linesOf(fields),
+        text: linesOf(fields) || (fields.nextStep === '' ? 'Next step done' : ''),
     };
 };
 
