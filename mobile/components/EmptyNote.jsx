@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStyles } from '../src/theme';
 import AppText from './AppText';
 import Glyph from './Glyph';
@@ -17,4 +18,4 @@ const stylesFor = palette => ({
     note: { padding: 14, borderRadius: 14, borderWidth: 1, borderColor: palette.border },
 });
 
-export default EmptyNote;
+export default memo(EmptyNote);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../src/theme';
 import AppText from './AppText';
@@ -27,4 +28,4 @@ const styles = StyleSheet.create({
     texts: { flex: 1 },
 });
 
-export default FactRow;
+export default memo(FactRow);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { usePalette } from '../src/theme';
 
@@ -6,4 +7,4 @@ const Glyph = ({ name, size = 20, tone = 'secondary' }) => (
     <Ionicons name={`${name}-outline`} size={size} color={usePalette()[tone]} aria-hidden />
 );
 
-export default Glyph;
+export default memo(Glyph);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, usePalette } from '../src/theme';
 import Glyph from './Glyph';
@@ -13,4 +14,4 @@ const IconTile = ({ icon, tone = 'blue', size = 46, round }) => {
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
 
-export default IconTile;
+export default memo(IconTile);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { wordsOf } from '@tackline/domain';
 import { INITIALS_FILLS, INITIALS_INK } from '../src/theme/palettes';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
     letters: { color: INITIALS_INK, fontWeight: '700' },
 });
 
-export default InitialsBadge;
+export default memo(InitialsBadge);

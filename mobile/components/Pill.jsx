@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, usePalette } from '../src/theme';
 import AppText from './AppText';
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
     text: { flexShrink: 1, fontSize: 11, lineHeight: 15, fontWeight: '600' },
 });
 
-export default Pill;
+export default memo(Pill);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
 import { tint, usePalette } from '../../src/theme';
@@ -32,4 +33,4 @@ const styles = StyleSheet.create({
     large: { minWidth: 58, minHeight: 52, borderRadius: 14 },
 });
 
-export default ScoreBadge;
+export default memo(ScoreBadge);
