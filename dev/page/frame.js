@@ -12,7 +12,7 @@ const fit = () => {
         (stage.clientWidth - MARGIN) / frame.width,
         (stage.clientHeight - MARGIN) / frame.height,
     );
-    frame.style.scale = scale;
+    frame.style.transform = `scale(${scale})`;
 };
 new ResizeObserver(fit).observe(stage);
 

@@ -3,7 +3,7 @@ import { button, element, request } from './dom.js';
 const WHO = {
     owner: 'Runs the sample team',
     seller: 'Sells on that team',
-    outsider: 'Has an empty team of their own',
+    outsider: 'Owns another, empty team',
     newcomer: 'On trial, not yet onboarded',
     lapsed: 'Their plan has expired',
 };
@@ -31,7 +31,7 @@ const drawLogin = ([who, login]) =>
         'article',
         button('Sign in', () => signIn(login)),
         element('p', element('strong', who), ` · ${WHO[who]}`),
-        element('p', element('code', login.email), ' ', element('code', login.password)),
+        element('p', element('code', login.email), element('br'), element('code', login.password)),
     );
 
 document

@@ -64,7 +64,6 @@ p {
     margin: 2px 0;
 }
 code {
-    display: inline-block;
     font-size: 12px;
     user-select: all;
 }

@@ -13,11 +13,11 @@ const FOUNDERS =
         ' ',
     );
 const FIRST_NAMES =
-    'Aisha Anders Camille Chen Daniel Diego Elena Emeka Fatima Freya Grace Hannah Hiro Ines Ivan Jamal Julia Kavya Lars Lucía Marcus Mei Nadia Oscar Priya Rafael Sofia Tomás Yusuf Zoë'.split(
+    'Aisha Amara Anders Beth Bruno Camille Carl Chen Claire Daniel Diego Elena Emeka Erin Fatima Felix Freya Gareth Grace Hannah Henrik Hiro Imogen Ines Ivan Jamal Joanna Julia Karim Katrin Kavya Lars Leah Lucía Marcus Marta Mei Miles Nadia Niall Olga Oscar Paolo Priya Rafael Ruth Samir Sanne Sofia Theo Tomás Ursula Victor Wendy Yusuf Zoë'.split(
         ' ',
     );
 const LAST_NAMES =
-    "Abara Andersen Bauer Bianchi Castillo Dubois Eriksen Fischer Gupta Haddad Ito Jansen Kim Kowalski Larsen Mensah Moreau Müller Nakamura Novak O'Neil Okafor Patel Quinn Reyes Rossi Silva Tanaka Walsh Zhang".split(
+    "Abara Adams Andersen Bakker Bauer Bennett Bianchi Brooks Castillo Chopra Clarke Costa Dalton Dubois Duffy Engel Eriksen Evans Ferreira Fischer Foster García Gupta Haas Haddad Hayes Hughes Ibrahim Ito Jansen Jenkins Keller Kim Kowalski Larsen Laurent Lehmann Lopez Mensah Meyer Moreau Müller Murray Nakamura Nguyen Nilsson Novak O'Neil Osei Park Patel Petrov Quinn Reyes Richter Rossi Schmidt Silva Singh Sullivan Tanaka Turner Vargas Visser Walsh Weber Young Zhang".split(
         ' ',
     );
 const REGIONS = [

@@ -24,6 +24,12 @@ const DEAL_NAMES = [
     'Inbound freight control',
     'Second site expansion',
     'Detention fee audit',
+    'Last-mile tracking',
+    'Port arrival alerts',
+    'Three-depot pilot',
+    'Retail delivery windows',
+    'Annual renewal',
+    'Supplier scorecards',
 ];
 const STAGE_MIX = [...STAGES, ...OPEN_STAGES];
 const NEXT_STEPS = {
@@ -51,7 +57,7 @@ const LOST_REASONS = ['Chose a competitor', 'Bad timing'];
 const dealFor = ({ random, today, timeZone }, { company, contacts }, turn) => {
     const stage = STAGE_MIX[turn % STAGE_MIX.length];
     const age = turn % 8 === 6 ? random.between(16, 30) * DAY_MS : random.between(2, 200) * HOUR_MS;
-    const movedAt = Date.now() - (turn === 4 ? 40 * MINUTE_MS : age);
+    const movedAt = Date.now() - (turn === 4 ? random.between(20, 200) * MINUTE_MS : age);
     const common = {
         stage,
         amount: random.between(16, 280) * 50_000,

@@ -29,6 +29,7 @@ const NamedAccountList = () => {
     const add = {
         title: 'Add named account',
         icon: 'add',
+        needsConnection: true,
         onPress: () =>
             setMenu({
                 title: 'Add named account',

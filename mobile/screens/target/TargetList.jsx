@@ -9,7 +9,7 @@ const TargetList = ({ collection }) => {
     const { noun, icon, tone, useRows, purpose } = TARGET_KINDS[collection];
     const list = useRows();
     const open = id => navigation.navigate('TargetForm', { collection, id });
-    const add = { title: `Add ${noun}`, icon: 'add', onPress: open };
+    const add = { title: `Add ${noun}`, icon: 'add', needsConnection: true, onPress: open };
 
     return (
         <RecordList

@@ -34,8 +34,6 @@ export const WAYS_BACK = ['Back', 'Close', 'Cancel', 'Discard', 'Back to sign in
 export const OWNER_WALKS = [
     [
         ['Meeting prep', 'Close', 'Back'],
-        ['Scout', 'Opportunities', /Suggested/, 'Back', 'People', 'Companies'],
-        ['Add company manually', 'Back'],
         ['Pipeline', 'Filters', 'Close', /^Open.*Forecast/, 'Close'],
         ['New opportunity', 'Save', 'Back'],
         [/^Shipment Radar rollout/, 'Move', 'Close', 'Won', 'Cancel'],
@@ -43,8 +41,6 @@ export const OWNER_WALKS = [
         [/^Company /, 'Edit company', 'Back', 'Following', 'Back', / Funding · /, 'Back'],
         [/Saved$/, 'Edit contact', 'Back', 'Back', 'Back', 'Back'],
         ['Copilot', 'Meetings', /^Meeting prep/, 'Back', 'Back'],
-        ['Search', type({ 'Search everything': 'shipment' })],
-        [followBrokenLink],
     ],
     [
         ['Engage', /Step 1 of 3/, 'Back', 'Drafts', /^Next steps for/, 'Back'],
@@ -54,9 +50,13 @@ export const OWNER_WALKS = [
         ['Menu', 'Settings', 'Profile', type({ Signature: 'M.' }), app => app.tap('Back')],
         ['Discard', 'Mailbox', 'Connect your mailbox', 'Back', 'Back', 'Do not email', 'Back'],
         ['Company', 'Edit', 'Back', 'Back', 'Team', 'Invite a seller', 'Close', 'Back'],
-        ['Request data deletion'],
+        ['Request data deletion', 'Back', 'Back'],
+        ['Search', type({ 'Search everything': 'shipment' })],
+        [followBrokenLink],
     ],
     [
+        ['Scout', 'Opportunities', /Suggested/, 'Back', 'People'],
+        ['Add company manually', 'Back'],
         ['Menu', 'Target', /^Mid-market logistics/, 'Back'],
         ['Solutions', 'Personas', 'Add persona', 'Back', 'Named accounts', 'Back'],
         ['Menu', 'Studio', /^Norrvik Foods case study/, 'Edit', 'Back', 'Back'],
