@@ -8,9 +8,9 @@ const sign = (person, title) =>
         .ref('users', person.uid)
         .update({ signature: `${person.user.name}\n${title}, Harborlight` });
 
-export const seedAccounts = async ({ services, logins, timeZone }) => {
+export const seedAccounts = async ({ services, timeZone }) => {
     const found = (who, name, companyName, options) =>
-        createOwner(services, { ...logins[who], name, companyName, timeZone, ...options });
+        createOwner(services, { ...LOGINS[who], name, companyName, timeZone, ...options });
     await found('outsider', 'Olivia Marsh', 'Farshore Supply');
     await found('newcomer', 'Noor Rahman', 'Firstlight', { plan: 'trial', onboarded: false });
     await found('lapsed', 'Leo Brandt', 'Lowtide', { plan: 'expired' });
@@ -24,7 +24,7 @@ export const seedAccounts = async ({ services, logins, timeZone }) => {
         postalAddress: 'Harborlight Inc., 12 Quay Street, Portland, ME 04101',
     });
     await owner.call('inviteMember', { email: 'priya@harborlight.example' });
-    const seller = await createSeller(owner, { ...logins.seller, name: 'Jonas Okafor' });
+    const seller = await createSeller(owner, { ...LOGINS.seller, name: 'Jonas Okafor' });
     await Promise.all([sign(owner, 'Head of Sales'), sign(seller, 'Account Executive')]);
     return { owner, seller };
 };

@@ -1,6 +1,6 @@
 import { dayOf } from '@tackline/domain';
 import { SetupError } from '../stack/ports.js';
-import { LOGINS, seedAccounts } from './accounts.js';
+import { seedAccounts } from './accounts.js';
 import { seedCopilot } from './copilot.js';
 import { seedEngage } from './engage.js';
 import { seedPipeline } from './pipeline.js';
@@ -28,12 +28,11 @@ export const isSeeded = async services => {
     return Boolean(state);
 };
 
-/** Makes the sample teams and their records, with these logins. */
-export const seedWorld = async (services, logins) => {
+export const seed = async services => {
+    await marker(services).set({ finished: false });
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     const world = {
         services,
-        logins,
         random: createRandom(2027),
         timeZone,
         today: dayOf(Date.now(), timeZone),
@@ -41,11 +40,5 @@ export const seedWorld = async (services, logins) => {
     for (const steps of ROUNDS) {
         Object.assign(world, ...(await Promise.all(steps.map(step => step(world)))));
     }
-    return world;
-};
-
-export const seed = async services => {
-    await marker(services).set({ finished: false });
-    await seedWorld(services, LOGINS);
     await marker(services).set({ finished: true });
 };

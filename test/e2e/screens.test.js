@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
-import { LOGINS } from '../../dev/seed/accounts.js';
-import { seedWorld } from '../../dev/seed/index.js';
-import { e2e, services } from '../support/e2e.js';
+import { beforeEach } from 'node:test';
+import { e2e, seededLogins, services, TABLET } from '../support/e2e.js';
 import { eventually, newLogin } from '../support/world.js';
 import { openSettings, seesTabs } from './accountSteps.js';
 import { exposeNavigation, inspect } from './tour/inspect.js';
 import { OWNER_WALKS, SIGNED_OUT_WALK, TABLET_WALK, WAYS_BACK } from './tour/walks.js';
 
-// A copy of the seed under logins of its own, since another test changes the usual one.
-const logins = Object.fromEntries(Object.keys(LOGINS).map(who => [who, newLogin()]));
-const { owner } = await seedWorld(services, logins);
+const logins = await seededLogins();
+const { uid } = await services.auth.getUserByEmail(logins.owner.email);
+const profile = services.db.doc(`users/${uid}`);
+
+// Held emulators keep the seed for the next run.
+beforeEach(() => profile.update({ theme: 'system' }));
 
 // Signed in, but cut off before the sign-up made a user record.
 const unfinished = newLogin();
@@ -76,7 +78,7 @@ const faultsOfTour = async (open, theme, prepare) => {
     const tour = createTour(theme);
     const start = async () => {
         const app = await open({
-            as: owner,
+            as: logins.owner,
             viewport: TALL_PHONE,
             colorScheme: 'light',
             beforeLoad: exposeNavigation,
@@ -99,10 +101,21 @@ e2e('every screen is accessible and logs no warning in the light theme', async o
 e2e('acceptance 12: after a restart every screen is dark, and accessible', async open => {
     const goDark = async app => {
         await openSettings(app, 'Dark');
-        await eventually(async () =>
-            assert.equal((await owner.find('users', owner.uid)).theme, 'dark'),
-        );
+        await eventually(async () => assert.equal((await profile.get()).get('theme'), 'dark'));
         await app.restart();
     };
     assert.deepEqual(await faultsOfTour(open, 'dark', goDark), []);
+});
+
+e2e('the dev page signs a seeded login in, and puts the app in airplane mode', async open => {
+    const { page, tap } = await open({ path: '/dev/', viewport: TABLET });
+    const frame = page.frameLocator('iframe');
+    await frame.getByText('Sign in to Tackline').waitFor();
+    await page
+        .locator('#logins article', { hasText: logins.seller.email })
+        .getByRole('button')
+        .click();
+    await frame.getByText(/^Good \w+, Jonas$/).waitFor();
+    await tap('Airplane mode');
+    await frame.getByText('Offline', { exact: true }).waitFor();
 });

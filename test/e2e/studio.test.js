@@ -23,12 +23,7 @@ const openStudio = async (open, person) => {
     const app = await open({ as: person, beforeLoad });
     await app.tap('Menu');
     await app.tap('Studio');
-    const upload = async (name, buffer) => {
-        const chooser = app.page.waitForEvent('filechooser');
-        await app.tap('Upload');
-        await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-    };
-    return { ...app, upload };
+    return { ...app, upload: (...file) => app.pickFile('Upload', ...file) };
 };
 
 e2e('acceptance 9: a 30 MB PDF shows the too-large error and adds no row', async open => {
@@ -53,10 +48,13 @@ e2e('acceptance 9: a 30 MB PDF shows the too-large error and adds no row', async
 e2e('upload, generate, edit, share, and open as a draft', async open => {
     const ada = await newOwner(services);
     const app = await openStudio(open, ada);
+    await app.tap('Generate');
+    await app.tap('Choose sources');
+    await app.tap('Upload in Studio');
     await app.upload('Norrvik story.pdf', CASE_STUDY);
     await app.sees('Norrvik story');
+    await app.tap('Back');
 
-    await app.tap('Generate');
     await app.tap('Choose sources');
     await app.tap('Norrvik story');
     await app.tap('Use 1 document');

@@ -9,13 +9,7 @@ const openTransfer = async app => {
     await app.tap('Import and export');
 };
 
-const pick = async (app, name, buffer) => {
-    const [chooser] = await Promise.all([
-        app.page.waitForEvent('filechooser'),
-        app.tap('Choose a file'),
-    ]);
-    await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-};
+const pick = (app, ...file) => app.pickFile('Choose a file', ...file);
 
 e2e(
     'a file is picked, checked and imported, and its deals are in Pipeline and in an export',

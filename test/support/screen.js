@@ -42,6 +42,11 @@ export const screenOf = page => {
             await fill({ Email: email, Password: password });
             await tap('Sign in');
         },
+        /** Taps a button that opens the file picker, and picks a file with this name and content. */
+        pickFile: async (button, name, buffer) => {
+            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
+            await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+        },
         /** Drags the row with this text sideways; a negative distance is to the left. */
         swipe: async (wanted, distance) => {
             await text(wanted).first().hover();

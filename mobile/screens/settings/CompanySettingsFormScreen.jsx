@@ -3,6 +3,7 @@ import { CURRENCIES, teamSettingsSchema } from '@tackline/domain';
 import { ChoiceField, FormField, FormPage, RecordGate } from '../../components';
 import { useTeam, useTeamActions } from '../../src/api/team';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import PostalAddressField from './PostalAddressField';
 import TeamProfileFields from './TeamProfileFields';
 
 const TITLE = 'Edit company';
@@ -20,12 +21,8 @@ const CompanyForm = ({ team, onSaved }) => {
             onSubmit={values => editTeam(opened, values).then(onSaved)}
         >
             <TeamProfileFields form={form} />
-            <FormField
+            <PostalAddressField
                 form={form}
-                name="postalAddress"
-                label="Postal address"
-                rows={2}
-                autoComplete="street-address"
                 hint="Goes at the foot of outreach, as anti-spam law asks."
             />
             <FormField

@@ -9,16 +9,12 @@ const resize = size => app => app.page.setViewportSize(size);
 const airplaneMode = on => app => app.setAirplaneMode(on);
 
 const chooseFile = async app => {
-    const [chooser] = await Promise.all([
-        app.page.waitForEvent('filechooser'),
-        app.tap('Choose a file'),
-    ]);
     const buffer = csvOf(
         'Deal Name,Company,Amount,Deal Stage,Close Date,Deal owner',
         'Hull refit,Acme,1250,Parked,01/03/2031,Jonas Okafor',
         'Mast survey,,Call for quote,Qualify,04/05/2031,Maya Lindqvist',
     );
-    await chooser.setFiles({ name: 'deals.csv', mimeType: 'text/csv', buffer });
+    await app.pickFile('Choose a file', 'deals.csv', buffer);
     await app.sees('First rows');
 };
 
