@@ -6,7 +6,7 @@ import { dealHealth } from '../pipeline/health.js';
 import { STAGE_ODDS } from '../pipeline/stages.js';
 
 export const MAX_NEXT_ACTIONS = 12;
-export const COACHED_SIGNAL_DAYS = 14;
+const COACHED_SIGNAL_DAYS = 14;
 
 // Each further action of a kind counts for this much less, so that one backlog hides no other.
 const REPEAT_PENALTY = 8;

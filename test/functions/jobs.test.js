@@ -44,6 +44,21 @@ test('the sweep resumes a broken job at its cursor, and gives up in the end', as
     assert.equal((await read()).state, 'failed');
 });
 
+test('a job that nobody watches outlasts an outage of half an hour', async () => {
+    let now = Date.now();
+    const backAt = now + 30 * MINUTE_MS;
+    const { owner, read } = await startWith(
+        () => (now < backAt ? Promise.reject(new Error('down')) : { done: true }),
+        () => now,
+    );
+    await owner.ref('jobs', (await read()).id).update({ ownerId: null });
+    for (let round = 0; round < 20; round += 1) {
+        now += 5 * MINUTE_MS;
+        await sweepJobs(owner);
+    }
+    assert.equal((await read()).state, 'done');
+});
+
 test('a refusal fails the job with its message', async () => {
     const { run, read } = await startWith(() => Promise.reject(new Refusal('aborted', 'No rows.')));
     await run();

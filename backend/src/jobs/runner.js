@@ -9,7 +9,6 @@ import { workThrough } from '../core/workThrough.js';
 const LEASE_MS = 90_000;
 const RENEW_EVERY_MS = 20_000;
 const RUN_BUDGET_MS = 7 * MINUTE_MS;
-const MAX_ATTEMPTS = 4;
 const KEEP_MS = 30 * DAY_MS;
 const SWEEP_SIZE = 200;
 
@@ -40,10 +39,17 @@ export const startJob = async (context, type, input = {}, writer) => {
     return ref.id;
 };
 
+/** The waits before a slice is tried again. Nobody would see that a job without an owner had failed. */
+const retryMinutesOf = job => (job.ownerId ? [0, 0, 0] : [0, 0, 0, 10, 60, 360, 1440, 1440]);
+
 const ended = (state, fields) => ({ state, ...fields, leaseUntil: FieldValue.delete() });
 
 /** Leaves a job to the sweep, behind those that have waited longer. */
-const released = ({ now }) => ({ leaseId: null, leaseUntil: now() });
+const released = ({ now }, minutes = 0) => ({
+    state: minutes ? 'queued' : 'running',
+    leaseId: null,
+    leaseUntil: now() + minutes * MINUTE_MS,
+});
 
 /** Applies `decide(job)` to an active job in a transaction. Gives the changed job, or null. */
 const changeJob = (services, ref, decide) =>
@@ -65,7 +71,7 @@ const claim = (job, leaseId, now) => {
     if (job.state === 'running' && job.leaseUntil > now) {
         return null;
     }
-    return job.attempts >= MAX_ATTEMPTS
+    return job.attempts > retryMinutesOf(job).length
         ? ended('failed', { error: 'This kept failing on our side. Try again.' })
         : { state: 'running', leaseId, leaseUntil: now + LEASE_MS, attempts: job.attempts + 1 };
 };
@@ -88,7 +94,9 @@ const runSlice = async (context, job, deadline) => {
         return { cursor, progress, ...lease };
     } catch (error) {
         const { message } = asRefusal(error, context.logger);
-        return error instanceof Refusal ? ended('failed', { error: message }) : released(context);
+        return error instanceof Refusal
+            ? ended('failed', { error: message })
+            : released(context, retryMinutesOf(job)[job.attempts - 1]);
     }
 };
 

@@ -2,7 +2,7 @@ import { lookup } from 'node:dns/promises';
 import ipaddr from 'ipaddr.js';
 import { Refusal } from '../core/Refusal.js';
 
-export const isPublicAddress = address => ipaddr.process(address).range() === 'unicast';
+const isPublicAddress = address => ipaddr.process(address).range() === 'unicast';
 
 /** Which hosts a user's feed or mailbox may name: public ones only. */
 export const publicHosts = {
