@@ -4,6 +4,9 @@ import { newLogin } from '../../support/world.js';
 
 // A step is the name of a control to tap, or a function of the app. The names are the seed's.
 
+// The followed feed has other items each day.
+const ANY_SIGNAL = / (News|Hiring|Funding|Tech) · /;
+
 const type = values => app => app.fill(values);
 const resize = size => app => app.page.setViewportSize(size);
 const airplaneMode = on => app => app.setAirplaneMode(on);
@@ -34,7 +37,7 @@ export const OWNER_WALKS = [
         ['New opportunity', 'Save', 'Back'],
         [/^Shipment Radar rollout/, 'Move', 'Close', 'Won', 'Cancel'],
         [/^Next step/, 'Back', 'Add note', 'Back', 'Debrief', 'Back'],
-        [/^Company /, 'Edit company', 'Back', 'Following', 'Back', / Funding · /, 'Back'],
+        [/^Company /, 'Edit company', 'Back', 'Following', 'Back', ANY_SIGNAL, 'Back'],
         [/Saved$/, 'Edit contact', 'Back', 'Back', 'Back', 'Back'],
         ['Copilot', 'Meetings', /^Meeting prep/, 'Back', 'Back'],
     ],
