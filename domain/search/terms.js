@@ -1,6 +1,6 @@
 import { textKey, wordsOf } from '../common/text.js';
 
-export const MAX_PREFIX_LENGTH = 15;
+const MAX_PREFIX_LENGTH = 15;
 export const MAX_TERMS = 1500;
 
 // Scripts in which a word can start anywhere in a run of letters: Thai, kana, Han and Hangul.
@@ -81,7 +81,7 @@ export const countHeldTerms = (text, terms) => {
 };
 
 /** The stored form of a text's terms, which Firestore can query with one equality per term. */
-export const termMap = text =>
+const termMap = text =>
     Object.fromEntries(
         indexTerms(text)
             .slice(0, MAX_TERMS)

@@ -182,7 +182,7 @@ test('fetching the offline set afresh drops the contacts that have gone', async 
     const { owner, company, phone } = await setUp(t);
     const contact = await addContact(owner, company, { name: 'Ines' });
     const isStored = () =>
-        [...phone.storage.items.values()].some(text => text.includes(contact.id));
+        [...phone.storage.items.values()].some(text => text.includes(`"${contact.name}"`));
     phone.store.refresh();
     await eventually(() => assert.ok(isStored()));
 
@@ -191,7 +191,10 @@ test('fetching the offline set afresh drops the contacts that have gone', async 
     await phone.store.clock.adjust(Date.now() + TOMBSTONE_LIFE_MS + DAY_MS, Date.now());
     await phone.relaunch();
     phone.store.refresh();
-    await eventually(() => assert.ok(!isStored()));
+    await eventually(() => {
+        assert.equal(phone.store.cache.peek(phone.store.pathOf('contacts'), contact.id), undefined);
+        assert.ok(!isStored());
+    });
 });
 
 test('failing Functions hold up no edit, and a follow-up is tried until it has run', async t => {

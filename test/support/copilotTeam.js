@@ -7,7 +7,7 @@ import { addCompany, addContact, addDeal, addRecord } from './world.js';
 
 /** A Wednesday. */
 export const TEAM_NOW = Date.parse('2027-03-10T12:00:00Z');
-export const FILLER_ACCOUNTS = 600;
+const FILLER_ACCOUNTS = 600;
 
 const STARTS = 'Nordic Blue Atlas Summit Harbor Granite Cedar Delta Union Pioneer'.split(' ');
 const ENDS = 'Cargo Freight Foods Logistics Systems Works'.split(' ');

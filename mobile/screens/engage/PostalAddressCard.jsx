@@ -1,8 +1,9 @@
 import { postalAddressSchema } from '@tackline/domain';
-import { AppText, Card, FormField, Notice, SubmitButton } from '../../components';
+import { AppText, Card, Notice, SubmitButton } from '../../components';
 import { useMemberNames, useTeam, useTeamActions } from '../../src/api/team';
 import { useSession } from '../../src/context/SessionContext';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import PostalAddressField from '../settings/PostalAddressField';
 
 const WHY = 'Anti-spam law asks for your company’s postal address in cadence mail.';
 
@@ -29,13 +30,7 @@ const PostalAddressCard = () => {
         <Card stripe="warning">
             <AppText kind="row">Add your postal address</AppText>
             <AppText kind="small">{WHY} It goes under each step.</AppText>
-            <FormField
-                form={form}
-                name="postalAddress"
-                label="Postal address"
-                rows={2}
-                autoComplete="street-address"
-            />
+            <PostalAddressField form={form} />
             <SubmitButton
                 form={form}
                 look="soft"

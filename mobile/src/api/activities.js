@@ -1,7 +1,7 @@
 import { activitiesQuery } from '@tackline/domain';
 import { useList } from './live';
 
-export const FEED_LENGTH = 50;
+const FEED_LENGTH = 50;
 
 /** The team's latest Activities, or those about one record. */
 export const useActivities = targetId => {

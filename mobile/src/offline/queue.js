@@ -1,6 +1,6 @@
 import { createSignal } from '../utils/signal';
 
-export const QUEUE_FORMAT = 1;
+const QUEUE_FORMAT = 1;
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
