@@ -11,6 +11,7 @@ import { withWrites } from '../offline/overlay';
 // listener, and lay the seller's waiting writes over it.
 
 export const PAGE_SIZE = 30;
+const LARGEST_PAGE = 480;
 
 const OUT_OF_VIEW_DELAY_MS = 400;
 
@@ -70,7 +71,7 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
     const spec = useMemo(() => JSON.parse(signature), [signature]);
     const path = spec && store.pathOf(spec.collection);
 
-    // Each page doubles the listener's limit, so reads stay in proportion to the rows seen.
+    // A longer list is read again from its start, so pages double, up to a size that a phone takes in.
     const [grown, setGrown] = useState(null);
     const size = grown?.signature === signature ? grown.size : pageSize;
 
@@ -100,7 +101,7 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
         status: stored || rows.length || !spec ? 'ready' : waitingStatus(entry, online),
         hasMore,
         loadMore: useCallback(
-            () => canGrow && setGrown({ signature, size: size * 2 }),
+            () => canGrow && setGrown({ signature, size: size + Math.min(size, LARGEST_PAGE) }),
             [canGrow, signature, size],
         ),
         refresh: store.refresh,
