@@ -34,6 +34,7 @@ const setUp = async (t, { secure = false, ...smtpOptions }, changes) => {
             ...smtpOptions,
         },
     });
+    t.after(stop);
     const server = { ...mailServerNamed(NAME, HOST, ports.smtp, LOGIN), secure, tls: { ca: pem } };
     const mailer = createMailer({
         server: { ...server, ...changes },

@@ -10,7 +10,9 @@ const FOCUS_CANDIDATES = 10;
 export const loadSources = async (context, ids) => {
     const sources = await context.findAll('documents', ids);
     if (sources.includes(null)) {
-        throw new Refusal('not-found', 'One of the sources has been deleted.', { field: 'sourceIds' });
+        throw new Refusal('not-found', 'One of the sources has been deleted.', {
+            field: 'sourceIds',
+        });
     }
     const unready = sources.find(sourceObstacle);
     if (unready) {
@@ -25,7 +27,10 @@ const spreadOver = (passages, count, { step, steps }) => {
     const stride = passages.length / count;
     return stride <= 1
         ? passages
-        : Array.from({ length: count }, (unused, at) => passages[Math.floor((at + step / steps) * stride)]);
+        : Array.from(
+              { length: count },
+              (unused, at) => passages[Math.floor((at + step / steps) * stride)],
+          );
 };
 
 /** The strong matches for the seller's focus. Each step takes the next few, in a circle. */

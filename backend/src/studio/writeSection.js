@@ -35,7 +35,12 @@ export const writeSection = async (context, { format, personaId, angle }, source
             painPoints: persona.painPoints,
         },
         angle,
-        sources: await gatherMaterial(context, sources, { focus, topic, step, steps: sections.length }),
+        sources: await gatherMaterial(context, sources, {
+            focus,
+            topic,
+            step,
+            steps: sections.length,
+        }),
         written,
     };
     const request = `Write section ${step + 1} of ${sections.length}, in about ${words} words. ${brief}`;

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { mailFromReply, MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH, clipText, sourceObstacle } from '@tackline/domain';
+import {
+    mailFromReply,
+    MAX_BODY_LENGTH,
+    MAX_SUBJECT_LENGTH,
+    clipText,
+    sourceObstacle,
+} from '@tackline/domain';
 import { ActionTiles } from '../../components';
 import { useDraftActions } from '../../src/api/drafts';
 import { useMediaStore } from '../../src/api/media';
@@ -8,7 +14,8 @@ import { useServices } from '../../src/context/ServicesContext';
 import { useSession } from '../../src/context/SessionContext';
 import { useTask } from '../../src/hooks/useTask';
 
-const fileNameOf = ({ title, fileExtension }) => `${title.replace(/[\\/:*?"<>|]/g, '-')}.${fileExtension}`;
+const fileNameOf = ({ title, fileExtension }) =>
+    `${title.replace(/[\\/:*?"<>|]/g, '-')}.${fileExtension}`;
 
 const DocumentActions = ({ document }) => {
     const { id, kind, title, text } = document;
@@ -26,7 +33,10 @@ const DocumentActions = ({ document }) => {
                   type: document.fileType,
                   url: await mediaStore.get(document.fileKey),
               })
-            : await sharing.shareText({ title, text: kind === 'outreach' ? text : `${title}\n\n${text}` });
+            : await sharing.shareText({
+                  title,
+                  text: kind === 'outreach' ? text : `${title}\n\n${text}`,
+              });
         if (outcome === 'copied') {
             notify('Copied');
         }
@@ -44,7 +54,12 @@ const DocumentActions = ({ document }) => {
     return (
         <ActionTiles
             actions={[
-                kind === 'outreach' && { label: 'Open as draft', icon: 'mail-open', disabled: opening, onPress: openAsDraft },
+                kind === 'outreach' && {
+                    label: 'Open as draft',
+                    icon: 'mail-open',
+                    disabled: opening,
+                    onPress: openAsDraft,
+                },
                 kind === 'source' &&
                     !sourceObstacle(document) && {
                         label: 'Generate',

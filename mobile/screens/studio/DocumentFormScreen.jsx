@@ -22,17 +22,25 @@ const bodyFieldOf = document =>
                   ? 'Generate uses this together with the file’s text.'
                   : 'Say what the file shows, with any figures. Generate uses this in its place.',
           }
-        : { name: 'text', label: 'Text', rows: 18, hint: TEXT_HINTS[document.kind] ?? MARKDOWN_HINT };
+        : {
+              name: 'text',
+              label: 'Text',
+              rows: 18,
+              hint: TEXT_HINTS[document.kind] ?? MARKDOWN_HINT,
+          };
 
 const DocumentForm = ({ navigation, document }) => {
     const { editDocument } = useDocumentActions();
     // Only what differs from this is saved, so a field changed elsewhere meanwhile is kept.
     const [opened] = useState(document);
     const body = bodyFieldOf(document);
-    const form = useSchemaForm(document.kind === 'source' ? sourceDocumentSchema : writtenDocumentSchema, {
-        title: opened.title,
-        [body.name]: opened[body.name],
-    });
+    const form = useSchemaForm(
+        document.kind === 'source' ? sourceDocumentSchema : writtenDocumentSchema,
+        {
+            title: opened.title,
+            [body.name]: opened[body.name],
+        },
+    );
 
     const save = async values => {
         await editDocument(opened, values);

@@ -8,7 +8,11 @@ import SourcePage from './SourcePage';
 const WrittenPage = ({ document }) => (
     <DocumentPage document={document}>
         <Card>
-            {document.kind === 'outreach' ? <AppText selectable>{document.text}</AppText> : <MarkdownText text={document.text} />}
+            {document.kind === 'outreach' ? (
+                <AppText selectable>{document.text}</AppText>
+            ) : (
+                <MarkdownText text={document.text} />
+            )}
         </Card>
     </DocumentPage>
 );

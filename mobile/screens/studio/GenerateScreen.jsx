@@ -44,17 +44,33 @@ const GenerateScreen = ({ navigation, route }) => {
     };
 
     const footer = writing ? (
-        <ActionButton look="quiet" title="Cancel" busy={discarding} needsConnection onPress={() => discard(jobId)} />
+        <ActionButton
+            look="quiet"
+            title="Cancel"
+            busy={discarding}
+            needsConnection
+            onPress={() => discard(jobId)}
+        />
     ) : (
         <>
             {failed && <Notice tone="error" text={job.error} />}
-            <SubmitButton form={form} icon="sparkles" title="Generate" needsConnection onSubmit={generate} />
+            <SubmitButton
+                form={form}
+                icon="sparkles"
+                title="Generate"
+                needsConnection
+                onSubmit={generate}
+            />
         </>
     );
 
     return (
         <Page title="Generate" footer={footer}>
-            {writing ? <GenerationProgress format={form.getValues('format')} job={job} /> : <GenerateFields form={form} />}
+            {writing ? (
+                <GenerationProgress format={form.getValues('format')} job={job} />
+            ) : (
+                <GenerateFields form={form} />
+            )}
         </Page>
     );
 };

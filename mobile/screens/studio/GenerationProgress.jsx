@@ -23,7 +23,11 @@ const GenerationProgress = ({ format, job }) => {
                 <AppText kind="row" aria-live="polite">
                     {describeProgress(job)}
                 </AppText>
-                <Meter label="Sections written" tone="purple" share={done ? done / total : undefined} />
+                <Meter
+                    label="Sections written"
+                    tone="purple"
+                    share={done ? done / total : undefined}
+                />
                 {sections.map((name, index) => (
                     <Row key={name} gap={10}>
                         <Glyph {...MARKS[Math.sign(index - done) + 1]} />

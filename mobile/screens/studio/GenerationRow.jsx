@@ -20,7 +20,13 @@ const GenerationRow = ({ job }) => {
             subtitle={failed ? job.error : describeProgress(job)}
             accessory={
                 failed && (
-                    <IconButton icon="close" tone="muted" label="Dismiss" disabled={dismissing} onPress={dismiss} />
+                    <IconButton
+                        icon="close"
+                        tone="muted"
+                        label="Dismiss"
+                        disabled={dismissing}
+                        onPress={dismiss}
+                    />
                 )
             }
             onPress={() => navigation.navigate('Generate', { ...job.input, jobId: job.id })}

@@ -19,7 +19,16 @@ const SourceCard = ({ id, onOpen, onRemove }) => {
             {...(record ? tileOf(record) : { icon: 'document', tone: 'muted' })}
             title={title}
             subtitle={record && describeDocument(record)}
-            accessory={onRemove && <IconButton icon="close" tone="muted" label={`Remove ${title}`} onPress={onRemove} />}
+            accessory={
+                onRemove && (
+                    <IconButton
+                        icon="close"
+                        tone="muted"
+                        label={`Remove ${title}`}
+                        onPress={onRemove}
+                    />
+                )
+            }
             {...(record && onOpen && { onPress: onOpen })}
         />
     );

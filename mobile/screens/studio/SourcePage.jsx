@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount, isImageSource, MAX_SOURCE_TEXT_LENGTH, MINUTE_MS, SOURCE_TEXT_PROBLEMS } from '@tackline/domain';
+import {
+    formatCount,
+    isImageSource,
+    MAX_SOURCE_TEXT_LENGTH,
+    MINUTE_MS,
+    SOURCE_TEXT_PROBLEMS,
+} from '@tackline/domain';
 import { ActionButton, AppText, Card, Meter, Notice, Section } from '../../components';
 import { useDocumentActions } from '../../src/api/documents';
 import { useSession } from '../../src/context/SessionContext';
@@ -37,7 +43,8 @@ const Excerpt = ({ document }) => (
         </Card>
         {document.textLength > document.text.length && (
             <AppText kind="small">
-                This is the start. Search, the copilot and Generate use {extentOf(document)} characters.
+                This is the start. Search, the copilot and Generate use {extentOf(document)}{' '}
+                characters.
             </AppText>
         )}
     </Section>
@@ -53,11 +60,17 @@ const Description = ({ document: { id, description }, isOwner }) => {
                 </Card>
             ) : (
                 <AppText tone="secondary">
-                    With a description from {isOwner ? 'you' : 'its owner'}, this file can be found and used to generate.
+                    With a description from {isOwner ? 'you' : 'its owner'}, this file can be found
+                    and used to generate.
                 </AppText>
             )}
             {isOwner && !description && (
-                <ActionButton look="dashed" icon="create" title="Describe this file" onPress={() => navigation.navigate('DocumentForm', { id })} />
+                <ActionButton
+                    look="dashed"
+                    icon="create"
+                    title="Describe this file"
+                    onPress={() => navigation.navigate('DocumentForm', { id })}
+                />
             )}
         </Section>
     );
@@ -76,10 +89,18 @@ const SourcePage = ({ document }) => {
             {isImageSource(document) ? (
                 <ImagePreview document={document} />
             ) : (
-                problem && <Notice tone="warning" text={problem} action={textState === 'failed' && retry} />
+                problem && (
+                    <Notice
+                        tone="warning"
+                        text={problem}
+                        action={textState === 'failed' && retry}
+                    />
+                )
             )}
             {textState === 'reading' && <Reading since={document.syncedAt} retry={retry} />}
-            {Boolean(problem || document.description) && <Description document={document} isOwner={isOwner} />}
+            {Boolean(problem || document.description) && (
+                <Description document={document} isOwner={isOwner} />
+            )}
             {Boolean(document.text) && <Excerpt document={document} />}
         </DocumentPage>
     );

@@ -31,11 +31,20 @@ const UploadRow = ({ upload, onRetry, onDiscard }) => {
                 <Row wrap style={styles.actions}>
                     <ActionButton look="quiet" compact title="Remove" onPress={onDiscard} />
                     {state === 'failed' && (
-                        <ActionButton look="soft" compact icon="refresh" title="Retry" onPress={onRetry} />
+                        <ActionButton
+                            look="soft"
+                            compact
+                            icon="refresh"
+                            title="Retry"
+                            onPress={onRetry}
+                        />
                     )}
                 </Row>
             ) : (
-                <Meter label={`Uploading ${name}`} share={state === 'sending' ? progress : undefined} />
+                <Meter
+                    label={`Uploading ${name}`}
+                    share={state === 'sending' ? progress : undefined}
+                />
             )}
         </Card>
     );

@@ -63,7 +63,10 @@ export const useReadAloud = sentences => {
 
     useFocusEffect(
         useCallback(() => {
-            const subscription = AppState.addEventListener('change', state => state === 'background' && pause());
+            const subscription = AppState.addEventListener(
+                'change',
+                state => state === 'background' && pause(),
+            );
             return () => {
                 subscription.remove();
                 stop();
