@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAILY_SEND_LIMIT, joinFacts } from '@tackline/domain';
 import {
@@ -94,9 +94,9 @@ const SendAll = ({ onClose }) => {
 const ROWS = {
     heading: Heading,
     more: More,
-    reply: ReplyRow,
-    enrollment: StepRow,
-    deal: NextStepRow,
+    reply: memo(ReplyRow),
+    enrollment: memo(StepRow),
+    deal: memo(NextStepRow),
 };
 
 const kindOf = row => row.kind;
