@@ -9,6 +9,7 @@ export { default as ChipCloud } from './ChipCloud';
 export { default as ChipRow } from './ChipRow';
 export { default as ChoiceChips } from './ChoiceChips';
 export { default as ChoiceField } from './ChoiceField';
+export { default as CompanyFactRow } from './CompanyFactRow';
 export { default as DateField } from './DateField';
 export { default as DeleteButton } from './DeleteButton';
 export { default as DetailBody } from './DetailBody';

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { dialLink, joinFacts } from '@tackline/domain';
 import {
     ActionTiles,
     Card,
+    CompanyFactRow,
     DeleteButton,
     DetailBody,
     DetailHero,
@@ -27,18 +27,12 @@ import StatusPills from './StatusPills';
 import { useStatusMoves } from './useStatusMoves';
 
 const ContactFacts = ({ contact, onWrite, onCall }) => {
-    const navigation = useNavigation();
     const { email, phone } = contact;
     const persona = usePersonas().rows.find(each => each.id === contact.personaId);
     return (
         <Section title="Details">
             <Card>
-                <FactRow
-                    icon="business"
-                    label="Company"
-                    value={contact.companyName}
-                    onPress={() => navigation.navigate('Company', { id: contact.companyId })}
-                />
+                <CompanyFactRow record={contact} />
                 <FactRow
                     icon="mail"
                     label="Email"

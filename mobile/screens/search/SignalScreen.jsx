@@ -3,6 +3,7 @@ import {
     ActionButton,
     AppText,
     Card,
+    CompanyFactRow,
     FactRow,
     Page,
     Pill,
@@ -35,12 +36,7 @@ const SignalDetail = ({ signal, navigation }) => {
                     {signal.title}
                 </AppText>
                 <Card>
-                    <FactRow
-                        icon="business"
-                        label="Company"
-                        value={signal.companyName}
-                        onPress={() => navigation.navigate('Company', { id: companyId })}
-                    />
+                    <CompanyFactRow record={signal} />
                     <FactRow
                         icon="calendar"
                         label="Published"

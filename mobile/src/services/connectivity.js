@@ -1,23 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
+import { createSignal } from '../utils/signal';
 
 // Only the link's state is used, so NetInfo need not probe a third party's host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const listeners = new Set();
+const changes = createSignal();
 let online = true;
 
 NetInfo.addEventListener(({ isConnected }) => {
     // NetInfo gives null while it does not know yet.
     if (online !== (isConnected !== false)) {
         online = !online;
-        listeners.forEach(listener => listener());
+        changes.emit();
     }
 });
 
 export const connectivity = {
     isOnline: () => online,
-    subscribe: listener => {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
 };

@@ -1,22 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { dayOf, formatDay, formatMoney, isClosedStage } from '@tackline/domain';
-import { Card, FactRow, Section } from '../../../components';
+import { Card, CompanyFactRow, FactRow, Section } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
 import OwnerRow from '../../settings/OwnerRow';
 import { STAGE_LOOKS } from '../stageLooks';
 
 const DealFacts = ({ deal }) => {
-    const navigation = useNavigation();
     const { timeZone } = useSession();
     return (
         <Section title="Details">
             <Card>
-                <FactRow
-                    icon="business"
-                    label="Company"
-                    value={deal.companyName}
-                    onPress={() => navigation.navigate('Company', { id: deal.companyId })}
-                />
+                <CompanyFactRow record={deal} />
                 <FactRow
                     icon="cash"
                     label="Amount"
