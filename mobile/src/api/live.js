@@ -11,7 +11,7 @@ import { withWrites } from '../offline/overlay';
 // listener, and lay the seller's waiting writes over it.
 
 export const PAGE_SIZE = 30;
-const LARGEST_PAGE = 480;
+const LARGEST_PAGE = 120;
 
 const OUT_OF_VIEW_DELAY_MS = 400;
 
@@ -43,11 +43,17 @@ export const useListWrites = (store, path) => useWrites(store, path, useContext(
 
 export const useEntry = key => useQuery({ queryKey: key, queryFn: skipToken }).data;
 
-/** Starts a listener once the stored copy has been drawn. Gives the function that ends it. */
-const afterDrawing = watch => {
+/** Starts a listener once the stored copy has been drawn and is in view. Gives what ends it. */
+const onceSeen = (screen, watch) => {
+    let timer;
     let stop;
-    const timer = setTimeout(() => (stop = watch()));
+    const start = () => (timer ??= setTimeout(() => (stop = watch())));
+    const unsubscribe = screen?.addListener('focus', start);
+    if (screen?.isFocused() !== false) {
+        start();
+    }
     return () => {
+        unsubscribe?.();
         clearTimeout(timer);
         stop?.();
     };
@@ -66,18 +72,18 @@ export const waitingStatus = (entry, online) => {
  */
 export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
     const store = useStore();
+    const screen = useContext(ScreenContext);
     const online = useOnline();
     const signature = JSON.stringify(givenSpec ?? null);
     const spec = useMemo(() => JSON.parse(signature), [signature]);
     const path = spec && store.pathOf(spec.collection);
 
-    // A longer list is read again from its start, so pages double, up to a size that a phone takes in.
-    const [grown, setGrown] = useState(null);
-    const size = grown?.signature === signature ? grown.size : pageSize;
-
     useEffect(
-        () => (spec ? afterDrawing(() => store.watchers.watchList(path, spec, size)) : undefined),
-        [store, path, spec, size],
+        () =>
+            spec
+                ? onceSeen(screen, () => store.watchers.watchList(path, spec, pageSize))
+                : undefined,
+        [store, screen, path, spec, pageSize],
     );
 
     const entry = useEntry(listKey(path, spec));
@@ -89,20 +95,22 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
                 ? withWrites(stored ?? store.cache.recordsAt(path), writes, store.cache)
                       .filter(record => matchesSpec(record, spec))
                       .sort(compareBySpec(spec))
-                      .slice(0, stored || !online ? Infinity : size)
+                      .slice(0, stored || !online ? Infinity : pageSize)
                 : [],
-        [store, path, spec, stored, writes, size, online],
+        [store, path, spec, stored, writes, pageSize, online],
     );
 
     const hasMore = Boolean(entry?.hasMore);
-    const canGrow = hasMore && stored.length >= size;
+    // Pages double, up to a size that a phone takes in at once.
+    const held = stored?.length ?? 0;
+    const next = held + Math.max(pageSize, Math.min(held, LARGEST_PAGE));
     return {
         rows,
         status: stored || rows.length || !spec ? 'ready' : waitingStatus(entry, online),
         hasMore,
         loadMore: useCallback(
-            () => canGrow && setGrown({ signature, size: size + Math.min(size, LARGEST_PAGE) }),
-            [canGrow, signature, size],
+            () => store.watchers.extendList(path, spec, next),
+            [store, path, spec, next],
         ),
         refresh: store.refresh,
     };
@@ -111,6 +119,7 @@ export const useList = (givenSpec, { pageSize = PAGE_SIZE } = {}) => {
 /** One record. `status` is as for a list, or 'missing' when the server has no such record. */
 export const useRecord = (collection, id) => {
     const store = useStore();
+    const screen = useContext(ScreenContext);
     const online = useOnline();
     const path = id ? store.pathOf(collection) : null;
 
@@ -122,8 +131,8 @@ export const useRecord = (collection, id) => {
     const onServer =
         Boolean(id) && (Boolean(stored) || !writes.some(write => write.recordId === id));
     useEffect(
-        () => (onServer ? afterDrawing(() => store.watchers.watchRecord(path, id)) : undefined),
-        [store, path, id, onServer],
+        () => (onServer ? onceSeen(screen, () => store.watchers.watchRecord(path, id)) : undefined),
+        [store, screen, path, id, onServer],
     );
 
     const record = useMemo(

@@ -6,6 +6,7 @@ import {
     onSnapshot,
     orderBy,
     query,
+    startAfter,
     where,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
@@ -42,10 +43,11 @@ export const fetchRows = async (db, path, spec, size) =>
 // replace what the phone has stored. Only what the server confirmed is passed on.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-export const listenToList = (db, path, spec, size, onRows, onError) => {
+/** `onRows` also gets the cursor at the rows' end, `after` which another listener can begin. */
+export const listenToList = (db, path, spec, { size, after, onRows, onError }) => {
     const records = new Map();
     return onSnapshot(
-        buildQuery(db, path, spec, limit(size)),
+        buildQuery(db, path, spec, ...(after ? [startAfter(after)] : []), limit(size)),
         WITH_METADATA,
         snapshot => {
             // Unchanged rows keep their identity, so they do not render again.
@@ -53,7 +55,11 @@ export const listenToList = (db, path, spec, size, onRows, onError) => {
                 .docChanges()
                 .forEach(change => records.set(change.doc.id, recordOf(change.doc)));
             if (!snapshot.metadata.fromCache) {
-                onRows(snapshot.docs.map(({ id }) => records.get(id)));
+                const { docs } = snapshot;
+                onRows(
+                    docs.map(({ id }) => records.get(id)),
+                    docs[docs.length - 1],
+                );
             }
         },
         onError,

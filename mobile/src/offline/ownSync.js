@@ -112,7 +112,11 @@ export const createOwnSync = ({ db, uid, cache, clock, checkPlan, ownSet }) => {
             ownSet.saveSoon();
         };
         const spec = changesQuery({ ownerId: uid, ...sinceCursor(state, name) });
-        return listenToList(db, pathOf(name), spec, MAX_CHANGES, onRows, restartLater);
+        return listenToList(db, pathOf(name), spec, {
+            size: MAX_CHANGES,
+            onRows,
+            onError: restartLater,
+        });
     };
 
     const run = async () => {

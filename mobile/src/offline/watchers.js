@@ -1,67 +1,82 @@
 import { hashKey } from '@tanstack/react-query';
 import { listenToList, listenToRecord } from '../api/server';
 import { listKey, recordKey } from './cache';
+import { followPages } from './pages';
 
 /** A listener outlives its screen by this long, so going back and forth costs no reads. */
 const LINGER_MS = 120_000;
 
-/** Runs one Firestore listener per query, however many screens show it, into the cache. */
+/** Runs the Firestore listeners of each query once, however many screens show it, into the cache. */
 export const createWatchers = (db, cache) => {
     const watchers = new Map();
 
-    const start = watcher => {
-        const previous = watcher.stop;
-        watcher.failed = false;
-        watcher.stop = watcher.listen(watcher.size, () => {
-            watcher.failed = true;
-            cache.setFailed(watcher.key);
-        });
-        previous?.();
+    const restartIfFailed = watcher => {
+        if (watcher.failed) {
+            watcher.failed = false;
+            watcher.restart();
+        }
     };
 
-    const end = (hash, watcher) => {
+    const end = (watcher, hash) => {
         clearTimeout(watcher.timer);
         watcher.stop();
         watchers.delete(hash);
     };
 
-    const watch = (key, size, listen) => {
+    /** `follow(onError)` starts listening, and gives `{ stop, restart }`. */
+    const watch = (key, follow) => {
         const hash = hashKey(key);
-        const watcher = watchers.get(hash) ?? { key, listen, size: 0, users: 0 };
+        const fail = () => {
+            watcher.failed = true;
+            cache.setFailed(key);
+        };
+        const watcher = watchers.get(hash) ?? { users: 0, ...follow(fail) };
         watchers.set(hash, watcher);
         clearTimeout(watcher.timer);
         watcher.users += 1;
-        if (size > watcher.size || watcher.failed) {
-            watcher.size = Math.max(size, watcher.size);
-            start(watcher);
-        }
+        restartIfFailed(watcher);
         return () => {
             watcher.users -= 1;
             if (watcher.users === 0 && watchers.has(hash)) {
-                watcher.timer = setTimeout(() => end(hash, watcher), LINGER_MS);
+                watcher.timer = setTimeout(() => end(watcher, hash), LINGER_MS);
             }
         };
     };
 
+    const extendList = (path, spec, size) => {
+        const watcher = watchers.get(hashKey(listKey(path, spec)));
+        if (watcher) {
+            restartIfFailed(watcher);
+            watcher.reach(size);
+        }
+    };
+
     return {
-        watchList: (path, spec, wanted) =>
-            watch(listKey(path, spec), wanted, (size, onError) =>
-                listenToList(
-                    db,
-                    path,
+        watchList: (path, spec, size) => {
+            const stop = watch(listKey(path, spec), onError =>
+                followPages({
                     spec,
                     size,
-                    rows => cache.setList(path, spec, rows, rows.length === size),
-                    onError,
-                ),
-            ),
+                    listen: (count, after, onRows) =>
+                        listenToList(db, path, spec, { size: count, after, onRows, onError }),
+                    onRows: (rows, hasMore) => cache.setList(path, spec, rows, hasMore),
+                }),
+            );
+            extendList(path, spec, size);
+            return stop;
+        },
+        /** Has a list that is being watched read on, until it holds `size` rows. */
+        extendList,
         watchRecord: (path, id) =>
-            watch(recordKey(path, id), 1, (size, onError) =>
-                listenToRecord(db, path, id, record => cache.setRecord(path, id, record), onError),
-            ),
+            watch(recordKey(path, id), onError => {
+                const onRecord = record => cache.setRecord(path, id, record);
+                const listen = () => listenToRecord(db, path, id, onRecord, onError);
+                let stop = listen();
+                return { stop: () => stop(), restart: () => (stop = listen()) };
+            }),
         isWatching: query => watchers.has(query.queryHash),
         /** Firestore ends a listener for good when it fails, as it does while a plan has lapsed. */
-        restartFailed: () => watchers.forEach(watcher => watcher.failed && start(watcher)),
-        stop: () => watchers.forEach((watcher, hash) => end(hash, watcher)),
+        restartFailed: () => watchers.forEach(restartIfFailed),
+        stop: () => watchers.forEach(end),
     };
 };
