@@ -15,9 +15,10 @@ body,
     display: flex;
 }
 
-/* A phone detaches the tabs that are not in front. A browser only puts them behind. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
-    visibility: hidden;
+/* A phone detaches the tabs and screens that are not in front. A browser only puts them behind. */
+[style*='z-index: -1'] > [aria-hidden='true'],
+[style*='visibility: hidden'][aria-hidden='true'] {
+    content-visibility: hidden;
 }
 
 dialog {

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import { screensEnabled } from 'react-native-screens';
 import { useSession } from '../src/context/SessionContext';
 import { usePalette } from '../src/theme';
 import { linking } from './linking';
@@ -47,7 +48,12 @@ const PhaseStack = ({ phase, link }) => {
             onReady={() => setMounted(true)}
         >
             <BottomSheetModalProvider>
-                <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
+                <Stack.Navigator
+                    screenOptions={SCREEN_OPTIONS}
+                    screenLayout={screenLayout}
+                    // Without native screens a detached one has no size, and its lists draw every row.
+                    detachInactiveScreens={screensEnabled()}
+                >
                     {Object.entries(routes).map(([name, component]) => (
                         <Stack.Screen
                             key={name}
