@@ -11,12 +11,22 @@ import PipelineScreen from '../screens/pipeline/PipelineScreen';
 import ScoutScreen from '../screens/scout/ScoutScreen';
 import { useTodayItems } from '../src/api/today';
 import { usePalette } from '../src/theme';
+import DrawnAhead from './DrawnAhead';
 import { screenLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator();
 
 const BAR_HEIGHT = 70;
 const MAX_BADGE = 99;
+
+// The launch comes first, and then the tabs one by one, the most used first.
+const DRAW_AFTER_MS = { Pipeline: 600, Engage: 900, Scout: 1200, Copilot: 1500 };
+
+const tabLayout = ({ route, navigation, children }) =>
+    screenLayout({
+        navigation,
+        children: <DrawnAhead delayMs={DRAW_AFTER_MS[route.name]}>{children}</DrawnAhead>,
+    });
 
 const tab = (label, icon) => ({
     tabBarAccessibilityLabel: label,
@@ -48,9 +58,10 @@ const TabScreens = memo(({ badge }) => {
 
     return (
         <Tabs.Navigator
-            screenLayout={screenLayout}
+            screenLayout={tabLayout}
             screenOptions={{
                 headerShown: false,
+                lazy: false,
                 tabBarHideOnKeyboard: true,
                 tabBarLabelPosition: 'below-icon',
                 tabBarInactiveTintColor: palette.muted,

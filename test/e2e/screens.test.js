@@ -117,5 +117,5 @@ e2e('the dev page signs a seeded login in, and puts the app in airplane mode', a
         .click();
     await frame.getByText(/^Good \w+, Jonas$/).waitFor();
     await tap('Airplane mode');
-    await frame.getByText('Offline', { exact: true }).waitFor();
+    await frame.getByRole('status').getByText('Offline', { exact: true }).waitFor();
 });

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { SENT_LOG_STATES, UNSENT_STATES } from '@tackline/domain';
-import { ActionButton, Notice, RecordList, Segments, TabPage, Toolbar } from '../../components';
+import { ActionButton, RecordList, Segments, TabPage, Toolbar } from '../../components';
 import { useCadences } from '../../src/api/cadences';
 import { useOwnMail } from '../../src/api/drafts';
-import { useMailbox, useMailboxActions } from '../../src/api/mailbox';
+import { useMailboxActions } from '../../src/api/mailbox';
 import { useFeedback } from '../../src/context/FeedbackContext';
 import { useTask } from '../../src/hooks/useTask';
 import CadenceRow from './CadenceRow';
 import MailAtHand from './MailAtHand';
+import MailboxNotice from './MailboxNotice';
 import MailRow from './MailRow';
 import TodayList from './TodayList';
 
@@ -84,7 +85,6 @@ const CheckButton = () => {
 const EngageScreen = ({ navigation, route }) => {
     const [segment, setSegment] = useState('today');
     const { checkReplies } = useMailboxActions();
-    const problem = useMailbox().record?.own?.problem;
 
     const asked = route.params?.show;
     useEffect(() => {
@@ -112,13 +112,7 @@ const EngageScreen = ({ navigation, route }) => {
         <TabPage title="Engage" action={add}>
             <Toolbar grid>
                 <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
-                {Boolean(problem) && (
-                    <Notice
-                        tone="warning"
-                        text="Your mailbox can’t be read, so replies may be missing."
-                        action={{ title: 'Fix', onPress: () => navigation.navigate('Mailbox') }}
-                    />
-                )}
+                <MailboxNotice />
             </Toolbar>
             {segment === 'today' && (
                 <TodayList

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useInView } from '../context/ScreenContext';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
 import { useBound, waitingStatus } from './live';
@@ -6,13 +7,14 @@ import { useBound, waitingStatus } from './live';
 const MAILBOX_KEY = ['mailbox'];
 
 /** As `useRecord`, for `{ own, sharedAddress }`. No client can read a mailbox's document. */
-export const useMailbox = () => {
+export const useMailbox = ({ staleTime = 0 } = {}) => {
     const store = useStore();
     const online = useOnline();
     const { data, isError, refetch } = useQuery({
         queryKey: MAILBOX_KEY,
         queryFn: () => store.call('getMailbox'),
-        enabled: online,
+        enabled: useInView(online),
+        staleTime,
     });
     const status = data ? 'ready' : waitingStatus({ failed: isError }, online);
     return { record: data ?? null, status, refresh: refetch };
