@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { asAppError } from '../src/api/errors';
 import { FeedbackContext } from '../src/context/FeedbackContext';
@@ -14,7 +14,9 @@ const FeedbackHost = ({ children }) => {
     const clearToast = useCallback(() => setToast(null), []);
 
     const feedback = useMemo(() => {
-        const notify = (message, options) => setToast({ message, ...options });
+        // The change that a toast reports is painted first.
+        const notify = (message, options) =>
+            startTransition(() => setToast({ message, ...options }));
         const explain = thrown => {
             const error = asAppError(thrown);
             if (error.reason === 'unexpected') {

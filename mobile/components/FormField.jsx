@@ -1,23 +1,33 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
+
+// A submit tells every controller, though it changes few fields or none.
+const Control = memo(({ form, next, as: Field, ...props }) => (
+    <Field
+        {...(next && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => form.setFocus(next),
+        })}
+        {...props}
+    />
+));
 
 /**
  * Ties a field to a form. `as` is any field that takes `value`, `onChange` and `error`. The return
  * key moves on to the field named `next`.
  */
-const FormField = ({ form, name, next, as: Field = TextField, ...props }) => {
+const FormField = ({ form, name, as = TextField, ...props }) => {
     const { field, fieldState } = useController({ control: form.control, name });
     return (
-        <Field
+        <Control
+            form={form}
+            as={as}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message ?? fieldState.error?.root?.message}
-            {...(Field === TextField && { ref: field.ref, onBlur: field.onBlur })}
-            {...(next && {
-                enterKeyHint: 'next',
-                submitBehavior: 'submit',
-                onSubmitEditing: () => form.setFocus(next),
-            })}
+            {...(as === TextField && { ref: field.ref, onBlur: field.onBlur })}
             {...props}
         />
     );

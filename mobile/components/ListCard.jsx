@@ -27,9 +27,10 @@ const ListCard = ({
     ...props
 }) => {
     const Body = props.onPress ? Tappable : View;
+    const edge = checked ? 'blue' : stripe;
     const tickable = checked !== undefined;
     return (
-        <Card stripe={checked ? 'blue' : stripe} style={styles.card}>
+        <Card stripe={edge} style={[styles.card, !edge && styles.unclipped]}>
             <Body
                 style={[styles.body, accessory && styles.beforeAccessory]}
                 {...(tickable && { role: 'checkbox', 'aria-checked': checked })}
@@ -64,6 +65,8 @@ const ListCard = ({
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
+    // Only a stripe reaches the corners, and a rounded clip costs every frame of a scroll.
+    unclipped: { overflow: 'visible' },
     body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
     beforeAccessory: { paddingRight: 4 },
     texts: { flex: 1, gap: 2 },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { countOf, joinFacts } from '@tackline/domain';
-import { useSyncState } from '../src/api/syncState';
+import { useSyncTrouble } from '../src/api/syncState';
 import { useSession } from '../src/context/SessionContext';
 import { useOnline } from '../src/hooks/useOnline';
 import { tint, TOUCH_SIZE, useStyles } from '../src/theme';
@@ -37,12 +37,11 @@ const Banner = ({ detail, onPress }) => {
 };
 
 const BannerWithQueue = () => {
-    const online = useOnline();
-    const { waiting, stalled, setbacks } = useSyncState();
+    const { heldUp, notSaved } = useSyncTrouble();
     const [open, setOpen] = useState(false);
     const detail = joinFacts(
-        (stalled || !online) && waiting.length && `${countOf(waiting.length, 'change')} waiting`,
-        setbacks.length && `${countOf(setbacks.length, 'change')} not saved`,
+        heldUp && `${countOf(heldUp, 'change')} waiting`,
+        notSaved && `${countOf(notSaved, 'change')} not saved`,
     );
     return (
         <>

@@ -1,4 +1,4 @@
-import { Fragment, useRef } from 'react';
+import { Fragment, useDeferredValue, useRef } from 'react';
 import { suggestedQuestions } from '@tackline/domain';
 import { ActionButton, AppText, Chip, ChipRow, LoadState, ScrollBody } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
@@ -8,6 +8,7 @@ import Bubble from './Bubble';
 import Reply from './Reply';
 
 const NEAR_THE_END = 40;
+const SCREENFUL_OF_TEXT = 600;
 
 /** ScrollView props that keep the end in view, until the reader scrolls up within one `turn`. */
 const useFollowTheEnd = turn => {
@@ -30,11 +31,22 @@ const useFollowTheEnd = turn => {
     };
 };
 
+/** The index of the turn from which the rest about fill a phone's screen. */
+const lastScreenful = turns => {
+    let index = turns.length;
+    for (let length = 0; index > 0 && length < SCREENFUL_OF_TEXT; index -= 1) {
+        length += turns[index - 1].reply.text.length;
+    }
+    return index;
+};
+
 const Transcript = ({ chat, onAsk }) => {
     const session = useSession();
     const online = useOnline();
     const { turns, messages } = chat;
     const last = turns[turns.length - 1];
+    // A conversation opens at its end, so that is painted before the earlier turns are drawn.
+    const firstDrawn = useDeferredValue(0, lastScreenful(turns));
     const asked = turns.map(({ question }) => question);
 
     return (
@@ -51,8 +63,8 @@ const Transcript = ({ chat, onAsk }) => {
                     onPress={messages.loadMore}
                 />
             )}
-            {turns.map(({ question, reply }, index) => {
-                const heading = dayHeading(question, turns[index - 1]?.question, session);
+            {turns.slice(firstDrawn).map(({ question, reply }, index) => {
+                const heading = dayHeading(question, asked[firstDrawn + index - 1], session);
                 return (
                     <Fragment key={question.id}>
                         {heading && (

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { isDealSearch, NO_DEAL_FILTER, stagesOfFilter } from '@tackline/domain';
 import { TabPage, Toolbar } from '../../components';
 import { usePipeline } from '../../src/api/pipeline';
@@ -16,6 +16,17 @@ import { useMoves } from './useMoves';
 /** A phone on its side is lower than this, and gets a button in place of the figures. */
 const ROOM_FOR_FIGURES = 520;
 
+/** A moved deal is painted before the totals that it changes. */
+const Totals = ({ pipeline, withFigures, stage, onStage }) => {
+    const summed = useDeferredValue(pipeline);
+    return (
+        <>
+            {withFigures && <FiguresBar pipeline={summed} />}
+            {stage && <StageTabs pipeline={summed} value={stage} onChange={onStage} />}
+        </>
+    );
+};
+
 const Deals = ({ filter, stage, onStage, change, add }) => {
     const { uid } = useSession();
     const { isTablet, height } = useLayout();
@@ -31,8 +42,12 @@ const Deals = ({ filter, stage, onStage, change, add }) => {
                     {short && <FiguresBar pipeline={pipeline} folded />}
                 </FilterBar>
                 <PartialSearchNotice search={pipeline.search} />
-                {!short && (isTablet || stage) && <FiguresBar pipeline={pipeline} />}
-                {stage && <StageTabs pipeline={pipeline} value={stage} onChange={onStage} />}
+                <Totals
+                    pipeline={pipeline}
+                    withFigures={!short && (isTablet || stage)}
+                    stage={stage}
+                    onStage={onStage}
+                />
             </Toolbar>
             {isTablet ? (
                 <Board pipeline={pipeline} empty={empty} onChoose={chooseStage} onDrop={moveTo} />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { countOf, formatCount, STAGE_LABELS } from '@tackline/domain';
 import { AppText, Card, ChipRow, Tappable } from '../../components';
 import { useLayout } from '../../src/hooks/useLayout';
@@ -79,4 +79,4 @@ const stylesFor = palette => ({
     label: { fontSize: 14, fontWeight: '600' },
 });
 
-export default StageTabs;
+export default memo(StageTabs);

@@ -85,6 +85,7 @@ const CompanyDetail = ({ company, navigation, onRefresh }) => {
             ]}
         >
             <DetailBody
+                long
                 refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
                 hero={
                     <DetailHero name={company.name} subtitle={company.domain}>

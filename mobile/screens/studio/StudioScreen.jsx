@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GENERATED_FORMATS } from '@tackline/domain';
 import {
@@ -67,6 +67,16 @@ const StudioScreen = ({ navigation }) => {
         list.current?.scrollToOffset({ offset: 0 });
     };
     const retry = ({ id, file }) => (file ? picker.retry(id) : picker.pick(() => discard(id)));
+
+    const renderRow = useCallback(
+        document => (
+            <DocumentRow
+                document={document}
+                ownerName={document.ownerId !== uid && nameOf(document.ownerId)}
+            />
+        ),
+        [uid, nameOf],
+    );
 
     const footer = (
         <>
@@ -139,12 +149,7 @@ const StudioScreen = ({ navigation }) => {
                 list={documents}
                 header={busy ? underWay : null}
                 empty={busy ? null : emptyStateOf(kind)}
-                renderRow={document => (
-                    <DocumentRow
-                        document={document}
-                        ownerName={document.ownerId !== uid && nameOf(document.ownerId)}
-                    />
-                )}
+                renderRow={renderRow}
             />
         </Page>
     );

@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { joinFacts, MAX_DEAL_CONTACTS, NEEDS_CONNECTION } from '@tackline/domain';
 import { EmptyNote, IconButton, ListCard, Section } from '../../../components';
 import { useContact } from '../../../src/api/contacts';
 import { useDealActions } from '../../../src/api/deals';
 import { useFeedback } from '../../../src/context/FeedbackContext';
+import { useInView } from '../../../src/context/ScreenContext';
 import ContactChoiceSheet from './ContactChoiceSheet';
 
 const ABSENT = {
@@ -44,9 +45,9 @@ const DealContacts = ({ deal, own }) => {
     const { attempt, notify } = useFeedback();
     const { editDeal } = useDealActions();
     const navigation = useNavigation();
-    // The sheet steps aside for the form of a new contact, and comes back with them in it.
-    const focused = useIsFocused();
     const [choosing, setChoosing] = useState(false);
+    // The sheet steps aside for the form of a new contact, and comes back with them in it.
+    const sheetShown = useInView(choosing);
 
     const toggle = id => {
         const others = deal.contactIds.filter(other => other !== id);
@@ -77,7 +78,7 @@ const DealContacts = ({ deal, own }) => {
                     text={`No one at ${deal.companyName} is on this deal yet.`}
                 />
             )}
-            {choosing && focused && (
+            {sheetShown && (
                 <ContactChoiceSheet
                     deal={deal}
                     onToggle={toggle}

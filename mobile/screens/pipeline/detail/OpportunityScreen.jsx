@@ -68,6 +68,7 @@ const OpportunityDetail = ({ deal, navigation }) => {
     return (
         <Page title="Opportunity" actions={[own && edit, useShareLink('opportunity', deal.id)]}>
             <DetailBody
+                long
                 hero={
                     <DetailHero
                         name={deal.name}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoneyShort, formatSums } from '@tackline/domain';
 import { AppText, Card, Glyph, IconButton, Tappable } from '../../../components';
@@ -113,4 +113,4 @@ const styles = StyleSheet.create({
     age: { justifyContent: 'center', paddingRight: 14 },
 });
 
-export default FiguresBar;
+export default memo(FiguresBar);
