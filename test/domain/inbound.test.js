@@ -43,6 +43,7 @@ test('a person’s mail is a reply, whatever it talks about', async () => {
         ['Tell me more.', { 'Auto-Submitted': 'no', 'X-Auto-Response-Suppress': 'All' }],
         ['Tell me more.', { Precedence: 'bulk', 'List-Id': '<buyers.tidewater.example>' }],
         ['Tell me more.', { 'Auto-Submitted': 'auto-generated', 'Resent-From': 'a@keel.example' }],
+        ['Sounds good. Send over a quote.', { 'Auto-Submitted': 'auto-generated' }],
         ['Tell me more.', { Subject: 'External: [Sales] RE: Out of office cover' }],
         ['Tell me more.', { From: 'mdaemon@tidewater.example' }],
         ['I’m on holiday with limited access to email. The 20th is fine.'],
@@ -68,6 +69,9 @@ test('a person’s mail is a reply, whatever it talks about', async () => {
 test('an automatic reply is known by its headers, its subject or its form', async () => {
     const mails = [
         ['Thanks.', { 'Auto-Submitted': 'auto-replied' }],
+        ['Thanks.', { 'Auto-Submitted': 'auto-generated' }],
+        ['If you are interested, see our site.', { 'Auto-Submitted': 'auto-replied' }],
+        ['I am out of the office. Send me a text.', { 'Auto-Submitted': 'auto-generated' }],
         ['Thanks.', { 'X-Autoreply': 'yes' }],
         ...[
             'Réponse automatique : Port calls',

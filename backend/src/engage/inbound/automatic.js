@@ -10,10 +10,20 @@ const saysOnly = (pattern, text) => {
     return found?.index === 0 && !text.slice(found[0].length).includes(' ');
 };
 
+/** A help desk may mark all its mail as auto-generated, an agent's own answer included. */
+const isAgentsAnswer = ({ header, has }, signs) =>
+    /^auto-generated/i.test(header('auto-submitted')) &&
+    has('in-reply-to') &&
+    signs.answersByHand &&
+    signs.converses &&
+    !signs.noReturnPath &&
+    !signs.fromNoReply &&
+    ![phrases.SAYS_AWAY, phrases.ACKNOWLEDGES].some(pattern => pattern.test(signs.opening));
+
 const declaresItself = ({ header, has }, signs) => {
     const precedence = header('precedence') || header('x-precedence');
     return (
-        signs.autoSubmitted ||
+        (signs.autoSubmitted && !isAgentsAnswer({ header, has }, signs)) ||
         signs.fromResponder ||
         // A group address relays people's own mail as "bulk".
         (/^(auto[-_]reply|bulk|junk)/i.test(precedence) &&
