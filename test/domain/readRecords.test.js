@@ -166,6 +166,22 @@ test('links to one directory are not domains, but tell namesakes apart', async (
     assert.deepEqual([mixed.values, linesOf(mixed)], [['acme.com', null, 'a.com.cy'], [3]]);
 });
 
+test('a country’s code after a town is not taken for a US state', async () => {
+    const file = csvOf(
+        'Name,City,Country',
+        'A,Lemgo,DE',
+        'B,Surat,in',
+        'C,Berlin,DE',
+        'D,,CA',
+        'E,Lyon,FR',
+    );
+    const { records } = await readRecords(file, 'companies');
+    assert.deepEqual(
+        records.map(({ region }) => region),
+        ['Lemgo, Germany', 'Surat, India', 'Berlin, DE', 'CA', 'Lyon, FR'],
+    );
+});
+
 test('a US state is not taken for a country', async () => {
     const { records } = await columnOf('companies', 'region', 'State', ['CA', 'DE', 'TX']);
     const scores = region =>
@@ -330,6 +346,18 @@ test('a workbook may count its days from 1904, and have a chart for a sheet', as
         const { records } = await readRecords(zipSync(files), 'opportunities');
         assert.equal(records[0].closeDate, '2027-03-14', flag);
     }
+});
+
+test('a workbook’s text may be stored as CDATA', async () => {
+    const files = unzipSync(workbookOf({ Firms: [['Name'], ['Keel'], ['Luff']] }));
+    files['xl/1.xml'] = strToU8(
+        strFromU8(files['xl/1.xml']).replace('Keel', '<![CDATA[Køl & Sons <AS> &amp; $1]]>'),
+    );
+    const { records } = await readRecords(zipSync(files), 'companies');
+    assert.deepEqual(
+        records.map(({ name }) => name),
+        ['Køl & Sons <AS> &amp; $1', 'Luff'],
+    );
 });
 
 test('a file in a code page asks which, and is read by the answer', async () => {

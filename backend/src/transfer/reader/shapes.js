@@ -1,9 +1,11 @@
 import {
     clipText,
     DEFAULT_CURRENCY,
+    formatRegion,
     isClosedStage,
     isEmail,
     MAX_NAME_LENGTH,
+    regionKeysOf,
     textKey,
 } from '@tackline/domain';
 import { readEmail } from './cells.js';
@@ -22,11 +24,18 @@ const personName = ({ name, firstName, middleName, lastName }) => {
     return joined([!holds(firstName) && firstName, name, !holds(lastName) && lastName], ' ');
 };
 
-const placeOf = (city, state, country = state?.country) => {
+const addressOf = (city, state, country) => {
     const named = city?.split(',').map(textKey) ?? [];
     const wider = [state?.name, country].filter(part => part && !named.includes(textKey(part)));
     // Two or three letters alone would pass for a country.
     return city || country || state?.name.length > 3 ? joined([city, ...wider], ', ') : undefined;
+};
+
+/** A country's code is spelled out where it would pass for a US state's, as in "Surat, IN". */
+const placeOf = (city, state, country = state?.country) => {
+    const address = addressOf(city, state, country);
+    const name = country?.length === 2 && country !== 'US' && formatRegion(country);
+    return name && !regionKeysOf(address).includes(name) ? addressOf(city, state, name) : address;
 };
 
 /** Pipedrive leaves a won deal in its last stage, and Salesforce flags one in a custom stage. */

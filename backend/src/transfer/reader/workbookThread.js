@@ -1,17 +1,29 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { strFromU8, unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
-const DAYS_FROM_1900_TO_1904 = 1462;
+const escaped = text => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
-// The library counts days from 1904 when this flag is "1". LibreOffice writes "true".
-const missesEpoch = Object.values(
-    unzipSync(workerData, { filter: ({ name }) => name === 'xl/workbook.xml' }),
-).some(xml => strFromU8(xml).includes('date1904="true"'));
+// The library skips text in CDATA, and counts days from 1904 only when that flag is "1", where
+// LibreOffice writes "true".
+const MISREAD = ['<![CDATA[', 'date1904="true"'];
+
+const respelled = xml =>
+    xml
+        .replace(/<!\[CDATA\[([^]*?)(?:\]\]>|$)/g, (section, text) => escaped(text))
+        .replace(/(?<=\s)date1904="true"/, 'date1904="1"');
+
+const legible = bytes => {
+    const parts = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+    const misread = Object.entries(parts)
+        .map(([name, part]) => [name, Buffer.from(part.buffer, part.byteOffset, part.length)])
+        .filter(([, xml]) => MISREAD.some(spelling => xml.includes(spelling)));
+    misread.forEach(([name, xml]) => (parts[name] = Buffer.from(respelled(xml.toString()))));
+    return misread.length ? zipSync(parts, { level: 0 }) : bytes;
+};
 
 const textOfCell = cell => {
     if (cell instanceof Date) {
-        cell.setUTCDate(cell.getUTCDate() + (missesEpoch ? DAYS_FROM_1900_TO_1904 : 0));
         return cell.toJSON()?.replace('T00:00:00.000Z', '') ?? '';
     }
     // A fourth decimal keeps 12.345 from being read as twelve thousand.
@@ -23,6 +35,6 @@ const rowsOf = data =>
         cells.some(cell => cell !== null) ? { line: index + 1, cells: cells.map(textOfCell) } : [],
     );
 
-const sheets = await readExcelFile(workerData);
+const sheets = await readExcelFile(legible(workerData));
 // A sheet that is a chart has no data.
 parentPort.postMessage(sheets.map(({ sheet, data = [] }) => ({ name: sheet, rows: rowsOf(data) })));
