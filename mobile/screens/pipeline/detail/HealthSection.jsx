@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AppText, Card, Glyph, Row, Section } from '../../../components';
 import { useDealHealth } from '../../../src/api/deals';
 import { HEALTH_LOOKS } from '../stageLooks';
@@ -11,7 +12,7 @@ const ADVICE = {
     one_contact: 'The deal stalls if they go quiet.',
 };
 
-const Finding = ({ icon, tone, reason, advice }) => (
+const Finding = memo(({ icon, tone, reason, advice }) => (
     <Row gap={12}>
         <Glyph name={icon} tone={tone} />
         <AppText kind="small" grow>
@@ -22,7 +23,7 @@ const Finding = ({ icon, tone, reason, advice }) => (
             {advice}
         </AppText>
     </Row>
-);
+));
 
 const HealthSection = ({ deal }) => {
     const risks = useDealHealth(deal);

@@ -14,7 +14,7 @@ import {
     RecordGate,
     WaitingPill,
 } from '../../../components';
-import { useActivities } from '../../../src/api/activities';
+import { useActivitiesAbout } from '../../../src/api/activities';
 import { useDeal } from '../../../src/api/deals';
 import { useMemberNames } from '../../../src/api/team';
 import { useSession } from '../../../src/context/SessionContext';
@@ -47,7 +47,7 @@ const DealActivity = memo(({ id }) => (
     <ListSection
         title="Activity"
         icon="pulse"
-        list={useActivities(id)}
+        list={useActivitiesAbout(id)}
         empty="Nothing has happened yet."
         renderRow={activity => <ActivityRow activity={activity} plain />}
     />
