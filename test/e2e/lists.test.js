@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { addConversation, addQuestion } from '../../dev/seed/copilot.js';
 import { replyIdOf } from '@tackline/domain';
+import { addConversation, addQuestion } from '../../dev/seed/copilot.js';
 import { e2e, services } from '../support/e2e.js';
 import { addCadence, addProspect, setPostalAddress } from '../support/outreach.js';
 import { addCompany, addIcp, addRecord, eventually, newOwner } from '../support/world.js';
