@@ -1,14 +1,19 @@
 import { Fragment, useDeferredValue, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { suggestedQuestions } from '@tackline/domain';
-import { ActionButton, AppText, Chip, ChipRow, LoadState, ScrollBody } from '../../components';
+import { ActionButton, AppText, Chip, ChipRow, LoadState } from '../../components';
 import { useSession } from '../../src/context/SessionContext';
 import { useOnline } from '../../src/hooks/useOnline';
+import { GUTTER, readable } from '../../src/theme';
 import { dayHeading } from '../../src/utils/moments';
 import Bubble from './Bubble';
 import Reply from './Reply';
 
 const NEAR_THE_END = 40;
 const SCREENFUL_OF_TEXT = 600;
+
+// Turns that are drawn above do not move what is in view.
+const HOLD_THE_PLACE = { minIndexForVisible: 0 };
 
 /** ScrollView props that keep the end in view, until the reader scrolls up within one `turn`. */
 const useFollowTheEnd = turn => {
@@ -50,7 +55,12 @@ const Transcript = ({ chat, onAsk }) => {
     const asked = turns.map(({ question }) => question);
 
     return (
-        <ScrollBody gap={12} {...useFollowTheEnd(last?.question.id)}>
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={HOLD_THE_PLACE}
+            contentContainerStyle={styles.turns}
+            {...useFollowTheEnd(last?.question.id)}
+        >
             {messages.status !== 'ready' && (
                 <LoadState status={messages.status} onRetry={messages.refresh} />
             )}
@@ -94,8 +104,10 @@ const Transcript = ({ chat, onAsk }) => {
                     ))}
                 </ChipRow>
             )}
-        </ScrollBody>
+        </ScrollView>
     );
 };
+
+const styles = StyleSheet.create({ turns: { ...readable, padding: GUTTER, gap: 12 } });
 
 export default Transcript;
