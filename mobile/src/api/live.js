@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { compareBySpec, matchesSpec } from '@tackline/domain';
 import { ScreenContext } from '../context/ScreenContext';
 import { useStore } from '../context/SessionContext';

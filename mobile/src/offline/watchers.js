@@ -9,6 +9,8 @@ const LINGER_MS = 120_000;
 /** Runs the Firestore listeners of each query once, however many screens show it, into the cache. */
 export const createWatchers = (db, cache) => {
     const watchers = new Map();
+    // A list that is drawn ahead can ask for more before it is watched, and does not ask again.
+    const askedEarly = new Map();
 
     const restartIfFailed = watcher => {
         if (watcher.failed) {
@@ -44,10 +46,14 @@ export const createWatchers = (db, cache) => {
     };
 
     const extendList = (path, spec, size) => {
-        const watcher = watchers.get(hashKey(listKey(path, spec)));
+        const hash = hashKey(listKey(path, spec));
+        const watcher = watchers.get(hash);
         if (watcher) {
             restartIfFailed(watcher);
-            watcher.reach(size);
+            watcher.reach(Math.max(size, askedEarly.get(hash) ?? 0));
+            askedEarly.delete(hash);
+        } else {
+            askedEarly.set(hash, size);
         }
     };
 
@@ -65,7 +71,7 @@ export const createWatchers = (db, cache) => {
             extendList(path, spec, size);
             return stop;
         },
-        /** Has a list that is being watched read on, until it holds `size` rows. */
+        /** Has a list read on until it holds `size` rows. */
         extendList,
         watchRecord: (path, id) =>
             watch(recordKey(path, id), onError => {
