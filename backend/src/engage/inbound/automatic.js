@@ -10,20 +10,22 @@ const saysOnly = (pattern, text) => {
     return found?.index === 0 && !text.slice(found[0].length).includes(' ');
 };
 
+/** Sent as a person's mail program sends an answer. */
+const answersInThread = ({ has }, signs) =>
+    signs.answersByHand && has('in-reply-to') && !signs.noReturnPath && !signs.fromNoReply;
+
 /** A help desk may mark all its mail as auto-generated, an agent's own answer included. */
-const isAgentsAnswer = ({ header, has }, signs) =>
-    /^auto-generated/i.test(header('auto-submitted')) &&
-    has('in-reply-to') &&
-    signs.answersByHand &&
+const isAgentsAnswer = (message, signs) =>
+    /^auto-generated/i.test(message.header('auto-submitted')) &&
+    answersInThread(message, signs) &&
     signs.converses &&
-    !signs.noReturnPath &&
-    !signs.fromNoReply &&
     ![phrases.SAYS_AWAY, phrases.ACKNOWLEDGES].some(pattern => pattern.test(signs.opening));
 
-const declaresItself = ({ header, has }, signs) => {
+const declaresItself = (message, signs) => {
+    const { header, has } = message;
     const precedence = header('precedence') || header('x-precedence');
     return (
-        (signs.autoSubmitted && !isAgentsAnswer({ header, has }, signs)) ||
+        (signs.autoSubmitted && !isAgentsAnswer(message, signs)) ||
         signs.fromResponder ||
         // A group address relays people's own mail as "bulk".
         (/^(auto[-_]reply|bulk|junk)/i.test(precedence) &&
@@ -36,7 +38,8 @@ const declaresItself = ({ header, has }, signs) => {
 };
 
 /** People mention holidays and tickets too, so these signs must outnumber those of a person. */
-const readsAsFormLetter = ({ has, text, ownText }, signs) => {
+const readsAsFormLetter = (message, signs) => {
+    const { text, ownText } = message;
     const { labels, lead, opening } = signs;
     const labelled = labels.some(
         label =>
@@ -64,7 +67,7 @@ const readsAsFormLetter = ({ has, text, ownText }, signs) => {
     const against = count([
         signs.greetsUs,
         signs.converses,
-        signs.answersByHand && has('in-reply-to') && !signs.noReturnPath && !signs.fromNoReply,
+        answersInThread(message, signs),
         /\?( |$)/.test(`${lead} ${opening}`),
         ownText.length * 2 < text.trim().length,
     ]);
