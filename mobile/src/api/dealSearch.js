@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { FieldPath, getDocsFromServer, limit, startAfter } from 'firebase/firestore';
+import { FieldPath, getDocsFromServer } from 'firebase/firestore';
 import { useMemo } from 'react';
 import { MINUTE_MS, queryTerms, recordOf } from '@tackline/domain';
 import { useStore } from '../context/SessionContext';
 import { useOnline } from '../hooks/useOnline';
-import { buildQuery } from './server';
+import { pageQuery } from './server';
 
 const PAGE_SIZE = 100;
 
@@ -24,13 +24,7 @@ const specOf = ({ terms, stages, ownerId, closeMonth }) => ({
 
 const fetchPage = async (store, path, request, after) => {
     const { docs } = await getDocsFromServer(
-        buildQuery(
-            store.db,
-            path,
-            specOf(request),
-            ...(after ? [startAfter(after)] : []),
-            limit(PAGE_SIZE),
-        ),
+        pageQuery(store.db, path, specOf(request), PAGE_SIZE, after),
     );
     return {
         ids: docs.map(each => store.cache.remember(path, recordOf(each)).id),

@@ -35,9 +35,13 @@ export const buildQuery = (db, path, spec, ...constraints) =>
         ...constraints,
     );
 
+/** The query for a spec's first `size` rows, or for those `after` a cursor. */
+export const pageQuery = (db, path, spec, size, after) =>
+    buildQuery(db, path, spec, ...(after ? [startAfter(after)] : []), limit(size));
+
 /** Asks the server once. Fails when it cannot be reached. */
 export const fetchRows = async (db, path, spec, size) =>
-    (await getDocsFromServer(buildQuery(db, path, spec, limit(size)))).docs.map(recordOf);
+    (await getDocsFromServer(pageQuery(db, path, spec, size))).docs.map(recordOf);
 
 // Offline, a listener reports an empty snapshot from Firestore's own cache, which must never
 // replace what the phone has stored. Only what the server confirmed is passed on.
@@ -47,7 +51,7 @@ const WITH_METADATA = { includeMetadataChanges: true };
 export const listenToList = (db, path, spec, { size, after, onRows, onError }) => {
     const records = new Map();
     return onSnapshot(
-        buildQuery(db, path, spec, ...(after ? [startAfter(after)] : []), limit(size)),
+        pageQuery(db, path, spec, size, after),
         WITH_METADATA,
         snapshot => {
             // Unchanged rows keep their identity, so they do not render again.
