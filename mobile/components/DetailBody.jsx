@@ -11,6 +11,7 @@ import { GUTTER, readable, spread } from '../src/theme';
 const DetailBody = ({ hero, summary, long, children, ...props }) => {
     const wide = useLayout().columns > 1;
     const belowTheFold = long && !wide;
+    // Kept up in two columns too, so that turning a tablet does not unmount the children.
     const later = useDeferredValue(long ? children : null, null);
     const column = [styles.column, wide && styles.half];
     return (

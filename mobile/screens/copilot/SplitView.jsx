@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Pane } from '../../components';
+import { useInView } from '../../src/context/ScreenContext';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useStyles } from '../../src/theme';
 import ChatView from './ChatView';
@@ -16,7 +16,7 @@ const SplitView = ({ chat, onOpen, onStarted }) => {
     const leaveFolder = () => setFolderId(null);
     const clear = () => onOpen({ folderId });
     const list = { currentId: chat.params.id, onOpen, onCurrentDeleted: clear };
-    useBackButton(leaveFolder, useIsFocused() && Boolean(folderId));
+    useBackButton(leaveFolder, useInView(Boolean(folderId)));
 
     return (
         <View style={styles.panes}>

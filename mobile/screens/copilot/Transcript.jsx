@@ -12,7 +12,8 @@ import Reply from './Reply';
 const NEAR_THE_END = 40;
 const SCREENFUL_OF_TEXT = 600;
 
-// Turns that are drawn above do not move what is in view.
+// Turns that are drawn above do not move what is in view. This needs the turns to be the
+// ScrollView's own children, which ScrollBody's are not.
 const HOLD_THE_PLACE = { minIndexForVisible: 0 };
 
 /** ScrollView props that keep the end in view, until the reader scrolls up within one `turn`. */

@@ -45,18 +45,18 @@ export const followPages = ({ spec, size, listen, onRows }) => {
         ...new Map(pages.flatMap(page => page.rows).map(row => [row.id, row])).values(),
     ];
 
-    const readOn = () => {
-        const lacking = wanted - allRows().length;
-        if (lacking > 0 && pages.every(isFull)) {
+    /** Once every page has answered, closes a gap or reads the rows that are still wanted. */
+    const review = () => {
+        if (!answered()) {
+            return;
+        }
+        const lacking = wanted && wanted - allRows().length;
+        if (!pages.every(followsOn)) {
+            restart();
+        } else if (lacking > 0 && pages.every(isFull)) {
             addPage(lacking, pages[pages.length - 1]);
         } else {
             wanted = 0;
-        }
-    };
-
-    const review = () => {
-        if (answered()) {
-            (pages.every(followsOn) ? readOn : restart)();
         }
     };
 
