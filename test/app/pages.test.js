@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { compareBySpec } from '@tackline/domain';
 import { followPages } from '../../mobile/src/offline/pages';
+import { many } from '../support/many';
 
 const spec = { where: [], orderBy: [['score', 'desc']] };
 const compare = compareBySpec(spec);
@@ -17,7 +18,7 @@ const follow = (count, size) => {
         listeners,
         settle: () => listeners.forEach(answer => answer()),
     };
-    Array.from({ length: count }).forEach((unused, id) => list.put(id, -id));
+    many(count, id => list.put(id, -id));
 
     const listen = (limit, after, onPage) => {
         let sent = [];

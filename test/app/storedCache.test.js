@@ -4,10 +4,9 @@ import { openOwnSet } from '../../mobile/src/offline/ownSet';
 import { createShelf } from '../../mobile/src/offline/shelf';
 import { keepCacheStored } from '../../mobile/src/offline/storedCache';
 import { createFakeStorage } from '../fakes/device';
+import { many } from '../support/many';
 
 const ALL = { where: [], orderBy: [] };
-
-const many = (count, make) => Array.from({ length: count }, (unused, index) => make(index));
 
 const open = async (storage = createFakeStorage(), isWatching = () => false) => {
     const cache = createCache();

@@ -2,13 +2,12 @@ import assert from 'node:assert/strict';
 import { replyIdOf } from '@tackline/domain';
 import { addConversation, addQuestion } from '../../dev/seed/copilot.js';
 import { e2e, services } from '../support/e2e.js';
+import { many } from '../support/many.js';
 import { addCadence, addProspect, setPostalAddress } from '../support/outreach.js';
 import { addCompany, addIcp, addRecord, eventually, newOwner } from '../support/world.js';
 
-const many = (count, make) =>
-    Promise.all(
-        Array.from({ length: count }, (unused, index) => make(String(index).padStart(3, '0'))),
-    );
+const addNumbered = (count, add) =>
+    Promise.all(many(count, index => add(String(index).padStart(3, '0'))));
 
 const scrollTo = async (app, text, distance = 500) => {
     await app.page.mouse.move(200, 500);
@@ -25,7 +24,7 @@ const withLofts = async count => {
     const owner = await newOwner(services);
     await addIcp(owner, { name: 'Sail lofts', industries: ['Sails'], employeeMin: 10 });
     const addLoft = name => addCompany(owner, { name, industry: 'Sails', employees: 40 });
-    await many(count, number => addLoft(`Loft ${number}`));
+    await addNumbered(count, number => addLoft(`Loft ${number}`));
     return { owner, addLoft };
 };
 
@@ -68,7 +67,7 @@ e2e('Today shows more due steps on request, and Send all takes those not shown',
     const ada = await newOwner(services);
     const [cadence, contacts] = await Promise.all([
         addCadence(ada),
-        many(85, number => addProspect(ada, { name: `Ines ${number}` })),
+        addNumbered(85, number => addProspect(ada, { name: `Ines ${number}` })),
         setPostalAddress(ada),
     ]);
     await ada.call('enrolContacts', {

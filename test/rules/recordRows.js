@@ -1,4 +1,5 @@
-import { badNames, each, long, many, shared } from './rowParts.js';
+import { badNames, each, long, shared } from './rowParts.js';
+import { many } from '../support/many.js';
 
 const step = dayOffset => ({ id: `step-${dayOffset}`, dayOffset, subject: 'Hello', body: 'Hi' });
 

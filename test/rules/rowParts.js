@@ -2,8 +2,6 @@ export const OWNER = ['record owner'];
 export const MEMBERS = ['teammate', 'team owner', ...OWNER];
 
 export const long = length => 'x'.repeat(length);
-export const many = (count, make = String) =>
-    Array.from({ length: count }, (unused, index) => make(index));
 export const each = (field, ...values) => values.map(value => ({ [field]: value }));
 export const badNames = field => each(field, '', '   ', long(121), 7, null);
 
